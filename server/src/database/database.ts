@@ -1,0 +1,1 @@
+export { NodePgDatabase as Database } from 'drizzle-orm/node-postgres';

@@ -1,0 +1,23 @@
+import { type Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { InstantKey } from '../http/pagination.js';
+
+/** Returns the row of a statement that always yields one, such as `INSERT ... RETURNING`. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined) throw new Error('rows must contain one row, received 0');
+  return row;
+}
+
+/** Matches a `searchName` column against typed text, ignoring case and accents. */
+export function containsSearchText(searchName: SQLWrapper, searchText: string | Placeholder): SQL {
+  return sql`${searchName} LIKE to_search_pattern(${searchText})`;
+}
+
+/** The keyset condition of a list ordered by `instant` and `id`, both descending. */
+export function isBeforeKey(
+  instant: SQLWrapper,
+  id: SQLWrapper,
+  key: InstantKey | undefined,
+): SQL | undefined {
+  return key && sql`(${instant}, ${id}) < (${key[0]}, ${key[1]})`;
+}

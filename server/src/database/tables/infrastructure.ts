@@ -1,0 +1,16 @@
+import { bigint, bigserial, integer, pgTable, timestamp, varchar } from 'drizzle-orm/pg-core';
+import { bytea } from '../columns.js';
+
+/** The layout that rate-limiter-flexible documents for its PostgreSQL store. */
+export const rateLimits = pgTable('rate_limits', {
+  key: varchar({ length: 255 }).primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({ mode: 'number' }),
+});
+
+/** The layout that @socket.io/postgres-adapter documents for payloads over the NOTIFY limit. */
+export const socketIoAttachments = pgTable('socket_io_attachments', {
+  id: bigserial({ mode: 'number' }).unique(),
+  createdAt: timestamp({ withTimezone: true }).defaultNow(),
+  payload: bytea(),
+});

@@ -1,0 +1,27 @@
+import { index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { createdAtColumn, INSTANT } from '../columns.js';
+import { businesses } from './businesses.js';
+import { staffMembers } from './staff.js';
+import { users } from './users.js';
+
+export const inviteCodes = pgTable(
+  'invite_codes',
+  {
+    code: text().primaryKey(),
+    issuerUserId: uuid().references(() => users.id),
+    issuerBusinessId: uuid().references(() => businesses.id),
+    /** Set on team invites only. */
+    staffId: uuid().references(() => staffMembers.id),
+    expiresAt: timestamp(INSTANT),
+    usedBy: uuid().references(() => users.id),
+    usedAt: timestamp(INSTANT),
+    ...createdAtColumn,
+  },
+  (table) => [
+    index().on(table.issuerUserId),
+    index().on(table.issuerBusinessId, table.createdAt),
+    index().on(table.staffId),
+  ],
+);
+
+export type InviteCodeRow = typeof inviteCodes.$inferSelect;

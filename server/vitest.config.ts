@@ -1,0 +1,15 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['test/**/*.test.ts'],
+    globalSetup: 'test/support/global-setup.ts',
+    // Each file has its own database and server, so files can share loaded modules.
+    isolate: false,
+    maxWorkers: 2,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    // A zone that no fixture uses exposes any dependence on the server's own zone.
+    env: { TZ: 'Asia/Kathmandu' },
+  },
+});
