@@ -1,0 +1,72 @@
+import { type DynamicModule, Module, type Provider } from '@nestjs/common';
+import { AccessModule } from './access/access.module.js';
+import { AccountModule } from './account/account.module.js';
+import { AuthModule } from './auth/auth.module.js';
+import { SmsSender } from './auth/sms-sender.js';
+import { BookingsModule } from './bookings/bookings.module.js';
+import { BusinessesModule } from './businesses/businesses.module.js';
+import { CardsModule } from './cards/cards.module.js';
+import { ChargesModule } from './charges/charges.module.js';
+import { Config } from './config/config.js';
+import { DatabaseModule } from './database/database.module.js';
+import { HealthController } from './health/health.controller.js';
+import { InvitesModule } from './invites/invites.module.js';
+import { JobsModule } from './jobs/jobs.module.js';
+import { AppLogger } from './logging/app-logger.js';
+import { PaymentsModule } from './payments/payments.module.js';
+import { PhotosModule } from './photos/photos.module.js';
+import type { PushSender } from './realtime/push-sender.js';
+import { RealtimeModule } from './realtime/realtime.module.js';
+import { Clock } from './time/clock.js';
+
+/** What an entry point supplies. */
+export interface ServerDependencies {
+  config: Config;
+  clock: Clock;
+  logger: AppLogger;
+  /** Without one, sign-in is by e-mail only. */
+  smsSender?: SmsSender;
+  /** Defaults to delivery over the user's socket. */
+  pushSender?: PushSender;
+}
+
+@Module({
+  imports: [
+    AccessModule,
+    AccountModule,
+    AuthModule,
+    BookingsModule,
+    BusinessesModule,
+    CardsModule,
+    ChargesModule,
+    DatabaseModule,
+    InvitesModule,
+    JobsModule,
+    PaymentsModule,
+    PhotosModule,
+  ],
+  controllers: [HealthController],
+})
+export class AppModule {
+  static forRoot({
+    config,
+    clock,
+    logger,
+    smsSender,
+    pushSender,
+  }: ServerDependencies): DynamicModule {
+    const providers: Provider[] = [
+      { provide: Config, useValue: config },
+      { provide: Clock, useValue: clock },
+      { provide: AppLogger, useValue: logger },
+      ...(smsSender ? [{ provide: SmsSender, useValue: smsSender }] : []),
+    ];
+    return {
+      module: AppModule,
+      global: true,
+      imports: [RealtimeModule.forRoot(pushSender)],
+      providers,
+      exports: providers,
+    };
+  }
+}

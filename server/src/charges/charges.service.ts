@@ -1,0 +1,107 @@
+import { Injectable } from '@nestjs/common';
+import { MembershipsService } from '../access/memberships.service.js';
+import type { SessionUser } from '../access/principals.js';
+import { CardLedgerService } from '../cards/card-ledger.service.js';
+import { TransactionManager } from '../database/transaction-manager.js';
+import { assertSameRequest, hashRequest } from '../http/idempotency.js';
+import { createNotFoundError, ProblemError } from '../http/problem.js';
+import { UsersRepository } from '../users/users.repository.js';
+import { ChargeDraftService } from './charge-draft.service.js';
+import { ChargeEvents } from './charge-events.js';
+import { ChargePresenter } from './charge-presenter.js';
+import { createNotPendingError } from './charge-status.js';
+import {
+  type ChargeRecordWithClient,
+  ChargesRepository,
+  type NewCharge,
+} from './charges.repository.js';
+import type { Charge, CreateChargeRequest } from './charges.schemas.js';
+
+@Injectable()
+export class ChargesService {
+  constructor(
+    private readonly repository: ChargesRepository,
+    private readonly drafts: ChargeDraftService,
+    private readonly presenter: ChargePresenter,
+    private readonly events: ChargeEvents,
+    private readonly memberships: MembershipsService,
+    private readonly users: UsersRepository,
+    private readonly ledger: CardLedgerService,
+    private readonly transactions: TransactionManager,
+  ) {}
+
+  async createCharge(user: SessionUser, request: CreateChargeRequest): Promise<Charge> {
+    const member = await this.memberships.authorizeMember(user.id, request.businessId, 'charge');
+    const requestHash = hashRequest(user.id, request);
+    const existingRecord = await this.repository.findCharge(request.id);
+    const record =
+      existingRecord ??
+      (await this.storeCharge({
+        ...(await this.drafts.draftCharge(member, request)),
+        requestHash,
+      }));
+    assertSameRequest(record.charge, requestHash);
+    return this.presenter.toStaffCharge(record);
+  }
+
+  async getCharge(user: SessionUser, chargeId: string): Promise<Charge> {
+    const record = await this.getRecord(chargeId);
+    const member = await this.memberships.findMember(user.id, record.business.id);
+    return member?.permissions.includes('charge')
+      ? this.presenter.toStaffCharge(record)
+      : this.presenter.toScannerCharge(record);
+  }
+
+  /** Cancelling a cancelled charge succeeds. */
+  cancelCharge(user: SessionUser, chargeId: string): Promise<Charge> {
+    return this.transactions.runInTransaction(async () => {
+      const record = await this.repository.lockCharge(chargeId);
+      if (!record) throw createNotFoundError('chargeId', chargeId);
+      await this.memberships.authorizeMember(user.id, record.business.id, 'charge');
+
+      const { status } = record.charge;
+      if (status === 'paid' || status === 'voided') throw createNotPendingError(chargeId, status);
+      await this.repository.markChargeCancelled(chargeId);
+      this.events.handleChargeChanged(record.charge);
+      return this.presenter.toStaffCharge(await this.getRecord(chargeId));
+    });
+  }
+
+  private storeCharge(charge: NewCharge): Promise<ChargeRecordWithClient> {
+    const { id, businessId, customerId, rewardId, bookingId } = charge;
+    return this.transactions.runInTransaction(async () => {
+      if (customerId) await this.users.lockUser(customerId);
+      if (customerId && rewardId)
+        await this.ledger.assertRewardAvailable(
+          { businessId, customerId },
+          rewardId,
+          charge.createdAt,
+        );
+
+      for (const cancelledId of await this.repository.cancelSupersededCharges(charge)) {
+        this.events.handleChargeChanged({ id: cancelledId, businessId });
+      }
+      await this.repository.insertCharge(charge);
+      const record = await this.repository.findCharge(id);
+      if (!record && bookingId)
+        throw new ProblemError(
+          'booking_already_charged',
+          `bookingId ${bookingId} already has a paid charge`,
+        );
+      if (!record)
+        throw new ProblemError('id_conflict', `id ${id} is already used by a closed business`);
+
+      // A concurrent request with the same id may have inserted the row first.
+      assertSameRequest(record.charge, charge.requestHash);
+      if (charge.status === 'paid') await this.events.handleChargePaid(charge);
+      else this.events.handleChargeChanged(charge);
+      return record;
+    });
+  }
+
+  private async getRecord(chargeId: string): Promise<ChargeRecordWithClient> {
+    const record = await this.repository.findCharge(chargeId);
+    if (!record) throw createNotFoundError('chargeId', chargeId);
+    return record;
+  }
+}

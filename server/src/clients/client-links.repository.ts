@@ -1,0 +1,31 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, isNull } from 'drizzle-orm';
+import { Database } from '../database/database.js';
+import { businessCustomers, contacts } from '../database/tables/clients.js';
+import { createNotFoundError } from '../http/problem.js';
+
+/** Which customers and contacts belong to a business, for features that attach records to them. */
+@Injectable()
+export class ClientLinksRepository {
+  constructor(private readonly database: Database) {}
+
+  /** Makes the customer's name and photo visible to the business. Call it with a visit or booking. */
+  async linkCustomer(businessId: string, customerId: string): Promise<void> {
+    await this.database
+      .insert(businessCustomers)
+      .values({ businessId, customerId })
+      .onConflictDoNothing();
+  }
+
+  async assertContactExists(businessId: string, contactId: string): Promise<void> {
+    const contactCount = await this.database.$count(
+      contacts,
+      and(
+        eq(contacts.id, contactId),
+        eq(contacts.businessId, businessId),
+        isNull(contacts.deletedAt),
+      ),
+    );
+    if (contactCount === 0) throw createNotFoundError('contactId', contactId);
+  }
+}

@@ -1,0 +1,5 @@
+import { loadDatabaseUrl } from '../config/config.js';
+import { migrateDatabase } from '../database/migrate-database.js';
+
+await migrateDatabase(loadDatabaseUrl(process.env));
+console.log('The database is up to date.');

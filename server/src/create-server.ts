@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import { StandardSchemaSerializerInterceptor, StandardSchemaValidationPipe } from '@nestjs/common';
+import { NestFactory, Reflector } from '@nestjs/core';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import { type FastifyReply, type FastifyRequest, LogController } from 'fastify';
+import type { z } from 'zod';
+import { AppModule, type ServerDependencies } from './app.module.js';
+import { LIMITS } from './http/limits.js';
+import { ProblemFilter, sendProblem } from './http/problem.filter.js';
+import { createInvalidInputError } from './http/problem.js';
+
+const MAX_REPORTED_ISSUE_COUNT = 20;
+
+/** Logs the route's pattern instead of its URL, which can hold ids and search text. */
+function logResponse(request: FastifyRequest, reply: FastifyReply, done: () => void): void {
+  const { method, routeOptions } = request;
+  request.log.info(
+    {
+      method,
+      route: routeOptions.url,
+      status: reply.statusCode,
+      durationMs: Math.round(reply.elapsedTime),
+    },
+    'request completed',
+  );
+  done();
+}
+
+function createValidationPipe(): StandardSchemaValidationPipe {
+  return new StandardSchemaValidationPipe({
+    exceptionFactory: (issues) =>
+      createInvalidInputError(
+        (issues as z.core.$ZodIssue[])
+          .slice(0, MAX_REPORTED_ISSUE_COUNT)
+          .map(({ path, message }) => ({ path: path.join('.'), message })),
+      ),
+  });
+}
+
+/** Builds the HTTP and socket server. The caller listens, and starts the job worker. */
+export async function createServer(
+  dependencies: ServerDependencies,
+): Promise<NestFastifyApplication> {
+  const { config, logger } = dependencies;
+  const adapter = new FastifyAdapter({
+    loggerInstance: logger.pino,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    bodyLimit: LIMITS.jsonBodyBytes,
+    trustProxy: config.trustProxy,
+    frameworkErrors: (error: Error, _request: FastifyRequest, reply: FastifyReply) =>
+      sendProblem(error, reply),
+  });
+  const app = await NestFactory.create<NestFastifyApplication>(
+    AppModule.forRoot(dependencies),
+    adapter,
+    { logger, abortOnError: false },
+  );
+
+  adapter.getInstance().addHook('onResponse', logResponse);
+  // Photos are loaded by the app, whose origin is never this server's.
+  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  await app.register(multipart);
+  app.useGlobalPipes(createValidationPipe());
+  app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));
+  app.useGlobalFilters(new ProblemFilter());
+  return app;
+}

@@ -1,0 +1,28 @@
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { z } from 'zod';
+import { createInvalidInputError } from './problem.js';
+
+export const phoneInputSchema = z.string().max(40);
+
+export const regionCodeSchema = z
+  .string()
+  .max(3)
+  .toUpperCase()
+  .describe("ISO 3166-1 code of the phone's region, for numbers in a national format.");
+
+/** Returns `phone` in E.164, or undefined when it is not a possible number. */
+export function toE164(phone: string, regionCode?: string): string | undefined {
+  const defaultCountry = regionCode && isSupportedCountry(regionCode) ? regionCode : undefined;
+  const phoneNumber = parsePhoneNumberFromString(phone, { defaultCountry });
+  return phoneNumber?.isPossible() ? phoneNumber.number : undefined;
+}
+
+/** Returns `phone` in E.164, or throws 400 for the request field `path`. */
+export function parsePhoneNumber(path: string, phone: string, regionCode?: string): string {
+  const e164 = toE164(phone, regionCode);
+  if (!e164)
+    throw createInvalidInputError([
+      { path, message: 'must be an international number, or a national number of regionCode' },
+    ]);
+  return e164;
+}

@@ -1,0 +1,45 @@
+/** Every stable error `code` with its HTTP status. The app maps each code to text for users. */
+export const PROBLEM_STATUSES = {
+  // Any route
+  invalid_input: 400,
+  unauthenticated: 401,
+  permission_denied: 403,
+  not_found: 404,
+  payload_too_large: 413,
+  id_conflict: 422,
+  name_required: 422,
+  photo_invalid: 422,
+  rate_limited: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+
+  // Sign-in and invites
+  invite_invalid: 422,
+  invite_required: 422,
+  code_invalid: 422,
+  code_expired: 422,
+  code_locked: 422,
+  phone_sign_in_unavailable: 422,
+  code_delivery_failed: 502,
+
+  // Businesses, reviews and favourites
+  service_inactive: 422,
+  own_business: 422,
+
+  // Charges
+  charge_expired: 410,
+  charge_already_paid: 422,
+  charge_cancelled: 422,
+  charge_for_another_customer: 422,
+  reward_unavailable: 422,
+  booking_not_chargeable: 422,
+  booking_already_charged: 422,
+
+  // Bookings and schedules
+  slot_taken: 409,
+
+  // Team, clients and sales
+  staff_inactive: 422,
+} as const;
+
+export type ProblemCode = keyof typeof PROBLEM_STATUSES;

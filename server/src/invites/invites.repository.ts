@@ -1,0 +1,90 @@
+import { Injectable } from '@nestjs/common';
+import { and, desc, eq, gt, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
+import { Database } from '../database/database.js';
+import { businesses } from '../database/tables/businesses.js';
+import { type InviteCodeRow, inviteCodes } from '../database/tables/invites.js';
+import { LIMITS } from '../http/limits.js';
+import { generateInviteCode } from './invite-code.js';
+
+export type NewInviteCode = Omit<typeof inviteCodes.$inferInsert, 'code'>;
+
+function isUsableCode(code: string, now: Date): SQL | undefined {
+  return and(
+    eq(inviteCodes.code, code),
+    isNull(inviteCodes.usedAt),
+    or(isNull(inviteCodes.expiresAt), gt(inviteCodes.expiresAt, now)),
+  );
+}
+
+function isCustomerInviteOf(businessId: string): SQL | undefined {
+  return and(eq(inviteCodes.issuerBusinessId, businessId), isNull(inviteCodes.staffId));
+}
+
+@Injectable()
+export class InvitesRepository {
+  constructor(private readonly database: Database) {}
+
+  async insertRandomInvite(invite: NewInviteCode): Promise<InviteCodeRow> {
+    const [row] = await this.database
+      .insert(inviteCodes)
+      .values({ ...invite, code: generateInviteCode() })
+      .onConflictDoNothing()
+      .returning();
+    // No row means that the generated code already exists.
+    return row ?? this.insertRandomInvite(invite);
+  }
+
+  async findUsableInvite(
+    code: string,
+    now: Date,
+  ): Promise<{ code: string; staffId: string | null; businessName: string | null } | undefined> {
+    const [invite] = await this.database
+      .select({
+        code: inviteCodes.code,
+        staffId: inviteCodes.staffId,
+        businessName: businesses.name,
+      })
+      .from(inviteCodes)
+      .leftJoin(businesses, eq(businesses.id, inviteCodes.issuerBusinessId))
+      .where(isUsableCode(code, now));
+    return invite;
+  }
+
+  /** Atomic: of several concurrent calls for one code, only one returns the invite. */
+  async markInviteUsed(
+    code: string,
+    usedBy: string,
+    now: Date,
+  ): Promise<InviteCodeRow | undefined> {
+    const [invite] = await this.database
+      .update(inviteCodes)
+      .set({ usedBy, usedAt: now })
+      .where(isUsableCode(code, now))
+      .returning();
+    return invite;
+  }
+
+  listUserInvites(userId: string): Promise<InviteCodeRow[]> {
+    return this.database
+      .select()
+      .from(inviteCodes)
+      .where(eq(inviteCodes.issuerUserId, userId))
+      .orderBy(inviteCodes.createdAt, inviteCodes.code);
+  }
+
+  listUnusedBusinessInvites(businessId: string): Promise<InviteCodeRow[]> {
+    return this.database
+      .select()
+      .from(inviteCodes)
+      .where(and(isCustomerInviteOf(businessId), isNull(inviteCodes.usedAt)))
+      .orderBy(desc(inviteCodes.createdAt), inviteCodes.code)
+      .limit(LIMITS.pageSize);
+  }
+
+  async countUsedBusinessInvites(businessId: string): Promise<number> {
+    return await this.database.$count(
+      inviteCodes,
+      and(isCustomerInviteOf(businessId), isNotNull(inviteCodes.usedAt)),
+    );
+  }
+}

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import { cardSchema, payOutcomeSchema } from '../cards/cards.schemas.js';
+import { chargeSchema } from '../charges/charges.schemas.js';
+
+export const paymentResultSchema = z
+  .object({
+    outcome: payOutcomeSchema,
+    card: cardSchema.describe('The card immediately after this payment.'),
+    charge: chargeSchema,
+    staffName: z.string(),
+    hasRedeemedReward: z.boolean(),
+    earnedCapCents: z.int().nullable(),
+  })
+  .meta({ id: 'PaymentResult' });
+export type PaymentResult = z.infer<typeof paymentResultSchema>;

@@ -1,0 +1,43 @@
+import sharp, { type Sharp } from 'sharp';
+import { LIMITS } from '../http/limits.js';
+import { ProblemError } from '../http/problem.js';
+
+export const PHOTO_SIZES = ['full', 'thumbnail'] as const;
+export type PhotoSize = (typeof PHOTO_SIZES)[number];
+
+/** The length of the longest edge in pixels, for each size. */
+export type PhotoDimensions = Record<PhotoSize, number>;
+export const AVATAR_DIMENSIONS: PhotoDimensions = { full: 512, thumbnail: 192 };
+export const GALLERY_DIMENSIONS: PhotoDimensions = { full: 1600, thumbnail: 720 };
+
+// Uploads are untrusted, so only the decoders of photo formats are enabled.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
+});
+
+function resizeToWebp(image: Sharp, edgePixels: number): Promise<Buffer> {
+  return image
+    .resize(edgePixels, edgePixels, { fit: 'inside', withoutEnlargement: true })
+    .webp()
+    .toBuffer();
+}
+
+/** Re-encodes an upload upright and without metadata. */
+export async function encodePhoto(
+  upload: Buffer,
+  dimensions: PhotoDimensions,
+): Promise<Record<PhotoSize, Buffer>> {
+  try {
+    const full = await resizeToWebp(
+      sharp(upload, { limitInputPixels: LIMITS.photoPixels, autoOrient: true }),
+      dimensions.full,
+    );
+    return { full, thumbnail: await resizeToWebp(sharp(full), dimensions.thumbnail) };
+  } catch {
+    throw new ProblemError(
+      'photo_invalid',
+      `file must be a JPEG, PNG or WebP image of at most ${LIMITS.photoPixels} pixels`,
+    );
+  }
+}
