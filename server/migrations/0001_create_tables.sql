@@ -4,6 +4,8 @@ CREATE TYPE "public"."card_status" AS ENUM('active', 'expired');--> statement-br
 CREATE TYPE "public"."charge_status" AS ENUM('pending', 'paid', 'cancelled', 'voided');--> statement-breakpoint
 CREATE TYPE "public"."pay_outcome" AS ENUM('reward_redeemed', 'below_minimum', 'already_counted_today', 'reward_earned', 'visit_added');--> statement-breakpoint
 CREATE TYPE "public"."reward_status" AS ENUM('available', 'redeemed', 'expired', 'voided');--> statement-breakpoint
+CREATE TYPE "public"."notification_side" AS ENUM('customer', 'business');--> statement-breakpoint
+CREATE TYPE "public"."notification_type" AS ENUM('booking_created', 'booking_moved', 'booking_cancelled', 'charge_voided', 'booking_reminder', 'card_expiry');--> statement-breakpoint
 CREATE TYPE "public"."identity_kind" AS ENUM('email', 'phone');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('customer', 'owner', 'staff');--> statement-breakpoint
 CREATE TABLE "bookings" (
@@ -168,6 +170,20 @@ CREATE TABLE "visits" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	"side" "notification_side" NOT NULL,
+	"type" "notification_type" NOT NULL,
+	"business_id" uuid NOT NULL,
+	"booking_id" uuid,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"named_person_ids" uuid[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "photos" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"full" "bytea" NOT NULL,
@@ -255,6 +271,9 @@ ALTER TABLE "rewards" ADD CONSTRAINT "rewards_earned_by_charge_id_charges_id_fk"
 ALTER TABLE "visits" ADD CONSTRAINT "visits_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_charge_id_charges_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."charges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_members" ADD CONSTRAINT "staff_members_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_members" ADD CONSTRAINT "staff_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_identities" ADD CONSTRAINT "user_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -290,6 +309,9 @@ CREATE INDEX "rewards_customer_id_business_id_index" ON "rewards" USING btree ("
 CREATE INDEX "rewards_business_id_index" ON "rewards" USING btree ("business_id") WHERE status = 'available';--> statement-breakpoint
 CREATE UNIQUE INDEX "visits_charge_id_index" ON "visits" USING btree ("charge_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "visits_business_id_customer_id_local_date_index" ON "visits" USING btree ("business_id","customer_id","local_date") WHERE counted;--> statement-breakpoint
+CREATE INDEX "notifications_recipient_id_side_created_at_id_index" ON "notifications" USING btree ("recipient_id","side","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_recipient_id_side_index" ON "notifications" USING btree ("recipient_id","side") WHERE read_at IS NULL;--> statement-breakpoint
+CREATE INDEX "notifications_named_person_ids_index" ON "notifications" USING gin ("named_person_ids");--> statement-breakpoint
 CREATE INDEX "staff_members_business_id_position_index" ON "staff_members" USING btree ("business_id","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "staff_members_user_id_business_id_index" ON "staff_members" USING btree ("user_id","business_id");--> statement-breakpoint
 CREATE INDEX "user_identities_user_id_index" ON "user_identities" USING btree ("user_id");--> statement-breakpoint

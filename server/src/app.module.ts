@@ -13,6 +13,7 @@ import { HealthController } from './health/health.controller.js';
 import { InvitesModule } from './invites/invites.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
 import { AppLogger } from './logging/app-logger.js';
+import { NotificationsModule } from './notifications/notifications.module.js';
 import { PaymentsModule } from './payments/payments.module.js';
 import { PhotosModule } from './photos/photos.module.js';
 import type { PushSender } from './realtime/push-sender.js';
@@ -42,6 +43,7 @@ export interface ServerDependencies {
     DatabaseModule,
     InvitesModule,
     JobsModule,
+    NotificationsModule,
     PaymentsModule,
     PhotosModule,
   ],

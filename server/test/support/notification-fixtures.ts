@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import {
+  type BusinessNotificationInput,
+  type CustomerNotificationInput,
+  NotificationsService,
+} from '../../src/notifications/notifications.service.js';
+import type { BusinessFixture } from './fixtures.js';
+import type { LoyaltyFixture } from './loyalty-fixtures.js';
+import type { TestServer } from './test-server.js';
+
+export function notifyCustomer(
+  server: TestServer,
+  { business, customer }: LoyaltyFixture,
+  fields: Partial<CustomerNotificationInput> = {},
+) {
+  return server.app.get(NotificationsService).notifyCustomer({
+    type: 'charge_voided',
+    businessId: business.id,
+    customerId: customer.id,
+    title: 'Payment voided',
+    body: 'Northside Barbers voided your $25.00 payment.',
+    ...fields,
+  });
+}
+
+export function notifyBusiness(
+  server: TestServer,
+  business: BusinessFixture,
+  fields: Partial<BusinessNotificationInput> = {},
+) {
+  return server.app.get(NotificationsService).notifyBusiness({
+    type: 'booking_created',
+    businessId: business.id,
+    staffIds: [business.ownerStaffId],
+    clientId: null,
+    actorUserId: randomUUID(),
+    title: 'New booking',
+    body: 'Classic cut at 10:00.',
+    ...fields,
+  });
+}
