@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { requireBody } from '../../dev/api-client.js';
+import type { DevAccount } from '../../dev/dev-accounts.js';
 import {
   type BusinessNotificationInput,
   type CustomerNotificationInput,
@@ -38,4 +40,8 @@ export function notifyBusiness(
     body: 'Classic cut at 10:00.',
     ...fields,
   });
+}
+
+export async function listNotifications(user: DevAccount, query: { businessId?: string } = {}) {
+  return (await requireBody(user.api.get('/notifications', query))).items;
 }
