@@ -61,6 +61,7 @@ CREATE TABLE "services" (
 CREATE TABLE "business_customers" (
 	"business_id" uuid NOT NULL,
 	"customer_id" uuid NOT NULL,
+	"search_name" text,
 	CONSTRAINT "business_customers_business_id_customer_id_pk" PRIMARY KEY("business_id","customer_id")
 );
 --> statement-breakpoint
@@ -72,7 +73,8 @@ CREATE TABLE "client_notes" (
 	"text" text NOT NULL,
 	"author_staff_id" uuid NOT NULL,
 	"request_hash" text NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "contacts" (
@@ -288,10 +290,11 @@ CREATE INDEX "businesses_location_index" ON "businesses" USING gist ("location")
 CREATE INDEX "businesses_category_location_index" ON "businesses" USING gist ("category","location") WHERE closed_at IS NULL;--> statement-breakpoint
 CREATE INDEX "businesses_search_name_id_index" ON "businesses" USING btree ("search_name","id") WHERE closed_at IS NULL;--> statement-breakpoint
 CREATE INDEX "services_business_id_position_index" ON "services" USING btree ("business_id","position");--> statement-breakpoint
+CREATE INDEX "business_customers_business_id_search_name_customer_id_index" ON "business_customers" USING btree ("business_id","search_name","customer_id");--> statement-breakpoint
 CREATE INDEX "business_customers_customer_id_index" ON "business_customers" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "client_notes_customer_id_business_id_index" ON "client_notes" USING btree ("customer_id","business_id");--> statement-breakpoint
 CREATE INDEX "client_notes_contact_id_index" ON "client_notes" USING btree ("contact_id");--> statement-breakpoint
-CREATE INDEX "contacts_business_id_search_name_id_index" ON "contacts" USING btree ("business_id","search_name","id");--> statement-breakpoint
+CREATE INDEX "contacts_business_id_search_name_id_index" ON "contacts" USING btree ("business_id","search_name","id") WHERE deleted_at IS NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX "contacts_business_id_phone_index" ON "contacts" USING btree ("business_id","phone");--> statement-breakpoint
 CREATE INDEX "invite_codes_issuer_user_id_index" ON "invite_codes" USING btree ("issuer_user_id");--> statement-breakpoint
 CREATE INDEX "invite_codes_issuer_business_id_created_at_index" ON "invite_codes" USING btree ("issuer_business_id","created_at");--> statement-breakpoint

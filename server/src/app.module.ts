@@ -7,7 +7,9 @@ import { BookingsModule } from './bookings/bookings.module.js';
 import { BusinessesModule } from './businesses/businesses.module.js';
 import { CardsModule } from './cards/cards.module.js';
 import { ChargesModule } from './charges/charges.module.js';
+import { ClientsModule } from './clients/clients.module.js';
 import { Config } from './config/config.js';
+import { ContactsModule } from './contacts/contacts.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { HealthController } from './health/health.controller.js';
 import { InvitesModule } from './invites/invites.module.js';
@@ -40,6 +42,8 @@ export interface ServerDependencies {
     BusinessesModule,
     CardsModule,
     ChargesModule,
+    ClientsModule,
+    ContactsModule,
     DatabaseModule,
     InvitesModule,
     JobsModule,

@@ -19,6 +19,7 @@ type ResourceTag =
   | 'cards'
   | 'charges'
   | 'clients'
+  | 'contacts'
   | 'favourites'
   | 'invites'
   | 'notes'

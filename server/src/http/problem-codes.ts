@@ -40,6 +40,18 @@ export const PROBLEM_STATUSES = {
 
   // Team, clients and sales
   staff_inactive: 422,
+  staff_has_bookings: 422,
+  staff_has_app: 422,
+  team_full: 422,
+  already_member: 422,
+  owner_cannot_leave: 422,
+  not_team_invite: 422,
+  contact_duplicate: 422,
+  contact_has_bookings: 422,
+  import_not_utf8: 422,
+  import_malformed: 422,
+  import_name_column_missing: 422,
+  import_too_many_rows: 422,
 } as const;
 
 export type ProblemCode = keyof typeof PROBLEM_STATUSES;

@@ -24,9 +24,18 @@ export const customerIdColumn = {
 /** One row for each user with a visit or booking at a business. */
 export const businessCustomers = pgTable(
   'business_customers',
-  { ...businessIdColumn, ...customerIdColumn },
+  {
+    ...businessIdColumn,
+    ...customerIdColumn,
+    /**
+     * The user's `searchName`, or null once the account is deleted. Triggers in the SQL migrations
+     * maintain this copy, which lets one index sort and search a business's customers.
+     */
+    searchName: text(),
+  },
   (table) => [
     primaryKey({ columns: [table.businessId, table.customerId] }),
+    index().on(table.businessId, table.searchName, table.customerId),
     index().on(table.customerId),
   ],
 );
@@ -58,7 +67,9 @@ export const contacts = pgTable(
     deletedAt: timestamp(INSTANT),
   },
   (table) => [
-    index().on(table.businessId, table.searchName, table.id),
+    index()
+      .on(table.businessId, table.searchName, table.id)
+      .where(sql`deleted_at IS NULL`),
     uniqueIndex().on(table.businessId, table.phone),
   ],
 );
@@ -76,6 +87,10 @@ export const clientNotes = pgTable(
       .references(() => staffMembers.id),
     ...requestHashColumn,
     ...createdAtColumn,
+    editedAt: timestamp(INSTANT),
   },
   (table) => [index().on(table.customerId, table.businessId), index().on(table.contactId)],
 );
+
+export type ContactRow = typeof contacts.$inferSelect;
+export type ClientNoteRow = typeof clientNotes.$inferSelect;

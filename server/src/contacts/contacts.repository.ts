@@ -1,0 +1,80 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { Database } from '../database/database.js';
+import { getOnlyRow } from '../database/query-helpers.js';
+import { clientNotes, type ContactRow, contacts } from '../database/tables/clients.js';
+import { createNotFoundError } from '../http/problem.js';
+
+export type NewContact = typeof contacts.$inferInsert;
+type ContactChanges = Partial<Omit<NewContact, 'id' | 'businessId' | 'createdAt'>>;
+
+const DELETED_CONTACT_NAME = 'Deleted contact';
+
+function isContactOf(businessId: string, contactId: string): SQL | undefined {
+  return and(
+    eq(contacts.id, contactId),
+    eq(contacts.businessId, businessId),
+    isNull(contacts.deletedAt),
+  );
+}
+
+@Injectable()
+export class ContactsRepository {
+  constructor(private readonly database: Database) {}
+
+  /** When the id exists, in any business, returns that row unchanged. */
+  async insertOrGetContact(contact: NewContact): Promise<ContactRow> {
+    const [inserted] = await this.database
+      .insert(contacts)
+      .values(contact)
+      .onConflictDoNothing({ target: contacts.id })
+      .returning();
+    return (
+      inserted ??
+      getOnlyRow(await this.database.select().from(contacts).where(eq(contacts.id, contact.id)))
+    );
+  }
+
+  async findContactByPhone(businessId: string, phone: string): Promise<ContactRow | undefined> {
+    const [contact] = await this.database
+      .select()
+      .from(contacts)
+      .where(and(eq(contacts.businessId, businessId), eq(contacts.phone, phone)));
+    return contact;
+  }
+
+  async getContact(businessId: string, contactId: string): Promise<ContactRow> {
+    const [contact] = await this.database
+      .select()
+      .from(contacts)
+      .where(isContactOf(businessId, contactId));
+    if (!contact) throw createNotFoundError('contactId', contactId);
+    return contact;
+  }
+
+  async updateContact(
+    businessId: string,
+    contactId: string,
+    changes: ContactChanges,
+  ): Promise<ContactRow> {
+    const [contact] = await this.database
+      .update(contacts)
+      .set(changes)
+      .where(isContactOf(businessId, contactId))
+      .returning();
+    if (!contact) throw createNotFoundError('contactId', contactId);
+    return contact;
+  }
+
+  /** Keeps the row for its sales and bookings. `requestHash` goes too: it derives from the phone. */
+  async eraseContact(businessId: string, contactId: string, deletedAt: Date): Promise<void> {
+    await this.updateContact(businessId, contactId, {
+      name: DELETED_CONTACT_NAME,
+      phone: null,
+      notes: null,
+      requestHash: '',
+      deletedAt,
+    });
+    await this.database.delete(clientNotes).where(eq(clientNotes.contactId, contactId));
+  }
+}
