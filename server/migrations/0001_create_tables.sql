@@ -8,6 +8,7 @@ CREATE TYPE "public"."notification_side" AS ENUM('customer', 'business');--> sta
 CREATE TYPE "public"."notification_type" AS ENUM('booking_created', 'booking_moved', 'booking_cancelled', 'charge_voided', 'booking_reminder', 'card_expiry');--> statement-breakpoint
 CREATE TYPE "public"."identity_kind" AS ENUM('email', 'phone');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('customer', 'owner', 'staff');--> statement-breakpoint
+CREATE SEQUENCE "public"."payment_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
 CREATE TABLE "bookings" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -131,11 +132,13 @@ CREATE TABLE "charges" (
 	"staff_id" uuid NOT NULL,
 	"entered_by_staff_id" uuid NOT NULL,
 	"services" jsonb NOT NULL,
+	"services_hash" uuid GENERATED ALWAYS AS (md5(services::text)::uuid) STORED NOT NULL,
 	"subtotal_cents" integer NOT NULL,
 	"discount_cents" integer NOT NULL,
 	"amount_cents" integer NOT NULL,
 	"reward_id" uuid,
 	"booking_id" uuid,
+	"booking_status_before" "booking_status",
 	"status" charge_status NOT NULL,
 	"customer_id" uuid,
 	"contact_id" uuid,
@@ -146,6 +149,7 @@ CREATE TABLE "charges" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	"paid_at" timestamp (3) with time zone,
+	"payment_number" bigint,
 	"voided_at" timestamp (3) with time zone,
 	"voided_by_staff_id" uuid,
 	CONSTRAINT "charges_amount" CHECK (amount_cents = subtotal_cents - discount_cents AND amount_cents >= 0)
@@ -301,7 +305,7 @@ CREATE INDEX "invite_codes_issuer_business_id_created_at_index" ON "invite_codes
 CREATE INDEX "invite_codes_staff_id_index" ON "invite_codes" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "cards_business_id_index" ON "cards" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "cards_expires_at_index" ON "cards" USING btree ("expires_at") WHERE status = 'active';--> statement-breakpoint
-CREATE INDEX "charges_business_id_paid_at_index" ON "charges" USING btree ("business_id","paid_at") WHERE paid_at IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "charges_sales_index" ON "charges" USING btree ("business_id","paid_at","status","staff_id","services_hash","amount_cents","discount_cents") WHERE paid_at IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "charges_business_id_created_at_index" ON "charges" USING btree ("business_id","created_at") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "charges_customer_id_business_id_paid_at_index" ON "charges" USING btree ("customer_id","business_id","paid_at");--> statement-breakpoint
 CREATE INDEX "charges_contact_id_paid_at_index" ON "charges" USING btree ("contact_id","paid_at") WHERE contact_id IS NOT NULL;--> statement-breakpoint

@@ -20,6 +20,7 @@ import { PaymentsModule } from './payments/payments.module.js';
 import { PhotosModule } from './photos/photos.module.js';
 import type { PushSender } from './realtime/push-sender.js';
 import { RealtimeModule } from './realtime/realtime.module.js';
+import { SalesModule } from './sales/sales.module.js';
 import { Clock } from './time/clock.js';
 
 /** What an entry point supplies. */
@@ -50,6 +51,7 @@ export interface ServerDependencies {
     NotificationsModule,
     PaymentsModule,
     PhotosModule,
+    SalesModule,
   ],
   controllers: [HealthController],
 })

@@ -24,4 +24,11 @@ export class BookingCheckoutRepository {
       .set({ status: 'done' })
       .where(and(eq(bookings.id, bookingId), inArray(bookings.status, ['booked', 'rescheduled'])));
   }
+
+  async reopenDoneBooking(bookingId: string, status: 'booked' | 'rescheduled'): Promise<void> {
+    await this.database
+      .update(bookings)
+      .set({ status })
+      .where(and(eq(bookings.id, bookingId), eq(bookings.status, 'done')));
+  }
 }

@@ -1,10 +1,16 @@
 import { Injectable } from '@nestjs/common';
 import { ClientLinksRepository } from '../clients/client-links.repository.js';
+import type { ChargeRow } from '../database/tables/loyalty.js';
 import { ProblemError } from '../http/problem.js';
 import { formatLocalDate } from '../time/zoned-time.js';
-import type { StoredCard, ZonedBusinessLabel } from './card-mappers.js';
+import {
+  fromCardSnapshot,
+  getEarnedReward,
+  type StoredCard,
+  type ZonedBusinessLabel,
+} from './card-mappers.js';
 import { type CardKey, CardsRepository } from './cards.repository.js';
-import { applyVisit, isCardExpired, type PayOutcome } from './loyalty-rules.js';
+import { applyExpiry, applyVisit, isCardExpired, type PayOutcome } from './loyalty-rules.js';
 import { RewardsRepository } from './rewards.repository.js';
 import { VisitsRepository } from './visits.repository.js';
 
@@ -64,6 +70,26 @@ export class CardLedgerService {
     if (payment.amountCents === 0)
       return { outcome: 'reward_redeemed', cardBefore, cardAfter: card };
     return { cardBefore, ...(await this.recordVisit(key, card, payment)) };
+  }
+
+  /** Reverses `charge`, which must be the customer's latest payment at the business. */
+  async reversePayment(key: CardKey, charge: ChargeRow, now: Date): Promise<void> {
+    const card = await this.cards.lockCard(key);
+    await this.visits.deleteVisit(charge.id);
+    // Deleting an account erases its cards, and nothing may bring one back.
+    if (!card) return;
+    if (!charge.cardBefore) {
+      await this.cards.deleteCard(key);
+      await this.clientLinks.unlinkCustomerWithoutBookings(key.businessId, key.customerId);
+      return;
+    }
+
+    const earnedReward = getEarnedReward(charge);
+    if (earnedReward) await this.rewards.updateRewardStatus(earnedReward.id, 'voided');
+    if (charge.rewardId) await this.rewards.updateRewardStatus(charge.rewardId, 'available');
+    const state = applyExpiry(fromCardSnapshot(charge.cardBefore).state, now);
+    await this.cards.saveCard(key, state);
+    if (state.status === 'expired') await this.rewards.expireRewards(key);
   }
 
   private async recordVisit(

@@ -1,4 +1,5 @@
 import type { BusinessLabel } from '../businesses/businesses.schemas.js';
+import type { ChargeRow } from '../database/tables/loyalty.js';
 import { formatZonedInstant } from '../time/zoned-time.js';
 import type { Card } from './cards.schemas.js';
 import { applyExpiry, type CardSnapshot, type CardState } from './loyalty-rules.js';
@@ -43,4 +44,11 @@ export function fromCardSnapshot({ rewards, ...state }: CardSnapshot): StoredCar
     },
     rewards,
   };
+}
+
+export function getEarnedReward({
+  outcome,
+  cardAfter,
+}: ChargeRow): StoredCard['rewards'][number] | undefined {
+  return outcome === 'reward_earned' ? cardAfter?.rewards.at(-1) : undefined;
 }

@@ -101,6 +101,12 @@ export class CardsRepository {
     await this.upsertCard.execute({ ...key, ...state });
   }
 
+  async deleteCard({ businessId, customerId }: CardKey): Promise<void> {
+    await this.database
+      .delete(cards)
+      .where(and(eq(cards.customerId, customerId), eq(cards.businessId, businessId)));
+  }
+
   /** Expires up to `batchSize` cards with their rewards, and returns how many cards it expired. */
   async expireCardBatch(now: Date, batchSize: number): Promise<number> {
     const { rowCount } = await this.database.execute(sql`

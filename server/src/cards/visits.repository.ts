@@ -54,6 +54,10 @@ export class VisitsRepository {
     await this.insertVisitStatement.execute(visit);
   }
 
+  async deleteVisit(chargeId: string): Promise<void> {
+    await this.database.delete(visits).where(eq(visits.chargeId, chargeId));
+  }
+
   /** Reads charges rather than visits, because a fully redeemed reward has no visit. */
   listHistory(
     { businessId, customerId }: CardKey,

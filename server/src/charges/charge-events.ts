@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { BookingCheckoutRepository } from '../bookings/booking-checkout.repository.js';
 import type { ChargeRow } from '../database/tables/loyalty.js';
 import { RealtimeGateway } from '../realtime/realtime.gateway.js';
+import { ChargesRepository } from './charges.repository.js';
 
 type ChargeIds = Pick<ChargeRow, 'id' | 'businessId'>;
 
@@ -9,6 +10,7 @@ type ChargeIds = Pick<ChargeRow, 'id' | 'businessId'>;
 @Injectable()
 export class ChargeEvents {
   constructor(
+    private readonly charges: ChargesRepository,
     private readonly bookings: BookingCheckoutRepository,
     private readonly realtime: RealtimeGateway,
   ) {}
@@ -28,7 +30,22 @@ export class ChargeEvents {
       chargeId: id,
     });
     if (!bookingId) return;
+    await this.charges.saveBookingStatusBefore(id);
     await this.bookings.markBookingDone(bookingId);
+    this.emitBookingChanged(businessId, bookingId);
+  }
+
+  /** Reopens the booking if the payment marked it done, so that it can be charged again. */
+  async handleChargeVoided(charge: ChargeRow): Promise<void> {
+    const { businessId, bookingId, bookingStatusBefore } = charge;
+    this.handleChargeChanged(charge);
+    if (!bookingId) return;
+    if (bookingStatusBefore === 'booked' || bookingStatusBefore === 'rescheduled')
+      await this.bookings.reopenDoneBooking(bookingId, bookingStatusBefore);
+    this.emitBookingChanged(businessId, bookingId);
+  }
+
+  private emitBookingChanged(businessId: string, bookingId: string): void {
     this.realtime.emitAfterCommit([`business:${businessId}`], 'booking:changed', {
       bookingId,
       businessId,

@@ -11,6 +11,7 @@ import { ChargePresenter } from './charge-presenter.js';
 import { ChargesController } from './charges.controller.js';
 import { ChargesRepository } from './charges.repository.js';
 import { ChargesService } from './charges.service.js';
+import { UnpaidChargesService } from './unpaid-charges.service.js';
 
 @Module({
   imports: [
@@ -22,7 +23,14 @@ import { ChargesService } from './charges.service.js';
     UsersModule,
   ],
   controllers: [ChargesController],
-  providers: [ChargeDraftService, ChargeEvents, ChargePresenter, ChargesRepository, ChargesService],
+  providers: [
+    ChargeDraftService,
+    ChargeEvents,
+    ChargePresenter,
+    ChargesRepository,
+    ChargesService,
+    UnpaidChargesService,
+  ],
   exports: [ChargeEvents, ChargePresenter, ChargesRepository],
 })
 export class ChargesModule {}

@@ -1,12 +1,15 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNull, ne, or, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, ne, or, sql } from 'drizzle-orm';
 import { businessLabelColumns } from '../businesses/businesses.repository.js';
 import type { ZonedBusinessLabel } from '../cards/card-mappers.js';
 import { Database } from '../database/database.js';
+import { isBeforeKey } from '../database/query-helpers.js';
 import { businesses } from '../database/tables/businesses.js';
 import { contacts, customerProfiles } from '../database/tables/clients.js';
 import { type ChargeRow, charges } from '../database/tables/loyalty.js';
 import { staffMembers } from '../database/tables/staff.js';
+import type { InstantKey, PageQuery } from '../http/pagination.js';
+import { createNotFoundError } from '../http/problem.js';
 
 export type NewCharge = typeof charges.$inferInsert;
 
@@ -32,28 +35,29 @@ const chargeRecordColumns = {
   staffName: staffMembers.displayName,
 };
 
+const chargeWithClientColumns = {
+  ...chargeRecordColumns,
+  customerName: customerProfiles.name,
+  customerPhotoId: customerProfiles.photoId,
+  contactName: contacts.name,
+};
+
+export const joinsChargeCustomer = and(
+  eq(customerProfiles.businessId, charges.businessId),
+  eq(customerProfiles.id, charges.customerId),
+);
+
 const hasChargeId = eq(charges.id, sql.placeholder('chargeId'));
 const joinsOpenBusiness = and(eq(businesses.id, charges.businessId), isNull(businesses.closedAt));
 
 @Injectable()
 export class ChargesRepository {
   private readonly selectCharge = this.database
-    .select({
-      ...chargeRecordColumns,
-      customerName: customerProfiles.name,
-      customerPhotoId: customerProfiles.photoId,
-      contactName: contacts.name,
-    })
+    .select(chargeWithClientColumns)
     .from(charges)
     .innerJoin(businesses, joinsOpenBusiness)
     .innerJoin(staffMembers, eq(staffMembers.id, charges.staffId))
-    .leftJoin(
-      customerProfiles,
-      and(
-        eq(customerProfiles.businessId, charges.businessId),
-        eq(customerProfiles.id, charges.customerId),
-      ),
-    )
+    .leftJoin(customerProfiles, joinsChargeCustomer)
     .leftJoin(contacts, eq(contacts.id, charges.contactId))
     .where(hasChargeId)
     .prepare('select_charge');
@@ -76,6 +80,7 @@ export class ChargesRepository {
       cardBefore: sql`${sql.placeholder('cardBefore')}`,
       cardAfter: sql`${sql.placeholder('cardAfter')}`,
       paidAt: sql`${sql.placeholder('paidAt')}`,
+      paymentNumber: sql`nextval('payment_numbers')`,
     })
     .where(hasChargeId)
     .prepare('update_paid_charge');
@@ -92,24 +97,64 @@ export class ChargesRepository {
     return record;
   }
 
-  async lockCharge(chargeId: string): Promise<ChargeRecord | undefined> {
-    const [record] = await this.selectChargeForUpdate.execute({ chargeId });
+  async getCharge(chargeId: string): Promise<ChargeRecordWithClient> {
+    const record = await this.findCharge(chargeId);
+    if (!record) throw createNotFoundError('chargeId', chargeId);
     return record;
+  }
+
+  async lockCharge(chargeId: string): Promise<ChargeRecord> {
+    const [record] = await this.selectChargeForUpdate.execute({ chargeId });
+    if (!record) throw createNotFoundError('chargeId', chargeId);
+    return record;
+  }
+
+  /** Includes expired charges, whose stored status is still `pending`. */
+  listUnpaidCharges(
+    businessId: string,
+    { cursor, limit }: PageQuery<InstantKey>,
+  ): Promise<ChargeRecordWithClient[]> {
+    return this.database
+      .select(chargeWithClientColumns)
+      .from(charges)
+      .innerJoin(businesses, joinsOpenBusiness)
+      .innerJoin(staffMembers, eq(staffMembers.id, charges.staffId))
+      .leftJoin(customerProfiles, joinsChargeCustomer)
+      .leftJoin(contacts, eq(contacts.id, charges.contactId))
+      .where(
+        and(
+          eq(charges.businessId, businessId),
+          eq(charges.status, 'pending'),
+          isBeforeKey(charges.createdAt, charges.id, cursor),
+        ),
+      )
+      .orderBy(desc(charges.createdAt), desc(charges.id))
+      .limit(limit + 1);
   }
 
   async markChargePaid(chargeId: string, fields: PaidFields): Promise<void> {
     await this.updatePaidCharge.execute({ chargeId, ...fields });
   }
 
-  async markChargeCancelled(chargeId: string): Promise<void> {
+  async updateCharge(chargeId: string, changes: Partial<NewCharge>): Promise<void> {
+    await this.database.update(charges).set(changes).where(eq(charges.id, chargeId));
+  }
+
+  async saveBookingStatusBefore(chargeId: string): Promise<void> {
     await this.database
       .update(charges)
-      .set({ status: 'cancelled' })
+      .set({
+        bookingStatusBefore: sql`(SELECT status FROM bookings WHERE id = charges.booking_id)`,
+      })
       .where(eq(charges.id, chargeId));
   }
 
   /** Cancels the other pending charges for the reward or booking of `charge`, and returns their ids. */
-  async cancelSupersededCharges({ id, rewardId, bookingId }: NewCharge): Promise<string[]> {
+  async cancelSupersededCharges({
+    id,
+    rewardId,
+    bookingId,
+  }: Pick<NewCharge, 'id' | 'rewardId' | 'bookingId'>): Promise<string[]> {
     const isSuperseded = or(
       rewardId ? eq(charges.rewardId, rewardId) : undefined,
       bookingId ? eq(charges.bookingId, bookingId) : undefined,

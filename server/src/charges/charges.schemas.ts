@@ -4,6 +4,7 @@ import { payOutcomeSchema } from '../cards/cards.schemas.js';
 import { createIdListSchema, idSchema } from '../http/input-schemas.js';
 import { LIMITS } from '../http/limits.js';
 import { idOutput, instantOutput, personSchema } from '../http/output-schemas.js';
+import { createPageQuerySchema, createPageSchema, instantKeySchema } from '../http/pagination.js';
 
 export const createChargeSchema = z
   .object({
@@ -30,6 +31,14 @@ export const createChargeSchema = z
     'at most one of rewardId, contactId and isWalkIn is allowed',
   );
 export type CreateChargeRequest = z.infer<typeof createChargeSchema>;
+
+export const recordChargeSchema = z.object({
+  contactId: idSchema.optional().describe('Without it, the charge is recorded as a walk-in.'),
+});
+export type RecordChargeRequest = z.infer<typeof recordChargeSchema>;
+
+export const unpaidChargesQuerySchema = createPageQuerySchema(instantKeySchema);
+export type UnpaidChargesQuery = z.infer<typeof unpaidChargesQuerySchema>;
 
 const chargeStatusSchema = z
   .enum(['pending', 'paid', 'expired', 'cancelled', 'voided'])
@@ -70,3 +79,5 @@ export const chargeSchema = z
   })
   .meta({ id: 'Charge' });
 export type Charge = z.infer<typeof chargeSchema>;
+
+export const chargePageSchema = createPageSchema(chargeSchema);

@@ -4,12 +4,11 @@ import type { SessionUser } from '../access/principals.js';
 import { CardLedgerService } from '../cards/card-ledger.service.js';
 import { TransactionManager } from '../database/transaction-manager.js';
 import { assertSameRequest, hashRequest } from '../http/idempotency.js';
-import { createNotFoundError, ProblemError } from '../http/problem.js';
+import { ProblemError } from '../http/problem.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { ChargeDraftService } from './charge-draft.service.js';
 import { ChargeEvents } from './charge-events.js';
 import { ChargePresenter } from './charge-presenter.js';
-import { createNotPendingError } from './charge-status.js';
 import {
   type ChargeRecordWithClient,
   ChargesRepository,
@@ -45,26 +44,11 @@ export class ChargesService {
   }
 
   async getCharge(user: SessionUser, chargeId: string): Promise<Charge> {
-    const record = await this.getRecord(chargeId);
+    const record = await this.repository.getCharge(chargeId);
     const member = await this.memberships.findMember(user.id, record.business.id);
     return member?.permissions.includes('charge')
       ? this.presenter.toStaffCharge(record)
       : this.presenter.toScannerCharge(record);
-  }
-
-  /** Cancelling a cancelled charge succeeds. */
-  cancelCharge(user: SessionUser, chargeId: string): Promise<Charge> {
-    return this.transactions.runInTransaction(async () => {
-      const record = await this.repository.lockCharge(chargeId);
-      if (!record) throw createNotFoundError('chargeId', chargeId);
-      await this.memberships.authorizeMember(user.id, record.business.id, 'charge');
-
-      const { status } = record.charge;
-      if (status === 'paid' || status === 'voided') throw createNotPendingError(chargeId, status);
-      await this.repository.markChargeCancelled(chargeId);
-      this.events.handleChargeChanged(record.charge);
-      return this.presenter.toStaffCharge(await this.getRecord(chargeId));
-    });
   }
 
   private storeCharge(charge: NewCharge): Promise<ChargeRecordWithClient> {
@@ -97,11 +81,5 @@ export class ChargesService {
       else this.events.handleChargeChanged(charge);
       return record;
     });
-  }
-
-  private async getRecord(chargeId: string): Promise<ChargeRecordWithClient> {
-    const record = await this.repository.findCharge(chargeId);
-    if (!record) throw createNotFoundError('chargeId', chargeId);
-    return record;
   }
 }

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { Database } from '../database/database.js';
 import { businessCustomers, contacts } from '../database/tables/clients.js';
 import { createNotFoundError } from '../http/problem.js';
@@ -15,6 +15,19 @@ export class ClientLinksRepository {
       .insert(businessCustomers)
       .values({ businessId, customerId })
       .onConflictDoNothing();
+  }
+
+  /** Hides the customer again after their only visit is voided, unless they have a booking. */
+  async unlinkCustomerWithoutBookings(businessId: string, customerId: string): Promise<void> {
+    await this.database
+      .delete(businessCustomers)
+      .where(
+        and(
+          eq(businessCustomers.businessId, businessId),
+          eq(businessCustomers.customerId, customerId),
+          sql`NOT EXISTS (SELECT FROM bookings WHERE business_id = ${businessId} AND customer_id = ${customerId})`,
+        ),
+      );
   }
 
   async assertContactExists(businessId: string, contactId: string): Promise<void> {

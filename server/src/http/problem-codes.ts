@@ -34,6 +34,9 @@ export const PROBLEM_STATUSES = {
   reward_unavailable: 422,
   booking_not_chargeable: 422,
   booking_already_charged: 422,
+  charge_not_paid: 422,
+  charge_not_latest: 422,
+  void_period_expired: 422,
 
   // Bookings and schedules
   slot_taken: 409,

@@ -2,14 +2,19 @@ import { Injectable } from '@nestjs/common';
 import { MembershipsService } from '../access/memberships.service.js';
 import { requireName, type SessionUser } from '../access/principals.js';
 import { CardLedgerService } from '../cards/card-ledger.service.js';
-import { fromCardSnapshot, toCard, toCardSnapshot } from '../cards/card-mappers.js';
+import {
+  fromCardSnapshot,
+  getEarnedReward,
+  toCard,
+  toCardSnapshot,
+} from '../cards/card-mappers.js';
 import { ChargeEvents } from '../charges/charge-events.js';
 import { ChargePresenter } from '../charges/charge-presenter.js';
 import { createNotPendingError, getChargeStatus } from '../charges/charge-status.js';
 import { type ChargeRecord, ChargesRepository } from '../charges/charges.repository.js';
 import type { ChargeRow } from '../database/tables/loyalty.js';
 import { TransactionManager } from '../database/transaction-manager.js';
-import { createNotFoundError, ProblemError } from '../http/problem.js';
+import { ProblemError } from '../http/problem.js';
 import { Clock } from '../time/clock.js';
 import { UsersRepository } from '../users/users.repository.js';
 import type { PaymentResult } from './payments.schemas.js';
@@ -33,7 +38,6 @@ export class PaymentsService {
     return this.transactions.runInTransaction(async () => {
       await this.users.lockUser(user.id);
       const record = await this.charges.lockCharge(chargeId);
-      if (!record) throw createNotFoundError('chargeId', chargeId);
       const { charge, business } = record;
       if (charge.status === 'paid' && charge.customerId === user.id)
         return this.toPaymentResult(record);
@@ -86,14 +90,13 @@ export class PaymentsService {
     const { id, outcome, cardAfter, paidAt, rewardId } = record.charge;
     if (!outcome || !cardAfter || !paidAt)
       throw new Error(`chargeId ${id} must have outcome, cardAfter and paidAt`);
-    const newestReward = cardAfter.rewards.at(-1);
     return {
       outcome,
       card: toCard(fromCardSnapshot(cardAfter), record.business, paidAt),
       charge: this.presenter.toScannerCharge(record),
       staffName: record.staffName,
       hasRedeemedReward: rewardId !== null,
-      earnedCapCents: outcome === 'reward_earned' && newestReward ? newestReward.capCents : null,
+      earnedCapCents: getEarnedReward(record.charge)?.capCents ?? null,
     };
   }
 }

@@ -44,6 +44,11 @@ export class UsersRepository {
     return user;
   }
 
+  /** Like `lockUser`, for a write that also applies to a deleted user. */
+  async lockUserIfPresent(userId: string): Promise<void> {
+    await this.selectUserForUpdate.execute({ userId });
+  }
+
   async updateUser(userId: string, changes: UserChanges): Promise<void> {
     await this.database
       .update(users)

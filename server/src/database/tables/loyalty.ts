@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
   type AnyPgColumn,
+  bigint,
   boolean,
   check,
   date,
@@ -8,6 +9,7 @@ import {
   integer,
   jsonb,
   pgEnum,
+  pgSequence,
   pgTable,
   primaryKey,
   timestamp,
@@ -16,7 +18,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { CARD_STATUSES, type CardSnapshot, PAY_OUTCOMES } from '../../cards/loyalty-rules.js';
 import { createdAtColumn, INSTANT, requestHashColumn } from '../columns.js';
-import { bookings } from './bookings.js';
+import { bookings, bookingStatus } from './bookings.js';
 import { businessIdColumn, type ServiceSnapshot } from './businesses.js';
 import { contacts, customerIdColumn } from './clients.js';
 import { staffMembers } from './staff.js';
@@ -27,6 +29,8 @@ export const chargeStatus = pgEnum('charge_status', ['pending', 'paid', 'cancell
 export const payOutcome = pgEnum('pay_outcome', PAY_OUTCOMES);
 export const cardStatus = pgEnum('card_status', CARD_STATUSES);
 export const rewardStatus = pgEnum('reward_status', ['available', 'redeemed', 'expired', 'voided']);
+
+export const paymentNumbers = pgSequence('payment_numbers');
 
 export const charges = pgTable(
   'charges',
@@ -41,11 +45,17 @@ export const charges = pgTable(
       .notNull()
       .references(() => staffMembers.id),
     services: jsonb().$type<ServiceSnapshot[]>().notNull(),
+    /** A fixed-size stand-in for `services`, which can be too long for an index entry. */
+    servicesHash: uuid()
+      .notNull()
+      .generatedAlwaysAs(sql`md5(services::text)::uuid`),
     subtotalCents: integer().notNull(),
     discountCents: integer().notNull(),
     amountCents: integer().notNull(),
     rewardId: uuid().references((): AnyPgColumn => rewards.id),
     bookingId: uuid().references(() => bookings.id),
+    /** The booking's status before payment, which voiding restores. */
+    bookingStatusBefore: bookingStatus(),
     status: chargeStatus().notNull(),
     /** The payer. While pending, the only customer who may pay, or null for anyone. */
     customerId: uuid().references(() => users.id),
@@ -59,6 +69,8 @@ export const charges = pgTable(
     ...createdAtColumn,
     expiresAt: timestamp(INSTANT).notNull(),
     paidAt: timestamp(INSTANT),
+    /** Orders a customer's payments that have the same `paidAt`. */
+    paymentNumber: bigint({ mode: 'number' }),
     voidedAt: timestamp(INSTANT),
     voidedByStaffId: uuid().references(() => staffMembers.id),
   },
@@ -67,8 +79,17 @@ export const charges = pgTable(
       'charges_amount',
       sql`amount_cents = subtotal_cents - discount_cents AND amount_cents >= 0`,
     ),
-    index()
-      .on(table.businessId, table.paidAt)
+    // The trailing columns let sales totals use an index-only scan.
+    index('charges_sales_index')
+      .on(
+        table.businessId,
+        table.paidAt,
+        table.status,
+        table.staffId,
+        table.servicesHash,
+        table.amountCents,
+        table.discountCents,
+      )
       .where(sql`paid_at IS NOT NULL`),
     index()
       .on(table.businessId, table.createdAt)
