@@ -34,6 +34,8 @@ CREATE TABLE "businesses" (
 	"owner_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"search_name" text GENERATED ALWAYS AS (normalize_search_text(coalesce(name, ''))) STORED NOT NULL,
+	"service_names" text DEFAULT '' NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (normalize_search_text(name || chr(10) || service_names)) STORED NOT NULL,
 	"category" "business_category" NOT NULL,
 	"address" text NOT NULL,
 	"lat" double precision NOT NULL,
@@ -43,6 +45,7 @@ CREATE TABLE "businesses" (
 	"hours" jsonb NOT NULL,
 	"rating_avg" double precision DEFAULT 0 NOT NULL,
 	"rating_count" integer DEFAULT 0 NOT NULL,
+	"star_counts" integer[] DEFAULT '{0,0,0,0,0}' NOT NULL,
 	"request_hash" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"closed_at" timestamp (3) with time zone
@@ -56,7 +59,8 @@ CREATE TABLE "services" (
 	"price_cents" integer NOT NULL,
 	"minutes" integer NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
-	"position" integer NOT NULL
+	"position" integer NOT NULL,
+	"request_hash" text
 );
 --> statement-breakpoint
 CREATE TABLE "business_customers" (
@@ -88,6 +92,13 @@ CREATE TABLE "contacts" (
 	"request_hash" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "favourites" (
+	"customer_id" uuid NOT NULL,
+	"business_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "favourites_customer_id_business_id_pk" PRIMARY KEY("customer_id","business_id")
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -197,6 +208,17 @@ CREATE TABLE "photos" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"category" "business_category" NOT NULL,
+	"stars" integer NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reviews_stars" CHECK (stars BETWEEN 1 AND 5)
+);
+--> statement-breakpoint
 CREATE TABLE "staff_members" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -257,6 +279,8 @@ ALTER TABLE "client_notes" ADD CONSTRAINT "client_notes_customer_id_users_id_fk"
 ALTER TABLE "client_notes" ADD CONSTRAINT "client_notes_contact_id_contacts_id_fk" FOREIGN KEY ("contact_id") REFERENCES "public"."contacts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_notes" ADD CONSTRAINT "client_notes_author_staff_id_staff_members_id_fk" FOREIGN KEY ("author_staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_codes" ADD CONSTRAINT "invite_codes_issuer_user_id_users_id_fk" FOREIGN KEY ("issuer_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_codes" ADD CONSTRAINT "invite_codes_issuer_business_id_businesses_id_fk" FOREIGN KEY ("issuer_business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_codes" ADD CONSTRAINT "invite_codes_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -280,6 +304,8 @@ ALTER TABLE "visits" ADD CONSTRAINT "visits_charge_id_charges_id_fk" FOREIGN KEY
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_members" ADD CONSTRAINT "staff_members_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_members" ADD CONSTRAINT "staff_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_identities" ADD CONSTRAINT "user_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -293,6 +319,8 @@ CREATE INDEX "businesses_owner_id_index" ON "businesses" USING btree ("owner_id"
 CREATE INDEX "businesses_location_index" ON "businesses" USING gist ("location") WHERE closed_at IS NULL;--> statement-breakpoint
 CREATE INDEX "businesses_category_location_index" ON "businesses" USING gist ("category","location") WHERE closed_at IS NULL;--> statement-breakpoint
 CREATE INDEX "businesses_search_name_id_index" ON "businesses" USING btree ("search_name","id") WHERE closed_at IS NULL;--> statement-breakpoint
+CREATE INDEX "businesses_category_search_name_id_index" ON "businesses" USING btree ("category","search_name","id") WHERE closed_at IS NULL;--> statement-breakpoint
+CREATE INDEX "businesses_search_text_index" ON "businesses" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=false) WHERE closed_at IS NULL;--> statement-breakpoint
 CREATE INDEX "services_business_id_position_index" ON "services" USING btree ("business_id","position");--> statement-breakpoint
 CREATE INDEX "business_customers_business_id_search_name_customer_id_index" ON "business_customers" USING btree ("business_id","search_name","customer_id");--> statement-breakpoint
 CREATE INDEX "business_customers_customer_id_index" ON "business_customers" USING btree ("customer_id");--> statement-breakpoint
@@ -319,6 +347,8 @@ CREATE UNIQUE INDEX "visits_business_id_customer_id_local_date_index" ON "visits
 CREATE INDEX "notifications_recipient_id_side_created_at_id_index" ON "notifications" USING btree ("recipient_id","side","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_recipient_id_side_index" ON "notifications" USING btree ("recipient_id","side") WHERE read_at IS NULL;--> statement-breakpoint
 CREATE INDEX "notifications_named_person_ids_index" ON "notifications" USING gin ("named_person_ids");--> statement-breakpoint
+CREATE UNIQUE INDEX "reviews_customer_id_category_index" ON "reviews" USING btree ("customer_id","category");--> statement-breakpoint
+CREATE INDEX "reviews_business_id_created_at_id_index" ON "reviews" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "staff_members_business_id_position_index" ON "staff_members" USING btree ("business_id","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "staff_members_user_id_business_id_index" ON "staff_members" USING btree ("user_id","business_id");--> statement-breakpoint
 CREATE INDEX "user_identities_user_id_index" ON "user_identities" USING btree ("user_id");--> statement-breakpoint

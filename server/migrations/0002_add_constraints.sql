@@ -16,4 +16,17 @@ BEGIN
 	RETURN NULL;
 END $$;--> statement-breakpoint
 CREATE TRIGGER copy_search_name AFTER UPDATE OF name ON users
-	FOR EACH ROW EXECUTE FUNCTION copy_search_name_to_businesses();
+	FOR EACH ROW EXECUTE FUNCTION copy_search_name_to_businesses();--> statement-breakpoint
+-- Copies service names to the business row, so that one trigram index serves the whole search.
+CREATE FUNCTION copy_service_names() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+	UPDATE businesses SET service_names = (
+		SELECT coalesce(string_agg(name, chr(10)), '') FROM services
+		WHERE services.business_id = businesses.id AND active
+	) WHERE id IN (SELECT business_id FROM changed_services);
+	RETURN NULL;
+END $$;--> statement-breakpoint
+CREATE TRIGGER services_inserted AFTER INSERT ON services
+	REFERENCING NEW TABLE AS changed_services EXECUTE FUNCTION copy_service_names();--> statement-breakpoint
+CREATE TRIGGER services_updated AFTER UPDATE ON services
+	REFERENCING NEW TABLE AS changed_services EXECUTE FUNCTION copy_service_names();

@@ -4,6 +4,7 @@ import { AccountModule } from './account/account.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { SmsSender } from './auth/sms-sender.js';
 import { BookingsModule } from './bookings/bookings.module.js';
+import { BusinessSettingsModule } from './business-settings/business-settings.module.js';
 import { BusinessesModule } from './businesses/businesses.module.js';
 import { CardsModule } from './cards/cards.module.js';
 import { ChargesModule } from './charges/charges.module.js';
@@ -11,6 +12,8 @@ import { ClientsModule } from './clients/clients.module.js';
 import { Config } from './config/config.js';
 import { ContactsModule } from './contacts/contacts.module.js';
 import { DatabaseModule } from './database/database.module.js';
+import { DiscoveryModule } from './discovery/discovery.module.js';
+import { FavouritesModule } from './favourites/favourites.module.js';
 import { HealthController } from './health/health.controller.js';
 import { InvitesModule } from './invites/invites.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
@@ -21,6 +24,7 @@ import { PhotosModule } from './photos/photos.module.js';
 import type { PushSender } from './realtime/push-sender.js';
 import { RealtimeModule } from './realtime/realtime.module.js';
 import { SalesModule } from './sales/sales.module.js';
+import { ReviewsModule } from './reviews/reviews.module.js';
 import { Clock } from './time/clock.js';
 
 /** What an entry point supplies. */
@@ -41,17 +45,21 @@ export interface ServerDependencies {
     AuthModule,
     BookingsModule,
     BusinessesModule,
+    BusinessSettingsModule,
     CardsModule,
     ChargesModule,
     ClientsModule,
     ContactsModule,
     DatabaseModule,
+    DiscoveryModule,
+    FavouritesModule,
     InvitesModule,
     JobsModule,
     NotificationsModule,
     PaymentsModule,
     PhotosModule,
     SalesModule,
+    ReviewsModule,
   ],
   controllers: [HealthController],
 })

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { Database } from '../database/database.js';
 import { businesses } from '../database/tables/businesses.js';
 import { createNotFoundError } from '../http/problem.js';
@@ -22,5 +22,15 @@ export class BusinessLock {
   async lockBusiness(businessId: string): Promise<void> {
     const [business] = await this.selectForUpdate.execute({ businessId });
     if (!business) throw createNotFoundError('businessId', businessId);
+  }
+
+  /** Locks in id order, which prevents deadlocks. Closed businesses are locked too. */
+  async lockBusinesses(businessIds: string[]): Promise<void> {
+    await this.database
+      .select({ id: businesses.id })
+      .from(businesses)
+      .where(inArray(businesses.id, businessIds))
+      .orderBy(businesses.id)
+      .for('no key update');
   }
 }

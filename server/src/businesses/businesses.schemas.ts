@@ -47,13 +47,21 @@ export const businessLabelSchema = z
   .meta({ id: 'BusinessLabel' });
 export type BusinessLabel = z.infer<typeof businessLabelSchema>;
 
-export const businessProfileSchema = businessLabelSchema
+/** The details that the owner edits. */
+export const businessFieldsSchema = businessLabelSchema.extend({
+  address: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  timeZone: z.string(),
+  hours: z.array(hoursIntervalSchema),
+});
+
+export const businessPhotoSchema = z
+  .object({ id: idOutput, thumbnailUrl: z.string(), fullUrl: z.string() })
+  .meta({ id: 'BusinessPhoto' });
+
+export const businessProfileSchema = businessFieldsSchema
   .extend({
-    address: z.string(),
-    lat: z.number(),
-    lng: z.number(),
-    timeZone: z.string(),
-    hours: z.array(hoursIntervalSchema),
     services: z.array(serviceSchema).describe('Active services, in menu order.'),
     staff: z
       .array(

@@ -8,7 +8,7 @@ export function hashRequest(callerId: string, body: object): string {
 
 /** A repeated create returns the existing record only if it is the same request. */
 export function assertSameRequest(
-  existing: { id: string; requestHash: string },
+  existing: { id: string; requestHash: string | null },
   requestHash: string,
 ): void {
   if (existing.requestHash !== requestHash) {

@@ -25,6 +25,11 @@ export const PROBLEM_STATUSES = {
   // Businesses, reviews and favourites
   service_inactive: 422,
   own_business: 422,
+  category_locked: 422,
+  service_limit_reached: 422,
+  photo_limit_reached: 422,
+  review_requires_visit: 422,
+  review_replacement_unconfirmed: 422,
 
   // Charges
   charge_expired: 410,

@@ -37,6 +37,14 @@ export class PhotosService {
     return photoId === null ? null : this.getPhotoUrl(photoId, 'thumbnail');
   }
 
+  toGalleryPhoto(photoId: string): { id: string; thumbnailUrl: string; fullUrl: string } {
+    return {
+      id: photoId,
+      thumbnailUrl: this.getPhotoUrl(photoId, 'thumbnail'),
+      fullUrl: this.getPhotoUrl(photoId, 'full'),
+    };
+  }
+
   toPerson({ id, name, photoId }: { id: string; name: string; photoId: string | null }): Person {
     return { id, name, photoUrl: this.getThumbnailUrl(photoId) };
   }

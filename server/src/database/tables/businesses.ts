@@ -28,6 +28,12 @@ export const businesses = pgTable(
       .references(() => users.id),
     name: text().notNull(),
     ...searchNameColumn,
+    /** The names of the active services, one a line. Triggers on `services` maintain it. */
+    serviceNames: text().notNull().default(''),
+    /** What Discover searches. Typed text has no line break, so a match never spans two names. */
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(sql`normalize_search_text(name || chr(10) || service_names)`),
     category: businessCategory().notNull(),
     address: text().notNull(),
     lat: doublePrecision().notNull(),
@@ -40,6 +46,8 @@ export const businesses = pgTable(
     hours: jsonb().$type<HoursInterval[]>().notNull(),
     ratingAvg: doublePrecision().notNull().default(0),
     ratingCount: integer().notNull().default(0),
+    /** The number of reviews with 1 to 5 stars. */
+    starCounts: integer().array().notNull().default([0, 0, 0, 0, 0]),
     ...requestHashColumn,
     ...createdAtColumn,
     closedAt: timestamp(INSTANT),
@@ -54,6 +62,14 @@ export const businesses = pgTable(
       .where(sql`closed_at IS NULL`),
     index()
       .on(table.searchName, table.id)
+      .where(sql`closed_at IS NULL`),
+    index()
+      .on(table.category, table.searchName, table.id)
+      .where(sql`closed_at IS NULL`),
+    // Writes are rare, and a pending list would make every search scan it.
+    index()
+      .using('gin', table.searchText.op('gin_trgm_ops'))
+      .with({ fastupdate: false })
       .where(sql`closed_at IS NULL`),
   ],
 );
@@ -75,6 +91,8 @@ export const services = pgTable(
     minutes: integer().notNull(),
     active: boolean().notNull().default(true),
     position: integer().notNull(),
+    /** Null for a service that was created with its business. */
+    requestHash: text(),
   },
   (table) => [index().on(table.businessId, table.position)],
 );

@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { DiscoveryModule } from '../discovery/discovery.module.js';
+import { FavouritesController } from './favourites.controller.js';
+import { FavouritesRepository } from './favourites.repository.js';
+import { FavouritesService } from './favourites.service.js';
+
+@Module({
+  imports: [DiscoveryModule],
+  controllers: [FavouritesController],
+  providers: [FavouritesRepository, FavouritesService],
+  exports: [FavouritesService],
+})
+export class FavouritesModule {}
