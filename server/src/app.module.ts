@@ -10,6 +10,7 @@ import { CardsModule } from './cards/cards.module.js';
 import { ChargesModule } from './charges/charges.module.js';
 import { ClientsModule } from './clients/clients.module.js';
 import { Config } from './config/config.js';
+import { ContactImportModule } from './contact-import/contact-import.module.js';
 import { ContactsModule } from './contacts/contacts.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { DiscoveryModule } from './discovery/discovery.module.js';
@@ -19,12 +20,14 @@ import { InvitesModule } from './invites/invites.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
 import { AppLogger } from './logging/app-logger.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
+import { NotesModule } from './notes/notes.module.js';
 import { PaymentsModule } from './payments/payments.module.js';
 import { PhotosModule } from './photos/photos.module.js';
 import type { PushSender } from './realtime/push-sender.js';
 import { RealtimeModule } from './realtime/realtime.module.js';
 import { SalesModule } from './sales/sales.module.js';
 import { ReviewsModule } from './reviews/reviews.module.js';
+import { TeamModule } from './team/team.module.js';
 import { Clock } from './time/clock.js';
 
 /** What an entry point supplies. */
@@ -49,17 +52,20 @@ export interface ServerDependencies {
     CardsModule,
     ChargesModule,
     ClientsModule,
+    ContactImportModule,
     ContactsModule,
     DatabaseModule,
     DiscoveryModule,
     FavouritesModule,
     InvitesModule,
     JobsModule,
+    NotesModule,
     NotificationsModule,
     PaymentsModule,
     PhotosModule,
     SalesModule,
     ReviewsModule,
+    TeamModule,
   ],
   controllers: [HealthController],
 })

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { InvitesModule } from '../invites/invites.module.js';
 import { MailModule } from '../mail/mail.module.js';
+import { TeamModule } from '../team/team.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { AuthController } from './auth.controller.js';
 import { AuthService } from './auth.service.js';
@@ -11,7 +12,7 @@ import { OneTimeCodesService } from './one-time-codes.service.js';
 import { SignInService } from './sign-in.service.js';
 
 @Module({
-  imports: [InvitesModule, MailModule, UsersModule],
+  imports: [InvitesModule, MailModule, TeamModule, UsersModule],
   controllers: [AuthController],
   providers: [
     AuthService,

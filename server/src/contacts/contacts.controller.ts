@@ -1,9 +1,10 @@
-import { Body, Controller, Delete, Get, Patch, Post } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Patch, Post, type StreamableFile } from '@nestjs/common';
 import { CurrentMember, type Member } from '../access/principals.js';
 import { type ClientName, clientNameSchema } from '../clients/clients.schemas.js';
 import { Endpoint } from '../http/endpoint.decorator.js';
 import { IdParam } from '../http/input-schemas.js';
 import { type EmptyResponse, emptyResponseSchema } from '../http/output-schemas.js';
+import { ContactExportService } from './contact-export.service.js';
 import {
   type Contact,
   contactSchema,
@@ -16,7 +17,10 @@ import { ContactsService } from './contacts.service.js';
 
 @Controller('businesses/:businessId/contacts')
 export class ContactsController {
-  constructor(private readonly contacts: ContactsService) {}
+  constructor(
+    private readonly contacts: ContactsService,
+    private readonly contactExport: ContactExportService,
+  ) {}
 
   @Post()
   @Endpoint({
@@ -30,6 +34,17 @@ export class ContactsController {
     @Body({ schema: createContactSchema }) body: CreateContactRequest,
   ): Promise<ClientName> {
     return this.contacts.createContact(member, body);
+  }
+
+  @Get('export')
+  @Endpoint({
+    summary: 'Download the contacts as CSV, with their notes for holders of that permission',
+    access: 'clients',
+    tags: ['contacts'],
+    response: 'text/csv',
+  })
+  exportContacts(@CurrentMember() member: Member): StreamableFile {
+    return this.contactExport.exportContacts(member);
   }
 
   @Get(':contactId')

@@ -1,6 +1,8 @@
 import { Module } from '@nestjs/common';
 import { BusinessesModule } from '../businesses/businesses.module.js';
 import { ClientsModule } from '../clients/clients.module.js';
+import { ContactExportRepository } from './contact-export.repository.js';
+import { ContactExportService } from './contact-export.service.js';
 import { ContactsController } from './contacts.controller.js';
 import { ContactsRepository } from './contacts.repository.js';
 import { ContactsService } from './contacts.service.js';
@@ -8,7 +10,7 @@ import { ContactsService } from './contacts.service.js';
 @Module({
   imports: [BusinessesModule, ClientsModule],
   controllers: [ContactsController],
-  providers: [ContactsRepository, ContactsService],
+  providers: [ContactExportRepository, ContactExportService, ContactsRepository, ContactsService],
   exports: [ContactsRepository],
 })
 export class ContactsModule {}

@@ -35,6 +35,10 @@ export class ContactsRepository {
     );
   }
 
+  async insertContacts(newContacts: NewContact[]): Promise<void> {
+    if (newContacts.length > 0) await this.database.insert(contacts).values(newContacts);
+  }
+
   async findContactByPhone(businessId: string, phone: string): Promise<ContactRow | undefined> {
     const [contact] = await this.database
       .select()

@@ -1,19 +1,22 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, gt, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import { Database } from '../database/database.js';
 import { businesses } from '../database/tables/businesses.js';
 import { type InviteCodeRow, inviteCodes } from '../database/tables/invites.js';
+import { staffMembers } from '../database/tables/staff.js';
 import { LIMITS } from '../http/limits.js';
 import { generateInviteCode } from './invite-code.js';
+import { isUsableInvite } from './usable-invite.js';
 
 export type NewInviteCode = Omit<typeof inviteCodes.$inferInsert, 'code'>;
 
+export interface TeamInviteTarget {
+  businessId: string;
+  staffId: string;
+}
+
 function isUsableCode(code: string, now: Date): SQL | undefined {
-  return and(
-    eq(inviteCodes.code, code),
-    isNull(inviteCodes.usedAt),
-    or(isNull(inviteCodes.expiresAt), gt(inviteCodes.expiresAt, now)),
-  );
+  return and(eq(inviteCodes.code, code), isUsableInvite(now));
 }
 
 function isCustomerInviteOf(businessId: string): SQL | undefined {
@@ -64,11 +67,26 @@ export class InvitesRepository {
     return invite;
   }
 
+  async findTeamInvite(code: string): Promise<TeamInviteTarget | undefined> {
+    const [target] = await this.database
+      .select({ businessId: staffMembers.businessId, staffId: staffMembers.id })
+      .from(inviteCodes)
+      .innerJoin(staffMembers, eq(staffMembers.id, inviteCodes.staffId))
+      .where(eq(inviteCodes.code, code));
+    return target;
+  }
+
+  async deleteUnusedTeamInvites(staffId: string): Promise<void> {
+    await this.database
+      .delete(inviteCodes)
+      .where(and(eq(inviteCodes.staffId, staffId), isNull(inviteCodes.usedAt)));
+  }
+
   listUserInvites(userId: string): Promise<InviteCodeRow[]> {
     return this.database
       .select()
       .from(inviteCodes)
-      .where(eq(inviteCodes.issuerUserId, userId))
+      .where(and(eq(inviteCodes.issuerUserId, userId), isNull(inviteCodes.staffId)))
       .orderBy(inviteCodes.createdAt, inviteCodes.code);
   }
 

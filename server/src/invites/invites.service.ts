@@ -5,11 +5,18 @@ import type { InviteCodeRow } from '../database/tables/invites.js';
 import { TransactionManager } from '../database/transaction-manager.js';
 import { ProblemError } from '../http/problem.js';
 import { Clock } from '../time/clock.js';
+import { addMilliseconds, DAY_MS } from '../time/durations.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { countInvitesToIssue } from './invite-allowance.js';
 import { parseInviteCode } from './invite-code.js';
-import { InvitesRepository, type NewInviteCode } from './invites.repository.js';
+import {
+  InvitesRepository,
+  type NewInviteCode,
+  type TeamInviteTarget,
+} from './invites.repository.js';
 import type { Invite, InviteList, ValidInvite } from './invites.schemas.js';
+
+const TEAM_INVITE_LIFETIME_MS = 7 * DAY_MS;
 
 function toInvite({ code, createdAt }: InviteCodeRow): Invite {
   return { code, createdAt: createdAt.toISOString() };
@@ -53,6 +60,27 @@ export class InvitesService {
 
   issueInvite(issuer: Omit<NewInviteCode, 'createdAt'> = {}): Promise<InviteCodeRow> {
     return this.repository.insertRandomInvite({ ...issuer, createdAt: this.clock.getNow() });
+  }
+
+  /** Replaces the member's previous invite. Call it under the business lock. */
+  async issueTeamInvite(issuer: Member, staffId: string): Promise<void> {
+    await this.revokeTeamInvite(staffId);
+    await this.issueInvite({
+      issuerUserId: issuer.userId,
+      issuerBusinessId: issuer.businessId,
+      staffId,
+      expiresAt: addMilliseconds(this.clock.getNow(), TEAM_INVITE_LIFETIME_MS),
+    });
+  }
+
+  revokeTeamInvite(staffId: string): Promise<void> {
+    return this.repository.deleteUnusedTeamInvites(staffId);
+  }
+
+  async getTeamInviteTarget(code: string): Promise<TeamInviteTarget> {
+    const target = await this.repository.findTeamInvite(code);
+    if (!target) throw createInvalidInviteError();
+    return target;
   }
 
   /** Replaces the user's used codes, within the monthly limit, and lists the unused ones. */

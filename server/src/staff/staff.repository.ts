@@ -1,9 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { Database } from '../database/database.js';
 import { getOnlyRow } from '../database/query-helpers.js';
 import { type StaffMemberRow, staffMembers } from '../database/tables/staff.js';
 import { createNotFoundError } from '../http/problem.js';
+
+type StaffMemberChanges = Partial<Omit<StaffMemberRow, 'id' | 'businessId' | 'createdAt'>>;
 
 @Injectable()
 export class StaffRepository {
@@ -20,5 +22,27 @@ export class StaffRepository {
       .where(and(eq(staffMembers.businessId, businessId), eq(staffMembers.id, staffId)));
     if (!staffMember) throw createNotFoundError('staffId', staffId);
     return staffMember;
+  }
+
+  async updateStaffMember(staffId: string, changes: StaffMemberChanges): Promise<void> {
+    await this.database.update(staffMembers).set(changes).where(eq(staffMembers.id, staffId));
+  }
+
+  /** Gives each member its index in `staffIds` as its position. */
+  async setPositions(staffIds: string[]): Promise<void> {
+    await this.database
+      .update(staffMembers)
+      .set({
+        position: sql`array_position(${sql.param(staffIds)}::uuid[], ${staffMembers.id}) - 1`,
+      })
+      .where(inArray(staffMembers.id, staffIds));
+  }
+
+  /** Turns the user's row at the business, if any, into a member without the app. */
+  async unlinkUser(businessId: string, userId: string): Promise<void> {
+    await this.database
+      .update(staffMembers)
+      .set({ userId: null, permissions: [] })
+      .where(and(eq(staffMembers.businessId, businessId), eq(staffMembers.userId, userId)));
   }
 }

@@ -10,7 +10,7 @@ export const inviteCodes = pgTable(
     code: text().primaryKey(),
     issuerUserId: uuid().references(() => users.id),
     issuerBusinessId: uuid().references(() => businesses.id),
-    /** Set on team invites only. */
+    /** Set on team invites only, which also have both issuers. */
     staffId: uuid().references(() => staffMembers.id),
     expiresAt: timestamp(INSTANT),
     usedBy: uuid().references(() => users.id),

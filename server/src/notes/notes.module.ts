@@ -1,0 +1,15 @@
+import { Module } from '@nestjs/common';
+import { BusinessesModule } from '../businesses/businesses.module.js';
+import { ClientsModule } from '../clients/clients.module.js';
+import { ContactsModule } from '../contacts/contacts.module.js';
+import { UsersModule } from '../users/users.module.js';
+import { NotesController } from './notes.controller.js';
+import { NotesRepository } from './notes.repository.js';
+import { NotesService } from './notes.service.js';
+
+@Module({
+  imports: [BusinessesModule, ClientsModule, ContactsModule, UsersModule],
+  controllers: [NotesController],
+  providers: [NotesRepository, NotesService],
+})
+export class NotesModule {}
