@@ -233,6 +233,19 @@ CREATE TABLE "staff_members" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "time_off" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"staff_id" uuid,
+	"label" text NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"is_all_day" boolean NOT NULL,
+	"request_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "time_off_range" CHECK (start_at < end_at)
+);
+--> statement-breakpoint
 CREATE TABLE "user_identities" (
 	"target" text PRIMARY KEY NOT NULL,
 	"kind" "identity_kind" NOT NULL,
@@ -308,10 +321,12 @@ ALTER TABLE "reviews" ADD CONSTRAINT "reviews_business_id_businesses_id_fk" FORE
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_members" ADD CONSTRAINT "staff_members_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_members" ADD CONSTRAINT "staff_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_off" ADD CONSTRAINT "time_off_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_off" ADD CONSTRAINT "time_off_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_identities" ADD CONSTRAINT "user_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "bookings_business_id_start_at_index" ON "bookings" USING btree ("business_id","start_at");--> statement-breakpoint
+CREATE INDEX "bookings_calendar_index" ON "bookings" USING btree ("business_id","start_at","end_at","staff_id","status","id");--> statement-breakpoint
 CREATE INDEX "bookings_customer_id_start_at_index" ON "bookings" USING btree ("customer_id","start_at");--> statement-breakpoint
 CREATE INDEX "bookings_contact_id_start_at_index" ON "bookings" USING btree ("contact_id","start_at");--> statement-breakpoint
 CREATE INDEX "business_photos_business_id_position_index" ON "business_photos" USING btree ("business_id","position");--> statement-breakpoint
@@ -351,6 +366,7 @@ CREATE UNIQUE INDEX "reviews_customer_id_category_index" ON "reviews" USING btre
 CREATE INDEX "reviews_business_id_created_at_id_index" ON "reviews" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "staff_members_business_id_position_index" ON "staff_members" USING btree ("business_id","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "staff_members_user_id_business_id_index" ON "staff_members" USING btree ("user_id","business_id");--> statement-breakpoint
+CREATE INDEX "time_off_business_id_end_at_index" ON "time_off" USING btree ("business_id","end_at");--> statement-breakpoint
 CREATE INDEX "user_identities_user_id_index" ON "user_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_photo_id_index" ON "users" USING btree ("photo_id");--> statement-breakpoint

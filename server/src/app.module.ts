@@ -1,6 +1,7 @@
 import { type DynamicModule, Module, type Provider } from '@nestjs/common';
 import { AccessModule } from './access/access.module.js';
 import { AccountModule } from './account/account.module.js';
+import { AgendaModule } from './agenda/agenda.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { SmsSender } from './auth/sms-sender.js';
 import { BookingsModule } from './bookings/bookings.module.js';
@@ -28,6 +29,8 @@ import { RealtimeModule } from './realtime/realtime.module.js';
 import { SalesModule } from './sales/sales.module.js';
 import { ReviewsModule } from './reviews/reviews.module.js';
 import { TeamModule } from './team/team.module.js';
+import { SchedulesModule } from './schedules/schedules.module.js';
+import { SlotsModule } from './slots/slots.module.js';
 import { Clock } from './time/clock.js';
 
 /** What an entry point supplies. */
@@ -45,6 +48,7 @@ export interface ServerDependencies {
   imports: [
     AccessModule,
     AccountModule,
+    AgendaModule,
     AuthModule,
     BookingsModule,
     BusinessesModule,
@@ -66,6 +70,8 @@ export interface ServerDependencies {
     SalesModule,
     ReviewsModule,
     TeamModule,
+    SchedulesModule,
+    SlotsModule,
   ],
   controllers: [HealthController],
 })

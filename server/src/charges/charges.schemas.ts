@@ -40,7 +40,7 @@ export type RecordChargeRequest = z.infer<typeof recordChargeSchema>;
 export const unpaidChargesQuerySchema = createPageQuerySchema(instantKeySchema);
 export type UnpaidChargesQuery = z.infer<typeof unpaidChargesQuerySchema>;
 
-const chargeStatusSchema = z
+export const chargeStatusSchema = z
   .enum(['pending', 'paid', 'expired', 'cancelled', 'voided'])
   .meta({ id: 'ChargeStatus' });
 export type ChargeStatus = z.infer<typeof chargeStatusSchema>;

@@ -17,6 +17,7 @@ export const LIMITS = {
   upcomingBookingsPerBusiness: 10,
   bookingHorizonDays: 90,
   availabilityRangeDays: 92,
+  agendaRangeDays: 31,
   pageSize: 100,
   discoverDepth: 1000,
   jsonBodyBytes: 100_000,

@@ -45,6 +45,13 @@ export const PROBLEM_STATUSES = {
 
   // Bookings and schedules
   slot_taken: 409,
+  outside_hours: 422,
+  start_not_bookable: 422,
+  staff_not_bookable: 422,
+  booking_limit_reached: 422,
+  booking_already_started: 422,
+  booking_not_started: 422,
+  booking_not_changeable: 422,
 
   // Team, clients and sales
   staff_inactive: 422,

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { DateTime, IANAZone } from 'luxon';
-import { DAY_MS } from './durations.js';
+import { DAY_MS, MINUTE_MS } from './durations.js';
 
 /** Luxon asks `Intl` for every offset, which dominates a route's cost. This asks once per UTC day. */
 class CachedZone extends IANAZone {
@@ -21,6 +21,10 @@ const zonesByName = new LRUCache<string, CachedZone>({
   max: 600,
   memoMethod: (timeZone) => new CachedZone(timeZone),
 });
+
+export function getOffsetMs(instantMs: number, timeZone: string): number {
+  return zonesByName.memo(timeZone).offset(instantMs) * MINUTE_MS;
+}
 
 export function toZonedDateTime(instant: Date | number, timeZone: string): DateTime<true> {
   return DateTime.fromMillis(instant.valueOf(), {

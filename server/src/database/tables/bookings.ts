@@ -32,7 +32,15 @@ export const bookings = pgTable(
     ...createdAtColumn,
   },
   (table) => [
-    index().on(table.businessId, table.start),
+    // Covers the busy-range query, so that slots are computed from an index-only scan.
+    index('bookings_calendar_index').on(
+      table.businessId,
+      table.start,
+      table.end,
+      table.staffId,
+      table.status,
+      table.id,
+    ),
     index().on(table.customerId, table.start),
     index().on(table.contactId, table.start),
   ],

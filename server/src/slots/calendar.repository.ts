@@ -1,0 +1,140 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, gt, isNull, lt, type SQL, sql } from 'drizzle-orm';
+import { holdsBookedRange, overlapsPeriod } from '../bookings/booking-conditions.js';
+import { Database } from '../database/database.js';
+import { type BookingRow, bookings } from '../database/tables/bookings.js';
+import { businesses, type ServiceSnapshot } from '../database/tables/businesses.js';
+import type { StaffMemberRow } from '../database/tables/staff.js';
+import { timeOff } from '../database/tables/time-off.js';
+import { createNotFoundError } from '../http/problem.js';
+import type { TimeRange } from '../time/time-ranges.js';
+import type { BusyRanges } from './calendar.js';
+import type { OpeningHours } from './working-ranges.js';
+
+export type CalendarMember = Pick<
+  StaffMemberRow,
+  'id' | 'active' | 'acceptsBookings' | 'hours' | 'serviceIds'
+> & {
+  name: string;
+  photoId: string | null;
+};
+
+export interface CalendarBusiness extends OpeningHours {
+  id: string;
+  /** In team order, deactivated members included. */
+  members: CalendarMember[];
+  /** Only the requested services. */
+  services: (ServiceSnapshot & { active: boolean })[];
+}
+
+export type MovedBooking = Pick<BookingRow, 'id' | 'customerId' | 'staffId' | 'services'>;
+
+const businessIdPlaceholder = sql.placeholder('businessId');
+const periodStart = sql.placeholder('periodStart');
+const periodEnd = sql.placeholder('periodEnd');
+
+const membersJson = sql<CalendarMember[]>`(
+  SELECT coalesce(json_agg(json_build_object(
+    'id', member.id, 'name', member.display_name, 'active', member.active,
+    'acceptsBookings', member.accepts_bookings, 'hours', member.hours, 'serviceIds', member.service_ids,
+    'photoId', (SELECT users.photo_id FROM users WHERE users.id = member.user_id)
+  ) ORDER BY member.position, member.id), '[]')
+  FROM staff_members member WHERE member.business_id = businesses.id)`;
+
+const requestedServicesJson = sql<CalendarBusiness['services']>`(
+  SELECT coalesce(json_agg(json_build_object(
+    'id', services.id, 'name', services.name, 'priceCents', services.price_cents,
+    'minutes', services.minutes, 'active', services.active
+  )), '[]')
+  FROM services
+  WHERE services.business_id = businesses.id AND services.id = ANY(${sql.placeholder('serviceIds')}))`;
+
+function aggregateRanges({ start, end }: typeof bookings | typeof timeOff): SQL<TimeRange[]> {
+  return sql`json_agg(ARRAY[date_part('epoch', ${start}) * 1000, date_part('epoch', ${end}) * 1000]::bigint[])`;
+}
+
+export const isTimeOffInPeriod = and(
+  eq(timeOff.businessId, businessIdPlaceholder),
+  gt(timeOff.end, periodStart),
+  lt(timeOff.start, periodEnd),
+);
+
+export function toPeriodParameters([startMs, endMs]: TimeRange): {
+  periodStart: Date;
+  periodEnd: Date;
+} {
+  return { periodStart: new Date(startMs), periodEnd: new Date(endMs) };
+}
+
+@Injectable()
+export class CalendarRepository {
+  private readonly selectBusiness = this.database
+    .select({
+      id: businesses.id,
+      timeZone: businesses.timeZone,
+      hours: businesses.hours,
+      members: membersJson,
+      services: requestedServicesJson,
+    })
+    .from(businesses)
+    .where(and(eq(businesses.id, businessIdPlaceholder), isNull(businesses.closedAt)))
+    .prepare('select_calendar_business');
+
+  private readonly selectBusyRanges = this.database
+    .select({
+      kind: sql<BusyRanges['kind']>`'time_off'`,
+      staffId: timeOff.staffId,
+      ranges: aggregateRanges(timeOff),
+    })
+    .from(timeOff)
+    .where(isTimeOffInPeriod)
+    .groupBy(timeOff.staffId)
+    .unionAll(
+      this.database
+        .select({
+          kind: sql<BusyRanges['kind']>`'booking'`,
+          staffId: bookings.staffId,
+          ranges: aggregateRanges(bookings),
+        })
+        .from(bookings)
+        .where(
+          and(
+            eq(bookings.businessId, businessIdPlaceholder),
+            overlapsPeriod(periodStart, periodEnd),
+            holdsBookedRange,
+            sql`${bookings.id} IS DISTINCT FROM ${sql.placeholder('ignoredBookingId')}`,
+          ),
+        )
+        .groupBy(bookings.staffId),
+    )
+    .prepare('select_busy_ranges');
+
+  constructor(private readonly database: Database) {}
+
+  /** Throws 404 for a closed business. */
+  async getBusiness(businessId: string, serviceIds: string[] = []): Promise<CalendarBusiness> {
+    const [business] = await this.selectBusiness.execute({ businessId, serviceIds });
+    if (!business) throw createNotFoundError('businessId', businessId);
+    return business;
+  }
+
+  listBusyRanges(
+    businessId: string,
+    period: TimeRange,
+    ignoredBookingId: string | null,
+  ): Promise<BusyRanges[]> {
+    return this.selectBusyRanges.execute({
+      businessId,
+      ...toPeriodParameters(period),
+      ignoredBookingId,
+    });
+  }
+
+  async findMovedBooking(businessId: string, bookingId: string): Promise<MovedBooking | undefined> {
+    const [booking] = await this.database
+      .select()
+      .from(bookings)
+      .where(and(eq(bookings.id, bookingId), eq(bookings.businessId, businessId)));
+    return booking;
+  }
+}

@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import { requireBody } from '../../dev/api-client.js';
+import type { DevAccount } from '../../dev/dev-accounts.js';
+import { type BusinessFixture, createBusinessFixture, createUserFixture } from './fixtures.js';
+import type { TestServer } from './test-server.js';
+
+export interface BookingScenario {
+  business: BusinessFixture;
+  customer: DevAccount;
+}
+
+/** The Tuesday after `DEFAULT_NOW`. */
+export const BOOKING_DATE = '2027-02-02';
+
+/** Returns `time` (HH:MM) on a winter date in New York, as the API formats it. */
+export function toInstant(time: string, date = BOOKING_DATE) {
+  return `${date}T${time}:00-05:00`;
+}
+
+export async function createBookingScenario(
+  server: TestServer,
+  businessOverrides: object = {},
+): Promise<BookingScenario> {
+  return {
+    business: await createBusinessFixture(server, businessOverrides),
+    customer: await createUserFixture(server),
+  };
+}
+
+/** Requests a 30-minute cut with anyone at 10:00 on `BOOKING_DATE`, as `customer`. */
+export function requestBooking({ business, customer }: BookingScenario, fields: object = {}) {
+  return customer.api.post('/bookings', {
+    id: randomUUID(),
+    businessId: business.id,
+    serviceIds: [business.serviceIds.cut],
+    start: toInstant('10:00'),
+    ...fields,
+  });
+}
+
+export function createBookingFixture(scenario: BookingScenario, fields: object = {}) {
+  return requireBody(requestBooking(scenario, fields));
+}
+
+/** Requests the same booking as the owner. `fields` names the `contactId` or `customerId`. */
+export function requestStaffBooking(business: BusinessFixture, fields: object) {
+  return requestBooking({ business, customer: business.owner }, fields);
+}
+
+export function requestSlots({ business, customer }: BookingScenario, query: object = {}) {
+  return customer.api.get(`/businesses/${business.id}/slots`, {
+    serviceIds: business.serviceIds.cut,
+    date: BOOKING_DATE,
+    ...query,
+  });
+}
+
+/** Returns the slots' wall-clock times as HH:MM. */
+export async function listSlotTimes(
+  scenario: BookingScenario,
+  query: object = {},
+): Promise<string[]> {
+  const { items } = await requireBody(requestSlots(scenario, query));
+  return items.map((slot) => slot.start.slice(11, 16));
+}
+
+export function getAgenda(business: BusinessFixture, query: object = {}) {
+  return requireBody(
+    business.owner.api.get(`/businesses/${business.id}/agenda`, {
+      startDate: BOOKING_DATE,
+      ...query,
+    }),
+  );
+}
+
+/** Requests the whole of `BOOKING_DATE` off for the owner. */
+export function requestTimeOff(business: BusinessFixture, fields: object = {}) {
+  return business.owner.api.post(`/businesses/${business.id}/time-off`, {
+    id: randomUUID(),
+    staffId: business.ownerStaffId,
+    startDate: BOOKING_DATE,
+    endDate: BOOKING_DATE,
+    ...fields,
+  });
+}
+
+/** Requests a closure for the whole of `BOOKING_DATE`. */
+export function requestClosure(business: BusinessFixture, fields: object = {}) {
+  return business.owner.api.post(`/businesses/${business.id}/closures`, {
+    id: randomUUID(),
+    startDate: BOOKING_DATE,
+    endDate: BOOKING_DATE,
+    ...fields,
+  });
+}
+
+export function requestScheduleChange(
+  business: BusinessFixture,
+  staffId: string,
+  schedule: object,
+) {
+  return business.owner.api.patch(`/businesses/${business.id}/staff/${staffId}/schedule`, schedule);
+}
