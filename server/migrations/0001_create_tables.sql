@@ -201,6 +201,13 @@ CREATE TABLE "notifications" (
 	"read_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "sent_reminders" (
+	"customer_id" uuid NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"due_date" date NOT NULL,
+	CONSTRAINT "sent_reminders_customer_id_subject_id_due_date_pk" PRIMARY KEY("customer_id","subject_id","due_date")
+);
+--> statement-breakpoint
 CREATE TABLE "photos" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"full" "bytea" NOT NULL,
@@ -317,6 +324,7 @@ ALTER TABLE "visits" ADD CONSTRAINT "visits_charge_id_charges_id_fk" FOREIGN KEY
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sent_reminders" ADD CONSTRAINT "sent_reminders_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_members" ADD CONSTRAINT "staff_members_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -361,6 +369,7 @@ CREATE UNIQUE INDEX "visits_charge_id_index" ON "visits" USING btree ("charge_id
 CREATE UNIQUE INDEX "visits_business_id_customer_id_local_date_index" ON "visits" USING btree ("business_id","customer_id","local_date") WHERE counted;--> statement-breakpoint
 CREATE INDEX "notifications_recipient_id_side_created_at_id_index" ON "notifications" USING btree ("recipient_id","side","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_recipient_id_side_index" ON "notifications" USING btree ("recipient_id","side") WHERE read_at IS NULL;--> statement-breakpoint
+CREATE INDEX "notifications_business_id_index" ON "notifications" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "notifications_named_person_ids_index" ON "notifications" USING gin ("named_person_ids");--> statement-breakpoint
 CREATE UNIQUE INDEX "reviews_customer_id_category_index" ON "reviews" USING btree ("customer_id","category");--> statement-breakpoint
 CREATE INDEX "reviews_business_id_created_at_id_index" ON "reviews" USING btree ("business_id","created_at","id");--> statement-breakpoint

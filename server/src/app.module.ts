@@ -31,6 +31,7 @@ import { ReviewsModule } from './reviews/reviews.module.js';
 import { TeamModule } from './team/team.module.js';
 import { SchedulesModule } from './schedules/schedules.module.js';
 import { SlotsModule } from './slots/slots.module.js';
+import { RemindersModule } from './reminders/reminders.module.js';
 import { Clock } from './time/clock.js';
 
 /** What an entry point supplies. */
@@ -72,6 +73,7 @@ export interface ServerDependencies {
     TeamModule,
     SchedulesModule,
     SlotsModule,
+    RemindersModule,
   ],
   controllers: [HealthController],
 })

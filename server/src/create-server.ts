@@ -4,14 +4,22 @@ import multipart from '@fastify/multipart';
 import { StandardSchemaSerializerInterceptor, StandardSchemaValidationPipe } from '@nestjs/common';
 import { NestFactory, Reflector } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
-import { type FastifyReply, type FastifyRequest, LogController } from 'fastify';
+import {
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+  LogController,
+} from 'fastify';
 import type { z } from 'zod';
 import { AppModule, type ServerDependencies } from './app.module.js';
+import type { Config } from './config/config.js';
 import { LIMITS } from './http/limits.js';
 import { ProblemFilter, sendProblem } from './http/problem.filter.js';
 import { createInvalidInputError } from './http/problem.js';
 
 const MAX_REPORTED_ISSUE_COUNT = 20;
+/** The time that a client has to send a whole request, an upload included. */
+const REQUEST_TIMEOUT_MS = 120_000;
 
 /** Logs the route's pattern instead of its URL, which can hold ids and search text. */
 function logResponse(request: FastifyRequest, reply: FastifyReply, done: () => void): void {
@@ -26,6 +34,23 @@ function logResponse(request: FastifyRequest, reply: FastifyReply, done: () => v
     'request completed',
   );
   done();
+}
+
+function addResponseHeaders(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  _payload: unknown,
+  done: () => void,
+): void {
+  reply.header('X-Request-Id', request.id);
+  if (!reply.hasHeader('Cache-Control')) reply.header('Cache-Control', 'no-store');
+  // A connection that was busy when shutdown began would otherwise delay it by its idle timeout.
+  if (!request.server.server.listening) reply.header('Connection', 'close');
+  done();
+}
+
+function toTrustProxyOption({ trustProxy }: Config): FastifyServerOptions['trustProxy'] {
+  return typeof trustProxy === 'number' ? (_address, hop) => hop < trustProxy : trustProxy;
 }
 
 function createValidationPipe(): StandardSchemaValidationPipe {
@@ -49,7 +74,10 @@ export async function createServer(
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: LIMITS.jsonBodyBytes,
-    trustProxy: config.trustProxy,
+    trustProxy: toTrustProxyOption(config),
+    // A request that reaches an open connection during shutdown is served, not refused.
+    return503OnClosing: false,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: (error: Error, _request: FastifyRequest, reply: FastifyReply) =>
       sendProblem(error, reply),
   });
@@ -59,6 +87,7 @@ export async function createServer(
     { logger, abortOnError: false },
   );
 
+  adapter.getInstance().addHook('onSend', addResponseHeaders);
   adapter.getInstance().addHook('onResponse', logResponse);
   // Photos are loaded by the app, whose origin is never this server's.
   await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });

@@ -1,5 +1,8 @@
 import { loadDatabaseUrl } from '../config/config.js';
 import { migrateDatabase } from '../database/migrate-database.js';
+import { runCommand } from './run-command.js';
 
-await migrateDatabase(loadDatabaseUrl(process.env));
-console.log('The database is up to date.');
+await runCommand(async () => {
+  await migrateDatabase(loadDatabaseUrl(process.env));
+  console.log('The database is up to date.');
+});

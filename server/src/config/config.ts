@@ -3,37 +3,70 @@ import { z } from 'zod';
 /** An abstract class, so that it is both the type and the injection token. */
 export abstract class Config {
   abstract databaseUrl: string;
+  abstract host?: string;
   abstract port: number;
   abstract publicUrl: string;
   abstract authCodeSecret: string;
   abstract smtpUrl: string;
   abstract mailFrom: string;
   abstract smsGatewayUrl?: string;
-  abstract trustProxy?: string;
+  /** The number of proxies in front of the server, or their addresses and CIDR ranges. */
+  abstract trustProxy?: number | string[];
 }
 
 const databaseEnvironmentSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//),
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
 });
+
+const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+const trustProxySchema = z.union(
+  [
+    z.string().regex(/^\d$/).transform(Number),
+    z
+      .string()
+      .transform((addresses) => addresses.split(',').map((address) => address.trim()))
+      .pipe(z.array(proxyAddressSchema)),
+  ],
+  'must be a hop count from 0 to 9, or a comma-separated list of IP addresses and CIDR ranges',
+);
+
+const PORT_MESSAGE = 'must be an integer between 0 and 65535';
 
 const environmentSchema = databaseEnvironmentSchema.extend({
-  PORT: z.coerce.number().int().min(1).max(65_535).default(3000),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }),
-  AUTH_CODE_SECRET: z.string().min(32),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: z.string().includes('@'),
-  SMS_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
-  TRUST_PROXY: z.string().optional(),
+  PORT: z.coerce
+    .number(PORT_MESSAGE)
+    .int(PORT_MESSAGE)
+    .min(0, PORT_MESSAGE)
+    .max(65_535, PORT_MESSAGE)
+    .default(3000),
+  HOST: z.string().optional(),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' }),
+  AUTH_CODE_SECRET: z.string().min(32, 'must have at least 32 characters'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
+  SMS_GATEWAY_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
+    .optional(),
+  TRUST_PROXY: trustProxySchema.optional(),
 });
 
+/** The error names variables and never their values, which include secrets. */
 function parseEnvironment<Schema extends z.ZodType>(
   schema: Schema,
   environment: NodeJS.ProcessEnv,
 ): z.output<Schema> {
-  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
-  const result = schema.safeParse(Object.fromEntries(nonEmptyEntries));
-  if (!result.success) throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
-  return result.data;
+  const variables = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value !== ''),
+  );
+  const result = schema.safeParse(variables);
+  if (result.success) return result.data;
+
+  const problems = result.error.issues.map(({ path, message }) => {
+    const variableName = String(path[0]);
+    return `${variableName} ${variableName in variables ? message : 'is required'}`;
+  });
+  throw new Error(`Invalid configuration: ${problems.join('; ')}`);
 }
 
 export function loadDatabaseUrl(environment: NodeJS.ProcessEnv): string {
@@ -44,6 +77,7 @@ export function loadConfig(environment: NodeJS.ProcessEnv): Config {
   const variables = parseEnvironment(environmentSchema, environment);
   return {
     databaseUrl: variables.DATABASE_URL,
+    host: variables.HOST,
     port: variables.PORT,
     publicUrl: variables.PUBLIC_URL.replace(/\/$/, ''),
     authCodeSecret: variables.AUTH_CODE_SECRET,

@@ -8,12 +8,17 @@ import { TransactionManager } from './transaction-manager.js';
 
 const MAX_CONNECTION_COUNT = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** Releases the row locks of an instance that froze or lost its network inside a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 function createPool(config: Config, logger: AppLogger): Pool {
   const pool = new Pool({
     connectionString: config.databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
   });
   // Without both listeners, a lost connection (idle or checked out) terminates the process.
   pool.on('error', (error) => logger.logError(error, 'idle database connection failed'));

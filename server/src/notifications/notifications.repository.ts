@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, arrayOverlaps, eq, inArray, isNull, lt, or, type SQL, sql } from 'drizzle-orm';
+import { and, arrayOverlaps, eq, inArray, isNull, or, type SQL, sql } from 'drizzle-orm';
 import { Database } from '../database/database.js';
 import { businesses } from '../database/tables/businesses.js';
 import { type NotificationRow, notifications } from '../database/tables/notifications.js';
@@ -8,9 +8,14 @@ import { users } from '../database/tables/users.js';
 
 export type NotificationContent = Omit<NotificationRow, 'id' | 'recipientId' | 'side' | 'readAt'>;
 
-export type Delivery = Pick<NotificationRow, 'id' | 'recipientId'>;
+export type Delivery = Pick<NotificationRow, 'id' | 'recipientId' | 'title' | 'body'>;
 
-const deliveryColumns = { id: notifications.id, recipientId: notifications.recipientId };
+const deliveryColumns = {
+  id: notifications.id,
+  recipientId: notifications.recipientId,
+  title: notifications.title,
+  body: notifications.body,
+};
 
 /** The select list of an `INSERT ... SELECT`, in the table's column order. */
 function buildSelectList(recipientId: SQL, side: NotificationRow['side']): SQL {
@@ -53,6 +58,10 @@ export class NotificationsRepository {
     return this.insertForCustomer.execute({ ...content, customerId });
   }
 
+  insertNotifications(rows: (typeof notifications.$inferInsert)[]): Promise<Delivery[]> {
+    return this.database.insert(notifications).values(rows).returning(deliveryColumns);
+  }
+
   insertBusinessNotifications(
     content: NotificationContent,
     staffIds: string[],
@@ -72,7 +81,7 @@ export class NotificationsRepository {
       );
   }
 
-  async deleteNotificationsBefore(instant: Date): Promise<void> {
-    await this.database.delete(notifications).where(lt(notifications.createdAt, instant));
+  async deleteNotificationsOfBusiness(businessId: string): Promise<void> {
+    await this.database.delete(notifications).where(eq(notifications.businessId, businessId));
   }
 }

@@ -52,7 +52,18 @@ export class NotificationsService {
   async notifyCustomer(input: CustomerNotificationInput): Promise<void> {
     const content = this.buildContent(input, input.staffIds ?? []);
     const deliveries = await this.repository.insertCustomerNotification(content, input.customerId);
-    this.deliverAfterCommit(deliveries, input);
+    this.deliverAfterCommit(deliveries);
+  }
+
+  /** The caller must hold a lock on each customer's row, and have checked that none is deleted. */
+  async notifyLockedCustomers(inputs: CustomerNotificationInput[]): Promise<void> {
+    if (inputs.length === 0) return;
+    const rows = inputs.map((input) => ({
+      ...this.buildContent(input, input.staffIds ?? []),
+      recipientId: input.customerId,
+      side: 'customer' as const,
+    }));
+    this.deliverAfterCommit(await this.repository.insertNotifications(rows));
   }
 
   /** Notifies the owner and those of `staffIds` who are active and have the app. */
@@ -64,12 +75,16 @@ export class NotificationsService {
       staffIds,
       actorUserId,
     );
-    this.deliverAfterCommit(deliveries, input);
+    this.deliverAfterCommit(deliveries);
   }
 
   /** Deletes every notification sent to, or naming, one of these users, contacts or members. */
   async eraseNotificationsOfPeople(personIds: [string, ...string[]]): Promise<void> {
     await this.repository.deleteNotificationsOfPeople(personIds);
+  }
+
+  async eraseNotificationsOfBusiness(businessId: string): Promise<void> {
+    await this.repository.deleteNotificationsOfBusiness(businessId);
   }
 
   private buildContent(input: NotificationInput, namedPersonIds: string[]): NotificationContent {
@@ -78,8 +93,8 @@ export class NotificationsService {
     return { type, businessId, bookingId, title, body, namedPersonIds, createdAt };
   }
 
-  private deliverAfterCommit(deliveries: Delivery[], { title, body }: NotificationInput): void {
-    for (const { id, recipientId } of deliveries) {
+  private deliverAfterCommit(deliveries: Delivery[]): void {
+    for (const { id, recipientId, title, body } of deliveries) {
       this.realtime.emitAfterCommit([`user:${recipientId}`], 'notification:created', {
         notificationId: id,
       });

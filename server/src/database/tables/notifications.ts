@@ -1,9 +1,19 @@
 import { sql } from 'drizzle-orm';
-import { index, pgEnum, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import {
+  date,
+  index,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { NOTIFICATION_TYPES } from '../../notifications/notification-type.js';
 import { createdAtColumn, INSTANT } from '../columns.js';
 import { bookings } from './bookings.js';
 import { businessIdColumn } from './businesses.js';
+import { customerIdColumn } from './clients.js';
 import { users } from './users.js';
 
 export const notificationType = pgEnum('notification_type', NOTIFICATION_TYPES);
@@ -32,8 +42,22 @@ export const notifications = pgTable(
     index()
       .on(table.recipientId, table.side)
       .where(sql`read_at IS NULL`),
+    index().on(table.businessId),
     index().using('gin', table.namedPersonIds),
   ],
+);
+
+/** One row for each reminder, written in the transaction that stores its notification. */
+export const sentReminders = pgTable(
+  'sent_reminders',
+  {
+    ...customerIdColumn,
+    /** The booking's id or, for a card, its business's id. */
+    subjectId: uuid().notNull(),
+    /** The business-local date of the booking or the expiry. Another date gets another reminder. */
+    dueDate: date().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.customerId, table.subjectId, table.dueDate] })],
 );
 
 export type NotificationRow = typeof notifications.$inferSelect;
