@@ -19,7 +19,7 @@ interface PageStatement {
   execute(parameters: Record<string, unknown>): Promise<ClientListRow[]>;
 }
 
-export const MINIMUM_NAME_KEY: NameKey = ['', '00000000-0000-0000-0000-000000000000'];
+const MINIMUM_NAME_KEY: NameKey = ['', '00000000-0000-0000-0000-000000000000'];
 
 const businessId = sql.placeholder('businessId');
 const rowCount = sql.placeholder('rowCount');

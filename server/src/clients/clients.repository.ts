@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { and, count, desc, eq, isNull, max, min, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, isNull, max, min, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
+import { isScheduledBooking } from '../bookings/booking-conditions.js';
 import { Database } from '../database/database.js';
 import { getOnlyRow, isBeforeKey } from '../database/query-helpers.js';
 import { type BookingRow, bookings } from '../database/tables/bookings.js';
@@ -9,7 +10,6 @@ import { type ChargeRow, charges } from '../database/tables/loyalty.js';
 import { staffMembers } from '../database/tables/staff.js';
 import { LIMITS } from '../http/limits.js';
 import { createNotFoundError } from '../http/problem.js';
-import { isUpcomingBooking } from '../staff/upcoming-booking.js';
 import { belongsToClient, type ClientKey } from './client-key.js';
 import type { ClientKind, ClientVisitsQuery } from './clients.schemas.js';
 
@@ -106,7 +106,7 @@ export class ClientsRepository {
       })
       .from(bookings)
       .innerJoin(staffMembers, eq(staffMembers.id, bookings.staffId))
-      .where(and(belongsToClient(bookings, client), isUpcomingBooking(now)))
+      .where(and(belongsToClient(bookings, client), isScheduledBooking, gt(bookings.start, now)))
       .orderBy(bookings.start, bookings.id)
       .limit(LIMITS.pageSize);
   }

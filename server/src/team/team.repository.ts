@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { and, count, desc, eq, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, sql } from 'drizzle-orm';
+import { isScheduledBooking } from '../bookings/booking-conditions.js';
 import { Database } from '../database/database.js';
 import { getOnlyRow } from '../database/query-helpers.js';
 import { bookings } from '../database/tables/bookings.js';
@@ -9,7 +10,6 @@ import { type StaffMemberRow, staffMembers } from '../database/tables/staff.js';
 import { users } from '../database/tables/users.js';
 import { createNotFoundError } from '../http/problem.js';
 import { isUsableInvite } from '../invites/usable-invite.js';
-import { isUpcomingBooking } from '../staff/upcoming-booking.js';
 
 export type TeamMemberRow = Pick<
   StaffMemberRow,
@@ -30,7 +30,7 @@ export class TeamRepository {
     const upcoming = this.database
       .select({ staffId: bookings.staffId, bookingCount: count().as('booking_count') })
       .from(bookings)
-      .where(and(eq(bookings.businessId, businessId), isUpcomingBooking(now)))
+      .where(and(eq(bookings.businessId, businessId), isScheduledBooking, gt(bookings.start, now)))
       .groupBy(bookings.staffId)
       .as('upcoming');
     return this.database

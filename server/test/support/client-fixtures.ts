@@ -30,3 +30,24 @@ export async function listClientNames(business: BusinessFixture, query = {}) {
   );
   return items.map((client) => client.name);
 }
+
+export function requestImport(
+  business: BusinessFixture,
+  file: string | Buffer,
+  caller = business.owner,
+) {
+  const url = `/businesses/${business.id}/contacts/import?regionCode=US`;
+  return caller.api.uploadFile('POST', url, file);
+}
+
+/** Returns the lines of the contacts export, without the byte order mark. */
+export async function getExportLines(business: BusinessFixture, caller = business.owner) {
+  const { rawBody } = await caller.api.get(`/businesses/${business.id}/contacts/export`);
+  return new TextDecoder().decode(rawBody).trimEnd().split('\r\n');
+}
+
+export function buildContactsFile(rowCount: number) {
+  return ['Name', ...Array.from({ length: rowCount }, (_value, index) => `Client ${index}`)].join(
+    '\n',
+  );
+}
