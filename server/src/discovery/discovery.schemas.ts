@@ -55,7 +55,7 @@ const openStatusSchema = z
   .object({
     isOpen: z.boolean(),
     closesAt: instantOutput.nullable().describe('Null when closed, or open around the clock.'),
-    opensAt: instantOutput.nullable().describe('Null when open, or without opening hours.'),
+    opensAt: instantOutput.nullable().describe('Null when open, or closed for the next year.'),
   })
   .meta({ id: 'OpenStatus' });
 export type OpenStatus = z.infer<typeof openStatusSchema>;

@@ -4,6 +4,7 @@ import { LIMITS } from '../http/limits.js';
 import { type Page, toPage } from '../http/pagination.js';
 import { PhotosService } from '../photos/photos.service.js';
 import { ReviewPresenter } from '../reviews/review-presenter.js';
+import { performsServices } from '../slots/slot-rules.js';
 import { Clock } from '../time/clock.js';
 import { BusinessDetailRepository } from './business-detail.repository.js';
 import { BusinessListRepository } from './business-list.repository.js';
@@ -44,7 +45,6 @@ export class DiscoveryService {
   ): Promise<BusinessDetail> {
     const now = this.clock.getNow();
     const row = await this.details.getDetail(customerId, businessId, now);
-    const activeServiceIds = row.services.map(({ id }) => id);
     return {
       ...row,
       ...this.summaries.toSummary(row, findCoordinates(query), now),
@@ -53,7 +53,9 @@ export class DiscoveryService {
       staff: row.staff.map((member) => ({
         ...member,
         photoUrl: this.photos.getThumbnailUrl(member.photoId),
-        serviceIds: activeServiceIds.filter((id) => member.serviceIds?.includes(id) ?? true),
+        serviceIds: row.services
+          .filter((service) => performsServices(member, [service]))
+          .map(({ id }) => id),
       })),
       reviews: row.reviews.map((review) => this.reviews.toReview(review, row, customerId)),
     };

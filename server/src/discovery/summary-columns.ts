@@ -4,6 +4,8 @@ import type { StoredCard } from '../cards/card-mappers.js';
 import { storedCardColumns } from '../cards/cards.repository.js';
 import { businesses, type BusinessRow } from '../database/tables/businesses.js';
 import { cards } from '../database/tables/loyalty.js';
+import { timeOff } from '../database/tables/time-off.js';
+import { aggregateRanges } from '../slots/calendar.repository.js';
 import type { OpeningSchedule } from './open-status.js';
 
 export interface SummaryRow
@@ -26,7 +28,10 @@ export const isCallersCard = and(
   eq(cards.customerId, customerId),
 );
 
-/** Selects a `SummaryRow` from `businesses` left-joined with `cards` on `isCallersCard`. */
+/**
+ * Selects a `SummaryRow` from `businesses` left-joined with `cards` on `isCallersCard`, for the
+ * `customerId` and `now` placeholders.
+ */
 export const summaryColumns = {
   ...businessLabelColumns,
   address: businesses.address,
@@ -36,7 +41,10 @@ export const summaryColumns = {
   hours: businesses.hours,
   ratingAvg: businesses.ratingAvg,
   ratingCount: businesses.ratingCount,
-  closures: sql<SummaryRow['closures']>`'[]'::json`,
+  closures: sql<SummaryRow['closures']>`(
+    SELECT coalesce(${aggregateRanges(timeOff)}, '[]') FROM time_off
+    WHERE time_off.business_id = businesses.id AND time_off.staff_id IS NULL
+      AND time_off.end_at > ${sql.placeholder('now')})`,
   coverPhotoId: sql<string | null>`(
     SELECT photo_id FROM business_photos
     WHERE business_photos.business_id = businesses.id ORDER BY business_photos.position LIMIT 1)`,

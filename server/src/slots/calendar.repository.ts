@@ -49,7 +49,10 @@ const requestedServicesJson = sql<CalendarBusiness['services']>`(
   FROM services
   WHERE services.business_id = businesses.id AND services.id = ANY(${sql.placeholder('serviceIds')}))`;
 
-function aggregateRanges({ start, end }: typeof bookings | typeof timeOff): SQL<TimeRange[]> {
+export function aggregateRanges({
+  start,
+  end,
+}: typeof bookings | typeof timeOff): SQL<TimeRange[]> {
   return sql`json_agg(ARRAY[date_part('epoch', ${start}) * 1000, date_part('epoch', ${end}) * 1000]::bigint[])`;
 }
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
 import {
@@ -123,6 +124,26 @@ describe('an item', () => {
       closesAt: '2027-02-01T18:00:00+00:00',
       opensAt: null,
     });
+  });
+
+  it('is closed until the first opening time after a closure', async () => {
+    const { id, owner } = await createBusinessFixture(server);
+    const closure = { id: randomUUID(), startDate: '2027-02-01', endDate: '2027-02-14' };
+    await requireBody(owner.api.post(`/businesses/${id}/closures`, closure));
+    server.clock.setNow('2027-02-01T12:00:00-05:00');
+
+    const [{ openStatus }] = await listBusinesses();
+
+    expect(openStatus).toMatchObject({ isOpen: false, opensAt: '2027-02-15T09:00:00-05:00' });
+  });
+
+  it("stays open during a member's time off", async () => {
+    const { id, owner, ownerStaffId: staffId } = await createBusinessFixture(server);
+    const timeOff = { id: randomUUID(), staffId, startDate: '2027-02-01', endDate: '2027-02-14' };
+    await requireBody(owner.api.post(`/businesses/${id}/time-off`, timeOff));
+    server.clock.setNow('2027-02-01T12:00:00-05:00');
+
+    expect(await listBusinesses()).toMatchObject([{ openStatus: { isOpen: true } }]);
   });
 
   it("has the first photo's thumbnail as its cover", async () => {

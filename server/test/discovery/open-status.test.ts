@@ -8,10 +8,7 @@ function getStatus(intervals: Interval[], now: string, closures: [string, string
     {
       timeZone: 'America/New_York',
       hours: intervals.map(([weekday, open, close]) => ({ weekday, open, close })),
-      closures: closures.map(([start, end]) => ({
-        startMs: Date.parse(start),
-        endMs: Date.parse(end),
-      })),
+      closures: closures.map(([start, end]) => [Date.parse(start), Date.parse(end)]),
     },
     new Date(now),
   );
