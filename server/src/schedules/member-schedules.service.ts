@@ -14,6 +14,7 @@ import { RealtimeGateway } from '../realtime/realtime.gateway.js';
 import { performsServices } from '../slots/slot-rules.js';
 import { expandWeeklyHours, restrictToMemberHours } from '../slots/working-ranges.js';
 import { StaffRepository } from '../staff/staff.repository.js';
+import { canEditMember } from '../team/team-rules.js';
 import { Clock } from '../time/clock.js';
 import { containsRange, toTimeRange } from '../time/time-ranges.js';
 import { SchedulesRepository } from './schedules.repository.js';
@@ -56,7 +57,7 @@ export class MemberSchedulesService {
     );
     const business = await this.businesses.getBusiness(member.businessId);
     const services = await this.businesses.listServices(member.businessId);
-    const isOwnerOrCaller = userId === business.ownerId || userId === member.userId;
+    const target = { id: staffId, isOwner: userId === business.ownerId };
     return {
       staffId,
       displayName,
@@ -64,7 +65,7 @@ export class MemberSchedulesService {
       serviceIds,
       businessHours: business.hours,
       services: services.filter((service) => service.active),
-      canEdit: member.isOwner || (member.permissions.includes('team') && !isOwnerOrCaller),
+      canEdit: member.permissions.includes('team') && canEditMember(member, target),
     };
   }
 

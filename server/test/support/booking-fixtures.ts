@@ -101,3 +101,10 @@ export function requestScheduleChange(
 ) {
   return business.owner.api.patch(`/businesses/${business.id}/staff/${staffId}/schedule`, schedule);
 }
+
+/** A scenario whose customer already holds the booking of `requestBooking`. */
+export async function createBookedScenario(server: TestServer, fields: object = {}, businessOverrides: object = {}) {
+  const scenario = await createBookingScenario(server, businessOverrides);
+  const booking = await createBookingFixture(scenario, fields);
+  return { ...scenario, booking, bookingUrl: `/bookings/${booking.id}` };
+}
