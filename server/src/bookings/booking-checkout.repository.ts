@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { Database } from '../database/database.js';
 import { type BookingRow, bookings } from '../database/tables/bookings.js';
 import { createNotFoundError } from '../http/problem.js';
+import { isScheduledBooking } from './booking-conditions.js';
 
 @Injectable()
 export class BookingCheckoutRepository {
@@ -22,7 +23,7 @@ export class BookingCheckoutRepository {
     await this.database
       .update(bookings)
       .set({ status: 'done' })
-      .where(and(eq(bookings.id, bookingId), inArray(bookings.status, ['booked', 'rescheduled'])));
+      .where(and(eq(bookings.id, bookingId), isScheduledBooking));
   }
 
   async reopenDoneBooking(bookingId: string, status: 'booked' | 'rescheduled'): Promise<void> {

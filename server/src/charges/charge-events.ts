@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { BookingCheckoutRepository } from '../bookings/booking-checkout.repository.js';
+import { BookingEvents } from '../bookings/booking-events.js';
 import type { ChargeRow } from '../database/tables/loyalty.js';
 import { RealtimeGateway } from '../realtime/realtime.gateway.js';
 import { ChargesRepository } from './charges.repository.js';
@@ -12,6 +13,7 @@ export class ChargeEvents {
   constructor(
     private readonly charges: ChargesRepository,
     private readonly bookings: BookingCheckoutRepository,
+    private readonly bookingEvents: BookingEvents,
     private readonly realtime: RealtimeGateway,
   ) {}
 
@@ -25,30 +27,24 @@ export class ChargeEvents {
     id,
     businessId,
     bookingId,
-  }: ChargeIds & { bookingId?: string | null }): Promise<void> {
+    customerId = null,
+  }: ChargeIds & Partial<Pick<ChargeRow, 'bookingId' | 'customerId'>>): Promise<void> {
     this.realtime.emitAfterCommit([`charge:${id}`, `charges:${businessId}`], 'charge:paid', {
       chargeId: id,
     });
     if (!bookingId) return;
     await this.charges.saveBookingStatusBefore(id);
     await this.bookings.markBookingDone(bookingId);
-    this.emitBookingChanged(businessId, bookingId);
+    this.bookingEvents.emitBookingChanged({ id: bookingId, businessId, customerId });
   }
 
   /** Reopens the booking if the payment marked it done, so that it can be charged again. */
   async handleChargeVoided(charge: ChargeRow): Promise<void> {
-    const { businessId, bookingId, bookingStatusBefore } = charge;
+    const { businessId, bookingId, customerId, bookingStatusBefore } = charge;
     this.handleChargeChanged(charge);
     if (!bookingId) return;
     if (bookingStatusBefore === 'booked' || bookingStatusBefore === 'rescheduled')
       await this.bookings.reopenDoneBooking(bookingId, bookingStatusBefore);
-    this.emitBookingChanged(businessId, bookingId);
-  }
-
-  private emitBookingChanged(businessId: string, bookingId: string): void {
-    this.realtime.emitAfterCommit([`business:${businessId}`], 'booking:changed', {
-      bookingId,
-      businessId,
-    });
+    this.bookingEvents.emitBookingChanged({ id: bookingId, businessId, customerId });
   }
 }

@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
 import {
-  type BookingScenario, createBookedScenario, getAgenda, listSlotTimes, requestBooking, toInstant,
+  type BookingScenario,
+  createBookedScenario,
+  getAgenda,
+  listSlotTimes,
+  requestBooking,
+  toInstant,
 } from '../support/booking-fixtures.js';
 import { createUserFixture } from '../support/fixtures.js';
 import { createChargeFixture, payNewCharge } from '../support/loyalty-fixtures.js';
@@ -10,7 +15,12 @@ import { useTestServer } from '../support/test-server.js';
 const server = useTestServer();
 
 function updateBookedService({ business }: BookingScenario, changes: object) {
-  return requireBody(business.owner.api.patch(`/businesses/${business.id}/services/${business.serviceIds.cut}`, changes));
+  return requireBody(
+    business.owner.api.patch(
+      `/businesses/${business.id}/services/${business.serviceIds.cut}`,
+      changes,
+    ),
+  );
 }
 
 describe('after its service is edited', () => {
@@ -19,10 +29,15 @@ describe('after its service is edited', () => {
     await updateBookedService(scenario, { priceCents: 3000, minutes: 45 });
 
     const booking = await requireBody(scenario.business.owner.api.get(scenario.bookingUrl));
-    const charge = await createChargeFixture(scenario.business, booking.totalCents, { bookingId: booking.id });
+    const charge = await createChargeFixture(scenario.business, booking.totalCents, {
+      bookingId: booking.id,
+    });
 
     expect(booking).toMatchObject({ totalCents: 2500, totalMinutes: 30, end: toInstant('10:30') });
-    expect(charge).toMatchObject({ amountCents: 2500, services: [{ priceCents: 2500, minutes: 30 }] });
+    expect(charge).toMatchObject({
+      amountCents: 2500,
+      services: [{ priceCents: 2500, minutes: 30 }],
+    });
   });
 
   it('a booking moves with its booked duration', async () => {
@@ -30,7 +45,9 @@ describe('after its service is edited', () => {
     await updateBookedService(scenario, { minutes: 45 });
 
     const lastTime = (await listSlotTimes(scenario, { bookingId: scenario.booking.id })).at(-1);
-    const { body } = await scenario.customer.api.patch(scenario.bookingUrl, { start: toInstant('17:30') });
+    const { body } = await scenario.customer.api.patch(scenario.bookingUrl, {
+      start: toInstant('17:30'),
+    });
 
     expect(lastTime).toBe('17:30');
     expect(body.end).toBe(toInstant('18:00'));
@@ -46,7 +63,9 @@ describe('after its service is deactivated', () => {
 
     expect((await customer.api.get(bookingUrl)).body.status).toBe('booked');
     expect(await listSlotTimes(scenario, { bookingId: booking.id })).toContain('11:00');
-    expect((await customer.api.patch(bookingUrl, { start: toInstant('11:00') })).body.status).toBe('rescheduled');
+    expect((await customer.api.patch(bookingUrl, { start: toInstant('11:00') })).body.status).toBe(
+      'rescheduled',
+    );
     expect((await customer.api.post(`${bookingUrl}/cancel`)).body.status).toBe('cancelled');
   });
 
@@ -66,7 +85,9 @@ describe("a booking's charge", () => {
 
     await payNewCharge(scenario, 2500, { bookingId: scenario.booking.id });
 
-    expect((await getAgenda(scenario.business)).bookings).toMatchObject([{ status: 'done', isPaid: true }]);
+    expect((await getAgenda(scenario.business)).bookings).toMatchObject([
+      { status: 'done', isPaid: true },
+    ]);
   });
 
   it('cannot be paid by another customer', async () => {
@@ -85,14 +106,19 @@ describe("a booking's charge", () => {
 
     const { id } = await createChargeFixture(business, 2500, { bookingId: booking.id });
 
-    expect((await business.owner.api.get(bookingUrl)).body.details.charge).toEqual({ id, status: 'pending' });
+    expect((await business.owner.api.get(bookingUrl)).body.details.charge).toEqual({
+      id,
+      status: 'pending',
+    });
   });
 
   it('keeps the booking done while it is paid', async () => {
     const scenario = await createBookedScenario(server);
     await payNewCharge(scenario, 2500, { bookingId: scenario.booking.id });
 
-    const { body } = await scenario.business.owner.api.put(`${scenario.bookingUrl}/status`, { status: 'booked' });
+    const { body } = await scenario.business.owner.api.put(`${scenario.bookingUrl}/status`, {
+      status: 'booked',
+    });
 
     expect(body.code).toBe('booking_already_charged');
   });

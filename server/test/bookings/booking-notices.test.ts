@@ -2,7 +2,11 @@ import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
 import type { DevAccount } from '../../dev/dev-accounts.js';
 import { BookingCancellationService } from '../../src/bookings/booking-cancellation.service.js';
-import { createBookedScenario, createBookingFixture, toInstant } from '../support/booking-fixtures.js';
+import {
+  createBookedScenario,
+  createBookingFixture,
+  toInstant,
+} from '../support/booking-fixtures.js';
 import { createMemberFixture } from '../support/fixtures.js';
 import { payNewCharge } from '../support/loyalty-fixtures.js';
 import { useTestServer } from '../support/test-server.js';
@@ -37,7 +41,10 @@ describe('notifications', () => {
     await business.owner.api.patch(bookingUrl, { start: toInstant('15:30') });
 
     expect(server.outbox.listMessages(customer.id)).toMatchObject([
-      { title: 'Booking moved', body: 'Northside Barbers: Classic cut with Marco Bellini on Tue, Feb 2 at 3:30 PM' },
+      {
+        title: 'Booking moved',
+        body: 'Northside Barbers: Classic cut with Marco Bellini on Tue, Feb 2 at 3:30 PM',
+      },
     ]);
   });
 
@@ -58,9 +65,14 @@ describe('notifications', () => {
     const member = await createMemberFixture(server, business, []);
     const { id } = await createBookingFixture(scenario, { staffId: member.staffId });
 
-    await customer.api.patch(`/bookings/${id}`, { start: toInstant('12:00'), staffId: business.ownerStaffId });
+    await customer.api.patch(`/bookings/${id}`, {
+      start: toInstant('12:00'),
+      staffId: business.ownerStaffId,
+    });
 
-    expect(await listNotificationTypes(member, { businessId: business.id })).toContain('booking_moved');
+    expect(await listNotificationTypes(member, { businessId: business.id })).toContain(
+      'booking_moved',
+    );
   });
 });
 
@@ -80,7 +92,10 @@ describe('booking:changed', () => {
 
   it('reaches the customer when a payment marks the booking done', async () => {
     const scenario = await createBookedScenario(server);
-    const event = waitForEvent(await connectSocket(server, scenario.customer.token), 'booking:changed');
+    const event = waitForEvent(
+      await connectSocket(server, scenario.customer.token),
+      'booking:changed',
+    );
 
     await payNewCharge(scenario, 2500, { bookingId: scenario.booking.id });
 
@@ -115,7 +130,9 @@ describe('cancelling future bookings in bulk', () => {
     const { business, customer } = await createBookedScenario(server);
     const otherScenario = await createBookedScenario(server);
 
-    await server.app.get(BookingCancellationService).cancelBookingsOfBusiness({ businessId: business.id }, business.owner.id);
+    await server.app
+      .get(BookingCancellationService)
+      .cancelBookingsOfBusiness({ businessId: business.id }, business.owner.id);
 
     expect(await listNotificationTypes(customer)).toEqual(['booking_cancelled']);
     expect(await listNotificationTypes(otherScenario.customer)).toEqual([]);

@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import {
-  createBookedScenario, createBookingFixture, getAgenda, listSlotTimes, requestBooking, toInstant,
+  createBookedScenario,
+  createBookingFixture,
+  getAgenda,
+  listSlotTimes,
+  requestBooking,
+  toInstant,
 } from '../support/booking-fixtures.js';
 import { createMemberFixture, createStaffFixture, createUserFixture } from '../support/fixtures.js';
 import { useTestServer } from '../support/test-server.js';
@@ -9,10 +14,14 @@ const server = useTestServer();
 
 describe('moving', () => {
   it("follows the business's clock for a phone in Tokyo", async () => {
-    const { customer, booking, bookingUrl } = await createBookedScenario(server, { start: '2027-02-03T05:00:00+09:00' });
+    const { customer, booking, bookingUrl } = await createBookedScenario(server, {
+      start: '2027-02-03T05:00:00+09:00',
+    });
 
     server.clock.setNow(toInstant('11:00'));
-    const earlyResponse = await customer.api.patch(bookingUrl, { start: '2027-02-03T04:45:00+09:00' });
+    const earlyResponse = await customer.api.patch(bookingUrl, {
+      start: '2027-02-03T04:45:00+09:00',
+    });
     server.clock.setNow(toInstant('15:01'));
     const lateResponse = await customer.api.patch(bookingUrl, { start: toInstant('17:00') });
 
@@ -22,9 +31,13 @@ describe('moving', () => {
   });
 
   it('accepts a range that overlaps the old one', async () => {
-    const { business, customer, booking, bookingUrl } = await createBookedScenario(server, {}, {
-      services: [{ name: 'Colour', priceCents: 6000, minutes: 60 }],
-    });
+    const { business, customer, booking, bookingUrl } = await createBookedScenario(
+      server,
+      {},
+      {
+        services: [{ name: 'Colour', priceCents: 6000, minutes: 60 }],
+      },
+    );
 
     await customer.api.patch(bookingUrl, { start: toInstant('10:15') });
 
@@ -49,7 +62,9 @@ describe('moving', () => {
     const staffId = await createStaffFixture(server, scenario.business);
     const { id } = await createBookingFixture(scenario, { staffId });
 
-    const { body } = await scenario.customer.api.patch(`/bookings/${id}`, { start: toInstant('12:00') });
+    const { body } = await scenario.customer.api.patch(`/bookings/${id}`, {
+      start: toInstant('12:00'),
+    });
 
     expect(body.staffId).toBe(staffId);
   });
@@ -59,7 +74,10 @@ describe('moving', () => {
     const staffId = await createStaffFixture(server, scenario.business);
     await createBookingFixture(scenario, { start: toInstant('12:00') });
 
-    const { body } = await scenario.customer.api.patch(scenario.bookingUrl, { start: toInstant('12:00'), staffId: null });
+    const { body } = await scenario.customer.api.patch(scenario.bookingUrl, {
+      start: toInstant('12:00'),
+      staffId: null,
+    });
 
     expect(body.staffId).toBe(staffId);
   });
@@ -86,7 +104,9 @@ describe('moving', () => {
     const { customer, bookingUrl } = await createBookedScenario(server);
     await customer.api.post(`${bookingUrl}/cancel`);
 
-    expect((await customer.api.patch(bookingUrl, { start: toInstant('11:00') })).body.code).toBe('booking_not_changeable');
+    expect((await customer.api.patch(bookingUrl, { start: toInstant('11:00') })).body.code).toBe(
+      'booking_not_changeable',
+    );
   });
 });
 
@@ -95,14 +115,19 @@ describe('cancelling', () => {
     const { customer, bookingUrl } = await createBookedScenario(server);
     await customer.api.post(`${bookingUrl}/cancel`);
 
-    expect((await customer.api.post(`${bookingUrl}/cancel`)).body).toMatchObject({ status: 'cancelled', canChange: false });
+    expect((await customer.api.post(`${bookingUrl}/cancel`)).body).toMatchObject({
+      status: 'cancelled',
+      canChange: false,
+    });
   });
 
   it('is left to staff from the start time', async () => {
     const { business, customer, bookingUrl } = await createBookedScenario(server);
     server.clock.setNow(toInstant('10:00'));
 
-    expect((await customer.api.post(`${bookingUrl}/cancel`)).body.code).toBe('booking_already_started');
+    expect((await customer.api.post(`${bookingUrl}/cancel`)).body.code).toBe(
+      'booking_already_started',
+    );
     expect((await business.owner.api.post(`${bookingUrl}/cancel`)).body.status).toBe('cancelled');
   });
 
@@ -125,7 +150,9 @@ describe.each(['done', 'no_show'])('status %s', (status) => {
   it('needs the start to have passed', async () => {
     const { business, bookingUrl } = await createBookedScenario(server);
 
-    expect((await business.owner.api.put(`${bookingUrl}/status`, { status })).body.code).toBe('booking_not_started');
+    expect((await business.owner.api.put(`${bookingUrl}/status`, { status })).body.code).toBe(
+      'booking_not_started',
+    );
   });
 
   it('cannot be set by the customer', async () => {
@@ -139,8 +166,12 @@ describe.each(['done', 'no_show'])('status %s', (status) => {
     const { business, bookingUrl } = await createBookedScenario(server);
     server.clock.setNow(toInstant('10:05'));
 
-    expect((await business.owner.api.put(`${bookingUrl}/status`, { status })).body.status).toBe(status);
-    expect((await business.owner.api.put(`${bookingUrl}/status`, { status: 'booked' })).body.status).toBe('booked');
+    expect((await business.owner.api.put(`${bookingUrl}/status`, { status })).body.status).toBe(
+      status,
+    );
+    expect(
+      (await business.owner.api.put(`${bookingUrl}/status`, { status: 'booked' })).body.status,
+    ).toBe('booked');
   });
 });
 
@@ -163,5 +194,7 @@ it('returns 409 for undoing a no-show whose range was booked again', async () =>
   await business.owner.api.put(`${bookingUrl}/status`, { status: 'no_show' });
   await requestBooking(scenario, { start: toInstant('10:15') });
 
-  expect((await business.owner.api.put(`${bookingUrl}/status`, { status: 'booked' })).body.code).toBe('slot_taken');
+  expect(
+    (await business.owner.api.put(`${bookingUrl}/status`, { status: 'booked' })).body.code,
+  ).toBe('slot_taken');
 });

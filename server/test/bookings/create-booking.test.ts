@@ -4,10 +4,19 @@ import { describe, expect, it } from 'vitest';
 import { businesses } from '../../src/database/tables/businesses.js';
 import { users } from '../../src/database/tables/users.js';
 import {
-  createBookingFixture, createBookingScenario, getAgenda, requestBooking, requestStaffBooking, toInstant,
+  createBookingFixture,
+  createBookingScenario,
+  getAgenda,
+  requestBooking,
+  requestStaffBooking,
+  toInstant,
 } from '../support/booking-fixtures.js';
 import {
-  createBusinessFixture, createContactFixture, createMemberFixture, createStaffFixture, createUserFixture,
+  createBusinessFixture,
+  createContactFixture,
+  createMemberFixture,
+  createStaffFixture,
+  createUserFixture,
 } from '../support/fixtures.js';
 import { useTestServer } from '../support/test-server.js';
 
@@ -24,7 +33,11 @@ describe('a customer', () => {
       status: 'booked',
       start: '2027-02-02T10:00:00-05:00',
       end: '2027-02-02T10:45:00-05:00',
-      business: { name: 'Northside Barbers', address: '12 Bedford Ave, Brooklyn', timeZone: 'America/New_York' },
+      business: {
+        name: 'Northside Barbers',
+        address: '12 Bedford Ave, Brooklyn',
+        timeZone: 'America/New_York',
+      },
       staff: { name: 'Marco Bellini' },
       services: [{ name: 'Classic cut' }, { name: 'Beard trim' }],
       totalCents: 4000,
@@ -81,34 +94,48 @@ describe('a customer', () => {
   it('cannot book outside hours', async () => {
     const scenario = await createBookingScenario(server);
 
-    expect((await requestBooking(scenario, { start: toInstant('20:00'), allowOutsideHours: true })).status).toBe(403);
+    expect(
+      (await requestBooking(scenario, { start: toInstant('20:00'), allowOutsideHours: true }))
+        .status,
+    ).toBe(403);
   });
 
   it("gets 404 for another business's service or member", async () => {
     const scenario = await createBookingScenario(server);
     const otherBusiness = await createBusinessFixture(server);
 
-    expect((await requestBooking(scenario, { serviceIds: [otherBusiness.serviceIds.cut] })).status).toBe(404);
-    expect((await requestBooking(scenario, { staffId: otherBusiness.ownerStaffId })).status).toBe(404);
+    expect(
+      (await requestBooking(scenario, { serviceIds: [otherBusiness.serviceIds.cut] })).status,
+    ).toBe(404);
+    expect((await requestBooking(scenario, { staffId: otherBusiness.ownerStaffId })).status).toBe(
+      404,
+    );
   });
 
   it('gets 404 from a closed business', async () => {
     const scenario = await createBookingScenario(server);
-    await server.database.update(businesses).set({ closedAt: server.clock.getNow() }).where(eq(businesses.id, scenario.business.id));
+    await server.database
+      .update(businesses)
+      .set({ closedAt: server.clock.getNow() })
+      .where(eq(businesses.id, scenario.business.id));
 
     expect((await requestBooking(scenario)).status).toBe(404);
   });
 
   it('needs a name', async () => {
     const scenario = await createBookingScenario(server);
-    await server.database.update(users).set({ name: null }).where(eq(users.id, scenario.customer.id));
+    await server.database
+      .update(users)
+      .set({ name: null })
+      .where(eq(users.id, scenario.customer.id));
 
     expect((await requestBooking(scenario)).body.code).toBe('name_required');
   });
 
   it('holds at most ten upcoming bookings at one business', async () => {
     const scenario = await createBookingScenario(server);
-    for (let day = 10; day < 20; day += 1) await createBookingFixture(scenario, { start: toInstant('10:00', `2027-02-${day}`) });
+    for (let day = 10; day < 20; day += 1)
+      await createBookingFixture(scenario, { start: toInstant('10:00', `2027-02-${day}`) });
 
     expect((await requestBooking(scenario)).body.code).toBe('booking_limit_reached');
   });
@@ -128,7 +155,9 @@ describe('a customer', () => {
     const scenario = await createBookingScenario(server);
     const { id } = await createBookingFixture(scenario);
 
-    expect((await requestBooking(scenario, { id, start: toInstant('11:00') })).body.code).toBe('id_conflict');
+    expect((await requestBooking(scenario, { id, start: toInstant('11:00') })).body.code).toBe(
+      'id_conflict',
+    );
   });
 
   it("cannot read another customer's booking by repeating its request", async () => {
@@ -146,7 +175,10 @@ describe('staff', () => {
     const { business, customer } = scenario;
     await createBookingFixture(scenario);
 
-    const { body } = await requestStaffBooking(business, { customerId: customer.id, start: toInstant('11:00') });
+    const { body } = await requestStaffBooking(business, {
+      customerId: customer.id,
+      start: toInstant('11:00'),
+    });
 
     expect((await customer.api.get('/bookings')).body.items[1].id).toBe(body.id);
   });
@@ -161,15 +193,23 @@ describe('staff', () => {
     const scenario = await createBookingScenario(server);
     const { business, customer } = scenario;
     await createBookingFixture(scenario);
-    await server.database.update(users).set({ deletedAt: server.clock.getNow() }).where(eq(users.id, customer.id));
+    await server.database
+      .update(users)
+      .set({ deletedAt: server.clock.getNow() })
+      .where(eq(users.id, customer.id));
 
-    expect((await requestStaffBooking(business, { customerId: customer.id, start: toInstant('11:00') })).status).toBe(404);
+    expect(
+      (await requestStaffBooking(business, { customerId: customer.id, start: toInstant('11:00') }))
+        .status,
+    ).toBe(404);
   });
 
   it("get 404 for another business's contact", async () => {
     const contactId = await createContactFixture(server, await createBusinessFixture(server));
 
-    expect((await requestStaffBooking(await createBusinessFixture(server), { contactId })).status).toBe(404);
+    expect(
+      (await requestStaffBooking(await createBusinessFixture(server), { contactId })).status,
+    ).toBe(404);
   });
 
   it('need the agenda permission', async () => {
@@ -182,18 +222,29 @@ describe('staff', () => {
 
   it('book outside hours only after confirming', async () => {
     const business = await createBusinessFixture(server);
-    const fields = { id: randomUUID(), contactId: await createContactFixture(server, business), start: toInstant('20:00') };
+    const fields = {
+      id: randomUUID(),
+      contactId: await createContactFixture(server, business),
+      start: toInstant('20:00'),
+    };
 
     expect((await requestStaffBooking(business, fields)).body.code).toBe('outside_hours');
-    expect((await requestStaffBooking(business, { ...fields, allowOutsideHours: true })).status).toBe(200);
+    expect(
+      (await requestStaffBooking(business, { ...fields, allowOutsideHours: true })).status,
+    ).toBe(200);
   });
 
   it('cannot overlap a booking outside hours', async () => {
     const business = await createBusinessFixture(server);
-    const fields = { contactId: await createContactFixture(server, business), allowOutsideHours: true };
+    const fields = {
+      contactId: await createContactFixture(server, business),
+      allowOutsideHours: true,
+    };
     await requestStaffBooking(business, { ...fields, start: toInstant('20:00') });
 
-    expect((await requestStaffBooking(business, { ...fields, start: toInstant('20:15') })).status).toBe(409);
+    expect(
+      (await requestStaffBooking(business, { ...fields, start: toInstant('20:15') })).status,
+    ).toBe(409);
   });
 
   it('book the quarter hour in progress, and no earlier one', async () => {
@@ -201,7 +252,11 @@ describe('staff', () => {
     const contactId = await createContactFixture(server, business);
     server.clock.setNow(toInstant('10:05'));
 
-    expect((await requestStaffBooking(business, { contactId, start: toInstant('09:45') })).body.code).toBe('start_not_bookable');
-    expect((await requestStaffBooking(business, { contactId, start: toInstant('10:00') })).status).toBe(200);
+    expect(
+      (await requestStaffBooking(business, { contactId, start: toInstant('09:45') })).body.code,
+    ).toBe('start_not_bookable');
+    expect(
+      (await requestStaffBooking(business, { contactId, start: toInstant('10:00') })).status,
+    ).toBe(200);
   });
 });

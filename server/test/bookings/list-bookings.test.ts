@@ -1,6 +1,11 @@
 import { expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
-import { createBookedScenario, createBookingFixture, createBookingScenario, toInstant } from '../support/booking-fixtures.js';
+import {
+  createBookedScenario,
+  createBookingFixture,
+  createBookingScenario,
+  toInstant,
+} from '../support/booking-fixtures.js';
 import { createMemberFixture, createStaffFixture, createUserFixture } from '../support/fixtures.js';
 import { useTestServer } from '../support/test-server.js';
 
@@ -12,13 +17,18 @@ it.each([
 ])('pages through %s bookings in order', async (period, currentTime, expectedTimes) => {
   const scenario = await createBookingScenario(server);
   const { api } = scenario.customer;
-  for (const time of ['10:00', '11:00', '09:00']) await createBookingFixture(scenario, { start: toInstant(time) });
+  for (const time of ['10:00', '11:00', '09:00'])
+    await createBookingFixture(scenario, { start: toInstant(time) });
   server.clock.setNow(toInstant(currentTime));
 
   const firstPage = await requireBody(api.get('/bookings', { period, limit: '2' }));
-  const lastPage = await requireBody(api.get('/bookings', { period, cursor: firstPage.nextCursor }));
+  const lastPage = await requireBody(
+    api.get('/bookings', { period, cursor: firstPage.nextCursor }),
+  );
 
-  expect([...firstPage.items, ...lastPage.items].map(({ start }) => start.slice(11, 16))).toEqual(expectedTimes);
+  expect([...firstPage.items, ...lastPage.items].map(({ start }) => start.slice(11, 16))).toEqual(
+    expectedTimes,
+  );
   expect(lastPage.nextCursor).toBeNull();
 });
 
@@ -26,7 +36,9 @@ it('keeps a booking in progress among the upcoming ones', async () => {
   const { customer, booking } = await createBookedScenario(server);
   server.clock.setNow(toInstant('10:10'));
 
-  expect((await customer.api.get('/bookings')).body.items).toMatchObject([{ id: booking.id, canChange: false }]);
+  expect((await customer.api.get('/bookings')).body.items).toMatchObject([
+    { id: booking.id, canChange: false },
+  ]);
 });
 
 it('lists a cancelled future booking as past', async () => {
@@ -35,7 +47,9 @@ it('lists a cancelled future booking as past', async () => {
   await customer.api.post(`${bookingUrl}/cancel`);
 
   expect((await customer.api.get('/bookings', { period: 'upcoming' })).body.items).toEqual([]);
-  expect((await customer.api.get('/bookings', { period: 'past' })).body.items).toMatchObject([{ id: booking.id }]);
+  expect((await customer.api.get('/bookings', { period: 'past' })).body.items).toMatchObject([
+    { id: booking.id },
+  ]);
 });
 
 it("returns 404 for another customer's booking", async () => {
@@ -69,7 +83,9 @@ it("lists only a member's own future bookings", async () => {
   const { id } = await createBookingFixture(scenario, { staffId, start: toInstant('11:00') });
   server.clock.setNow(toInstant('09:30'));
 
-  const { body } = await business.owner.api.get(`/businesses/${business.id}/staff/${staffId}/bookings`);
+  const { body } = await business.owner.api.get(
+    `/businesses/${business.id}/staff/${staffId}/bookings`,
+  );
 
   expect(body.items).toMatchObject([{ id, details: { client: { name: 'Sam Ortiz' } } }]);
 });

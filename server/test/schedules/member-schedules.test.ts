@@ -1,8 +1,17 @@
 import { expect, it } from 'vitest';
 import {
-  createBookedScenario, createBookingFixture, createBookingScenario, listSlotTimes, requestScheduleChange, toInstant,
+  createBookedScenario,
+  createBookingFixture,
+  createBookingScenario,
+  listSlotTimes,
+  requestScheduleChange,
+  toInstant,
 } from '../support/booking-fixtures.js';
-import { createBusinessFixture, createMemberFixture, createStaffFixture } from '../support/fixtures.js';
+import {
+  createBusinessFixture,
+  createMemberFixture,
+  createStaffFixture,
+} from '../support/fixtures.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -14,13 +23,20 @@ it("defaults to the business's hours and every service", async () => {
 
   const { body } = await owner.api.get(`/businesses/${id}/staff/${ownerStaffId}/schedule`);
 
-  expect(body).toMatchObject({ hours: null, serviceIds: null, businessHours: hours, canEdit: true });
+  expect(body).toMatchObject({
+    hours: null,
+    serviceIds: null,
+    businessHours: hours,
+    canEdit: true,
+  });
 });
 
 it("offers slots only inside both the member's and the business's hours", async () => {
   const scenario = await createBookingScenario(server);
 
-  await requestScheduleChange(scenario.business, scenario.business.ownerStaffId, { hours: TUESDAY_EVENING });
+  await requestScheduleChange(scenario.business, scenario.business.ownerStaffId, {
+    hours: TUESDAY_EVENING,
+  });
 
   expect(await listSlotTimes(scenario)).toEqual(['17:00', '17:15', '17:30']);
 });
@@ -39,7 +55,9 @@ it('keeps the hours when only the services change', async () => {
   const business = await createBusinessFixture(server);
   await requestScheduleChange(business, business.ownerStaffId, { hours: TUESDAY_EVENING });
 
-  const { body } = await requestScheduleChange(business, business.ownerStaffId, { serviceIds: [business.serviceIds.cut] });
+  const { body } = await requestScheduleChange(business, business.ownerStaffId, {
+    serviceIds: [business.serviceIds.cut],
+  });
 
   expect(body).toMatchObject({ hours: TUESDAY_EVENING, serviceIds: [business.serviceIds.cut] });
 });
@@ -49,7 +67,9 @@ it('returns the bookings outside the new hours, unchanged', async () => {
   const { business, booking } = scenario;
   await createBookingFixture(scenario, { start: toInstant('17:00') });
 
-  const { body } = await requestScheduleChange(business, business.ownerStaffId, { hours: TUESDAY_EVENING });
+  const { body } = await requestScheduleChange(business, business.ownerStaffId, {
+    hours: TUESDAY_EVENING,
+  });
 
   expect(body.affectedBookings).toMatchObject([{ id: booking.id, status: 'booked' }]);
 });
@@ -57,7 +77,9 @@ it('returns the bookings outside the new hours, unchanged', async () => {
 it('returns the bookings for a service that the member no longer performs', async () => {
   const { business, booking } = await createBookedScenario(server);
 
-  const { body } = await requestScheduleChange(business, business.ownerStaffId, { serviceIds: [business.serviceIds.beard] });
+  const { body } = await requestScheduleChange(business, business.ownerStaffId, {
+    serviceIds: [business.serviceIds.beard],
+  });
 
   expect(body.affectedBookings).toMatchObject([{ id: booking.id }]);
 });
@@ -66,16 +88,25 @@ it("returns 404 for another business's service", async () => {
   const business = await createBusinessFixture(server);
   const { serviceIds } = await createBusinessFixture(server);
 
-  expect((await requestScheduleChange(business, business.ownerStaffId, { serviceIds: [serviceIds.cut] })).status).toBe(404);
+  expect(
+    (await requestScheduleChange(business, business.ownerStaffId, { serviceIds: [serviceIds.cut] }))
+      .status,
+  ).toBe(404);
 });
 
 it('lets a holder of team edit a colleague, but neither the owner nor themselves', async () => {
   const business = await createBusinessFixture(server);
   const manager = await createMemberFixture(server, business, ['team']);
-  const staffIds = [await createStaffFixture(server, business), business.ownerStaffId, manager.staffId];
+  const staffIds = [
+    await createStaffFixture(server, business),
+    business.ownerStaffId,
+    manager.staffId,
+  ];
 
   const responses = await Promise.all(
-    staffIds.map((staffId) => manager.api.patch(`/businesses/${business.id}/staff/${staffId}/schedule`, { hours: [] })),
+    staffIds.map((staffId) =>
+      manager.api.patch(`/businesses/${business.id}/staff/${staffId}/schedule`, { hours: [] }),
+    ),
   );
 
   expect(responses.map((response) => response.status)).toEqual([200, 403, 403]);

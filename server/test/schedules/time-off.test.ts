@@ -1,10 +1,20 @@
 import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
 import {
-  createBookedScenario, createBookingFixture, createBookingScenario, listSlotTimes, requestBooking, requestClosure,
-  requestTimeOff, toInstant,
+  createBookedScenario,
+  createBookingFixture,
+  createBookingScenario,
+  listSlotTimes,
+  requestBooking,
+  requestClosure,
+  requestTimeOff,
+  toInstant,
 } from '../support/booking-fixtures.js';
-import { createBusinessFixture, createMemberFixture, createStaffFixture } from '../support/fixtures.js';
+import {
+  createBusinessFixture,
+  createMemberFixture,
+  createStaffFixture,
+} from '../support/fixtures.js';
 import { useTestServer } from '../support/test-server.js';
 import { connectSocket, joinRoom, waitForEvent } from '../support/test-socket.js';
 
@@ -31,9 +41,17 @@ describe('time off', () => {
   it('covers whole local days across a daylight saving change', async () => {
     const business = await createBusinessFixture(server);
 
-    const { body } = await requestTimeOff(business, { startDate: '2027-03-13', endDate: '2027-03-14' });
+    const { body } = await requestTimeOff(business, {
+      startDate: '2027-03-13',
+      endDate: '2027-03-14',
+    });
 
-    expect(body).toMatchObject({ start: '2027-03-13T00:00:00-05:00', end: '2027-03-15T00:00:00-04:00', endDate: '2027-03-14', isAllDay: true });
+    expect(body).toMatchObject({
+      start: '2027-03-13T00:00:00-05:00',
+      end: '2027-03-15T00:00:00-04:00',
+      endDate: '2027-03-14',
+      isAllDay: true,
+    });
   });
 
   it("returns the member's overlapping bookings, unchanged", async () => {
@@ -60,15 +78,28 @@ describe('time off', () => {
   it('is listed soonest first, until it ends', async () => {
     const business = await createBusinessFixture(server);
     const url = `/businesses/${business.id}/time-off`;
-    await requestTimeOff(business, { label: 'Course', startDate: '2027-02-09', endDate: '2027-02-09' });
+    await requestTimeOff(business, {
+      label: 'Course',
+      startDate: '2027-02-09',
+      endDate: '2027-02-09',
+    });
     await requestTimeOff(business, { label: 'Dentist' });
-    await requestTimeOff(business, { label: 'Ended', startDate: '2027-01-31', endDate: '2027-01-31' });
+    await requestTimeOff(business, {
+      label: 'Ended',
+      startDate: '2027-01-31',
+      endDate: '2027-01-31',
+    });
     await requestClosure(business);
 
     const firstPage = await requireBody(business.owner.api.get(url, { limit: '1' }));
-    const lastPage = await requireBody(business.owner.api.get(url, { cursor: firstPage.nextCursor }));
+    const lastPage = await requireBody(
+      business.owner.api.get(url, { cursor: firstPage.nextCursor }),
+    );
 
-    expect([...firstPage.items, ...lastPage.items]).toMatchObject([{ label: 'Dentist' }, { label: 'Course' }]);
+    expect([...firstPage.items, ...lastPage.items]).toMatchObject([
+      { label: 'Dentist' },
+      { label: 'Course' },
+    ]);
   });
 
   it('returns the existing record for a repeated request, and refuses other content', async () => {
@@ -76,7 +107,9 @@ describe('time off', () => {
     const timeOff = await requireBody(requestTimeOff(business));
 
     expect((await requestTimeOff(business, { id: timeOff.id })).body).toEqual(timeOff);
-    expect((await requestTimeOff(business, { id: timeOff.id, label: 'Other' })).body.code).toBe('id_conflict');
+    expect((await requestTimeOff(business, { id: timeOff.id, label: 'Other' })).body.code).toBe(
+      'id_conflict',
+    );
   });
 
   it.each([
@@ -91,7 +124,9 @@ describe('time off', () => {
   it("returns 404 for another business's member", async () => {
     const { ownerStaffId } = await createBusinessFixture(server);
 
-    expect((await requestTimeOff(await createBusinessFixture(server), { staffId: ownerStaffId })).status).toBe(404);
+    expect(
+      (await requestTimeOff(await createBusinessFixture(server), { staffId: ownerStaffId })).status,
+    ).toBe(404);
   });
 
   it('emits schedule:changed', async () => {
@@ -118,7 +153,9 @@ describe('a closure', () => {
 
   it("returns every member's overlapping bookings", async () => {
     const scenario = await createBookedScenario(server);
-    await createBookingFixture(scenario, { staffId: await createStaffFixture(server, scenario.business) });
+    await createBookingFixture(scenario, {
+      staffId: await createStaffFixture(server, scenario.business),
+    });
 
     expect((await requestClosure(scenario.business)).body.affectedBookings).toHaveLength(2);
   });

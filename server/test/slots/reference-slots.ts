@@ -33,10 +33,18 @@ function readClock(timeZone: string, date: string) {
   const cachedReadings = readingsByKey.get(timeZone + date);
   if (cachedReadings) return cachedReadings;
 
-  const format = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
+  const format = new Intl.DateTimeFormat('sv-SE', {
+    timeZone,
+    dateStyle: 'short',
+    timeStyle: 'short',
+  });
   const readings: ClockReading[] = [];
   let wallClock = '';
-  for (let instantMs = Date.parse(date) - DAY_MS; instantMs < Date.parse(date) + 3 * DAY_MS; instantMs += STEP_MS) {
+  for (
+    let instantMs = Date.parse(date) - DAY_MS;
+    instantMs < Date.parse(date) + 3 * DAY_MS;
+    instantMs += STEP_MS
+  ) {
     const shownTime = format.format(instantMs);
     if (shownTime > wallClock) wallClock = shownTime;
     readings.push({ instantMs, wallClock });
@@ -50,18 +58,31 @@ function isInsideHours(hours: HoursInterval[], wallClock: string) {
   const time = wallClock.slice(11);
   return hours.some(({ weekday, open, close }) => {
     if (open < close) return weekday === currentWeekday && open <= time && time < close;
-    return (weekday === currentWeekday && open <= time) || ((weekday + 1) % 7 === currentWeekday && time < close);
+    return (
+      (weekday === currentWeekday && open <= time) ||
+      ((weekday + 1) % 7 === currentWeekday && time < close)
+    );
   });
 }
 
 /** Tries every quarter hour against every member, sharing no code with the server's slot rules. */
-export function findReferenceSlots({ timeZone, date, hours, closures, members, durationMs }: ReferenceInput) {
+export function findReferenceSlots({
+  timeZone,
+  date,
+  hours,
+  closures,
+  members,
+  durationMs,
+}: ReferenceInput) {
   const readings = readClock(timeZone, date);
   const isFree = (member: ReferenceMember, startMs: number) => {
     const endMs = startMs + durationMs;
     const isWorking = readings
       .filter(({ instantMs }) => startMs <= instantMs && instantMs < endMs)
-      .every(({ wallClock }) => isInsideHours(hours, wallClock) && isInsideHours(member.hours ?? hours, wallClock));
+      .every(
+        ({ wallClock }) =>
+          isInsideHours(hours, wallClock) && isInsideHours(member.hours ?? hours, wallClock),
+      );
     const busyRanges = [...closures, ...member.timeOff, ...member.bookings];
     return isWorking && busyRanges.every((range) => range[1] <= startMs || endMs <= range[0]);
   };

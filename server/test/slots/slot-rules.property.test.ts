@@ -50,7 +50,9 @@ function createInputArbitrary(timeZone: string, sunday: string): fc.Arbitrary<Re
     hours,
     closures: fc.array(range, { maxLength: 2 }),
     members: fc.uniqueArray(member, { minLength: 1, maxLength: 3, selector: ({ id }) => id }),
-    durationMs: fc.oneof(fc.constantFrom(15, 30, 60), fc.integer({ min: 1, max: 300 })).map((minutes) => minutes * MINUTE_MS),
+    durationMs: fc
+      .oneof(fc.constantFrom(15, 30, 60), fc.integer({ min: 1, max: 300 }))
+      .map((minutes) => minutes * MINUTE_MS),
   });
 }
 
@@ -64,21 +66,29 @@ function findActualSlots(input: ReferenceInput) {
     ]),
   ];
   const day = toPeriod({ startDate: date, endDate: date }, timeZone);
-  const calendar = buildCalendar({ business: input, members, busyRanges, period: [day[0], day[1] + durationMs] });
+  const calendar = buildCalendar({
+    business: input,
+    members,
+    busyRanges,
+    period: [day[0], day[1] + durationMs],
+  });
   return findSlots(calendar.members, durationMs, day);
 }
 
-it.each(ZONE_DATES)('equals the brute-force reference in %s around %s, which %s', (timeZone, sunday) => {
-  let nonEmptyCount = 0;
+it.each(ZONE_DATES)(
+  'equals the brute-force reference in %s around %s, which %s',
+  (timeZone, sunday) => {
+    let nonEmptyCount = 0;
 
-  fc.assert(
-    fc.property(createInputArbitrary(timeZone, sunday), (input) => {
-      const expectedSlots = findReferenceSlots(input);
-      if (expectedSlots.length > 0) nonEmptyCount += 1;
-      expect(findActualSlots(input)).toEqual(expectedSlots);
-    }),
-    { seed: SEED, numRuns: RUN_COUNT },
-  );
+    fc.assert(
+      fc.property(createInputArbitrary(timeZone, sunday), (input) => {
+        const expectedSlots = findReferenceSlots(input);
+        if (expectedSlots.length > 0) nonEmptyCount += 1;
+        expect(findActualSlots(input)).toEqual(expectedSlots);
+      }),
+      { seed: SEED, numRuns: RUN_COUNT },
+    );
 
-  expect(nonEmptyCount).toBeGreaterThan(RUN_COUNT / 3);
-});
+    expect(nonEmptyCount).toBeGreaterThan(RUN_COUNT / 3);
+  },
+);

@@ -2,8 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
 import {
-  type BookingScenario, createBookingFixture, createBookingScenario, listSlotTimes, requestBooking, requestClosure,
-  requestSlots, requestTimeOff, toInstant,
+  type BookingScenario,
+  createBookingFixture,
+  createBookingScenario,
+  listSlotTimes,
+  requestBooking,
+  requestClosure,
+  requestSlots,
+  requestTimeOff,
+  toInstant,
 } from '../support/booking-fixtures.js';
 import { createStaffFixture, createUserFixture } from '../support/fixtures.js';
 import { useTestServer } from '../support/test-server.js';
@@ -14,7 +21,10 @@ const ONE_HOUR_SERVICE = { services: [{ name: 'Colour', priceCents: 6000, minute
 const TUESDAY_MORNING = { hours: [{ weekday: 2, open: '09:00', close: '09:30' }] };
 
 function requestAvailability({ business, customer }: BookingScenario, query: object = {}) {
-  return customer.api.get(`/businesses/${business.id}/availability`, { serviceIds: business.serviceIds.cut, ...query });
+  return customer.api.get(`/businesses/${business.id}/availability`, {
+    serviceIds: business.serviceIds.cut,
+    ...query,
+  });
 }
 
 describe('slots', () => {
@@ -35,8 +45,17 @@ describe('slots', () => {
     const hours = [{ weekday: 5, open: '20:00', close: '02:00' }];
     const scenario = await createBookingScenario(server, { ...ONE_HOUR_SERVICE, hours });
 
-    expect((await listSlotTimes(scenario, { date: '2027-02-05' })).slice(-2)).toEqual(['23:30', '23:45']);
-    expect(await listSlotTimes(scenario, { date: '2027-02-06' })).toEqual(['00:00', '00:15', '00:30', '00:45', '01:00']);
+    expect((await listSlotTimes(scenario, { date: '2027-02-05' })).slice(-2)).toEqual([
+      '23:30',
+      '23:45',
+    ]);
+    expect(await listSlotTimes(scenario, { date: '2027-02-06' })).toEqual([
+      '00:00',
+      '00:15',
+      '00:30',
+      '00:45',
+      '01:00',
+    ]);
   });
 
   it('fits a service inside each interval of split hours', async () => {
@@ -64,7 +83,11 @@ describe('slots', () => {
     const hours = [{ weekday: 0, open: '01:00', close: '03:30' }];
     const scenario = await createBookingScenario(server, { ...ONE_HOUR_SERVICE, hours });
 
-    expect(await listSlotTimes(scenario, { date: '2027-03-14' })).toEqual(['01:00', '01:15', '01:30']);
+    expect(await listSlotTimes(scenario, { date: '2027-03-14' })).toEqual([
+      '01:00',
+      '01:15',
+      '01:30',
+    ]);
   });
 
   it.each([
@@ -74,7 +97,9 @@ describe('slots', () => {
     const scenario = await createBookingScenario(server);
     const { cut, fade } = scenario.business.serviceIds;
 
-    expect((await listSlotTimes(scenario, { serviceIds: formatIds([cut, fade]) })).at(-1)).toBe('16:45');
+    expect((await listSlotTimes(scenario, { serviceIds: formatIds([cut, fade]) })).at(-1)).toBe(
+      '16:45',
+    );
   });
 
   it('offers only future times today', async () => {
@@ -111,7 +136,9 @@ describe('slots', () => {
     const { business } = scenario;
     const booking = await createBookingFixture(scenario);
 
-    expect(await listSlotTimes({ business, customer: business.owner }, { bookingId: booking.id })).toContain('10:00');
+    expect(
+      await listSlotTimes({ business, customer: business.owner }, { bookingId: booking.id }),
+    ).toContain('10:00');
   });
 
   it("returns 404 for another customer's bookingId", async () => {
@@ -119,19 +146,26 @@ describe('slots', () => {
     const booking = await createBookingFixture(scenario);
     const customer = await createUserFixture(server);
 
-    expect((await requestSlots({ ...scenario, customer }, { bookingId: booking.id })).status).toBe(404);
+    expect((await requestSlots({ ...scenario, customer }, { bookingId: booking.id })).status).toBe(
+      404,
+    );
   });
 
-  it.each(['serviceIds', 'staffId'])('returns 404 for an unknown id in %s', async (parameterName) => {
-    const scenario = await createBookingScenario(server);
+  it.each(['serviceIds', 'staffId'])(
+    'returns 404 for an unknown id in %s',
+    async (parameterName) => {
+      const scenario = await createBookingScenario(server);
 
-    expect((await requestSlots(scenario, { [parameterName]: randomUUID() })).status).toBe(404);
-  });
+      expect((await requestSlots(scenario, { [parameterName]: randomUUID() })).status).toBe(404);
+    },
+  );
 
   it('returns 400 without serviceIds and bookingId', async () => {
     const { business, customer } = await createBookingScenario(server);
 
-    const response = await customer.api.get(`/businesses/${business.id}/slots`, { date: '2027-02-02' });
+    const response = await customer.api.get(`/businesses/${business.id}/slots`, {
+      date: '2027-02-02',
+    });
 
     expect(response.body).toMatchObject({ status: 400, errors: [{ path: 'serviceIds' }] });
   });
@@ -142,7 +176,9 @@ describe('slots', () => {
       { weekday: 2, open: '13:00', close: '14:00' },
     ];
     const scenario = await createBookingScenario(server, { hours });
-    await createStaffFixture(server, scenario.business, { hours: [{ weekday: 2, open: '11:15', close: '13:30' }] });
+    await createStaffFixture(server, scenario.business, {
+      hours: [{ weekday: 2, open: '11:15', close: '13:30' }],
+    });
     await createBookingFixture(scenario, { start: toInstant('09:30') });
     await requestTimeOff(scenario.business, { startTime: '10:40', endTime: '13:15' });
     const offeredTimes = await listSlotTimes(scenario);
@@ -168,7 +204,10 @@ describe('availability', () => {
     const scenario = await createBookingScenario(server, { hours });
     await createBookingFixture(scenario);
 
-    const { body } = await requestAvailability(scenario, { startDate: '2027-02-02', endDate: '2027-02-04' });
+    const { body } = await requestAvailability(scenario, {
+      startDate: '2027-02-02',
+      endDate: '2027-02-04',
+    });
 
     expect(body.items).toEqual([
       { date: '2027-02-02', status: 'full', isAvailable: false },
@@ -181,7 +220,10 @@ describe('availability', () => {
     const scenario = await createBookingScenario(server);
     await requestClosure(scenario.business, { endDate: '2027-02-20' });
 
-    const { body } = await requestAvailability(scenario, { startDate: '2027-02-02', endDate: '2027-02-08' });
+    const { body } = await requestAvailability(scenario, {
+      startDate: '2027-02-02',
+      endDate: '2027-02-08',
+    });
 
     expect(body.nextAvailableDate).toBe('2027-02-21');
   });
@@ -212,6 +254,9 @@ describe('availability', () => {
   it('returns 400 for a range of 93 days', async () => {
     const scenario = await createBookingScenario(server);
 
-    expect((await requestAvailability(scenario, { startDate: '2027-02-01', endDate: '2027-05-04' })).status).toBe(400);
+    expect(
+      (await requestAvailability(scenario, { startDate: '2027-02-01', endDate: '2027-05-04' }))
+        .status,
+    ).toBe(400);
   });
 });

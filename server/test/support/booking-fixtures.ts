@@ -103,7 +103,11 @@ export function requestScheduleChange(
 }
 
 /** A scenario whose customer already holds the booking of `requestBooking`. */
-export async function createBookedScenario(server: TestServer, fields: object = {}, businessOverrides: object = {}) {
+export async function createBookedScenario(
+  server: TestServer,
+  fields: object = {},
+  businessOverrides: object = {},
+) {
   const scenario = await createBookingScenario(server, businessOverrides);
   const booking = await createBookingFixture(scenario, fields);
   return { ...scenario, booking, bookingUrl: `/bookings/${booking.id}` };
