@@ -22,8 +22,8 @@ export interface RowFormat extends Pick<ContactTable, 'headers' | 'delimiter'> {
 /** The apostrophe with which an export keeps a cell from being evaluated as a formula. */
 const FORMULA_ESCAPE = /^'(?=[=+\-@＝＋－＠])/;
 const SCIENTIFIC_NOTATION = /^\d+([.,]\d+)?e\+?\d+$/i;
-/** A number column that a spreadsheet formatted with decimals, such as 2125550142.00. */
-const ZERO_DECIMALS = /(?<=^\d{7,})[.,]0+$/;
+/** A phone column that a spreadsheet formatted as numbers: 2125550142.00 or 2,125,550,142. */
+const FORMATTED_NUMBER = /^(\d{7,}|\d{1,3}(?:,\d{3}){2,})(?:[.,]0{1,2})?$/;
 /** Google Contacts joins the numbers of one label with this. */
 const PHONE_LIST_SEPARATOR = ':::';
 
@@ -39,7 +39,8 @@ function truncateText(text: string): string {
 
 function parsePhoneCell(cell: string, regionCode?: string): string | undefined {
   const [firstNumber = ''] = cell.split(PHONE_LIST_SEPARATOR);
-  return toE164(firstNumber.replace(ZERO_DECIMALS, '').replaceAll(/\s/g, ' '), regionCode);
+  const digits = FORMATTED_NUMBER.exec(firstNumber)?.[1]?.replaceAll(',', '');
+  return toE164(digits ?? firstNumber.replaceAll(/\s/g, ' '), regionCode);
 }
 
 /** Either a separator was left unquoted, or a stray quotation mark joined several rows. */

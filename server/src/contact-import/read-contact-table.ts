@@ -27,6 +27,8 @@ const DELIMITERS = ['\t', ';', ','];
 const HEADER_SEARCH_ROW_COUNT = 20;
 /** Bounds the parser's work on a file of mostly empty rows. */
 const MAX_RECORD_COUNT = 3 * LIMITS.contactImportRows;
+/** The first cell of the summary row that ends a report. */
+const TOTAL_LABEL = /^(grand )?totals?:?\s*$/i;
 
 function parseRecords(file: Buffer, options: Options): string[][] {
   try {
@@ -89,6 +91,7 @@ export function readContactTable(file: Buffer): ContactTable {
     .map((cells, index) => ({ rowNumber: index + 1, cells }))
     .slice(rowIndex + 1)
     .filter(({ cells }) => cells.some((cell) => cell.trim() !== '') && !isRepeatedHeader(cells));
+  if (TOTAL_LABEL.test(rows.at(-1)?.cells[0] ?? '')) rows.pop();
   if (rows.length > LIMITS.contactImportRows || records.length === MAX_RECORD_COUNT) {
     throw new ProblemError(
       'import_too_many_rows',

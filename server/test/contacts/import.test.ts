@@ -42,6 +42,8 @@ describe('reading a file', () => {
     ['name and surname', 'Name,Surname,Phone\nPepa,Núñez,2125550142\nWalter,Reed,'],
     ['a national number', CLEAN_FILE.replace('+12125550142', '(212) 555-0142')],
     ['a number with decimals', CLEAN_FILE.replace('+12125550142', '2125550142.00')],
+    ['a number with thousands separators', CLEAN_FILE.replace('+12125550142', '"2,125,550,142"')],
+    ['a total row', `${CLEAN_FILE}Total,2`],
     ['a placeholder for no number', CLEAN_FILE.replace('Reed,', 'Reed,n/a')],
     [
       'several phone columns',
