@@ -1,5 +1,6 @@
 import { type DynamicModule, Module, type Provider } from '@nestjs/common';
 import { AccessModule } from './access/access.module.js';
+import { AccountDeletionModule } from './account-deletion/account-deletion.module.js';
 import { AccountModule } from './account/account.module.js';
 import { AgendaModule } from './agenda/agenda.module.js';
 import { AuthModule } from './auth/auth.module.js';
@@ -48,6 +49,7 @@ export interface ServerDependencies {
 @Module({
   imports: [
     AccessModule,
+    AccountDeletionModule,
     AccountModule,
     AgendaModule,
     AuthModule,

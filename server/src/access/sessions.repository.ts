@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { Database } from '../database/database.js';
 import { sessions, users } from '../database/tables/users.js';
 import type { SessionUser } from './principals.js';
@@ -14,7 +14,8 @@ export class SessionsRepository {
       lastUsedAt: sessions.lastUsedAt,
     })
     .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
+    // A sign-in that races the account's deletion can leave a session behind.
+    .innerJoin(users, and(eq(users.id, sessions.userId), isNull(users.deletedAt)))
     .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
     .prepare('select_session');
 

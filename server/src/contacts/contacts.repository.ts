@@ -8,7 +8,8 @@ import { createNotFoundError } from '../http/problem.js';
 export type NewContact = typeof contacts.$inferInsert;
 type ContactChanges = Partial<Omit<NewContact, 'id' | 'businessId' | 'createdAt'>>;
 
-const DELETED_CONTACT_NAME = 'Deleted contact';
+/** `requestHash` is erased too: it derives from the phone. */
+export const ERASED_CONTACT_FIELDS = { name: 'Deleted contact', phone: null, notes: null, requestHash: '' };
 
 function isContactOf(businessId: string, contactId: string): SQL | undefined {
   return and(
@@ -70,15 +71,9 @@ export class ContactsRepository {
     return contact;
   }
 
-  /** Keeps the row for its sales and bookings. `requestHash` goes too: it derives from the phone. */
+  /** Keeps the row for its sales and bookings. */
   async eraseContact(businessId: string, contactId: string, deletedAt: Date): Promise<void> {
-    await this.updateContact(businessId, contactId, {
-      name: DELETED_CONTACT_NAME,
-      phone: null,
-      notes: null,
-      requestHash: '',
-      deletedAt,
-    });
+    await this.updateContact(businessId, contactId, { ...ERASED_CONTACT_FIELDS, deletedAt });
     await this.database.delete(clientNotes).where(eq(clientNotes.contactId, contactId));
   }
 }

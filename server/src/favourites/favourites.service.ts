@@ -1,10 +1,12 @@
 import { Injectable } from '@nestjs/common';
+import { TransactionManager } from '../database/transaction-manager.js';
 import { findCoordinates } from '../businesses/coordinates.js';
 import type { BusinessSummary } from '../discovery/discovery.schemas.js';
 import { SummaryPresenter } from '../discovery/summary-presenter.js';
 import { type Page, toPage } from '../http/pagination.js';
 import { createNotFoundError } from '../http/problem.js';
 import { Clock } from '../time/clock.js';
+import { UsersRepository } from '../users/users.repository.js';
 import { FavouritesRepository } from './favourites.repository.js';
 import type { FavouriteListQuery, FavouriteState } from './favourites.schemas.js';
 
@@ -13,6 +15,8 @@ export class FavouritesService {
   constructor(
     private readonly repository: FavouritesRepository,
     private readonly summaries: SummaryPresenter,
+    private readonly users: UsersRepository,
+    private readonly transactions: TransactionManager,
     private readonly clock: Clock,
   ) {}
 
@@ -31,10 +35,10 @@ export class FavouritesService {
   async addFavourite(customerId: string, businessId: string): Promise<FavouriteState> {
     const isListed = await this.repository.isBusinessListed(businessId);
     if (!isListed) throw createNotFoundError('businessId', businessId);
-    await this.repository.insertFavourite({
-      customerId,
-      businessId,
-      createdAt: this.clock.getNow(),
+    await this.transactions.runInTransaction(async () => {
+      // Excludes account deletion, which would otherwise miss this row.
+      await this.users.lockUser(customerId);
+      await this.repository.insertFavourite({ customerId, businessId, createdAt: this.clock.getNow() });
     });
     return { businessId, isFavourite: true };
   }

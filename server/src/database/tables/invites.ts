@@ -21,6 +21,7 @@ export const inviteCodes = pgTable(
     index().on(table.issuerUserId),
     index().on(table.issuerBusinessId, table.createdAt),
     index().on(table.staffId),
+    index().on(table.usedBy),
   ],
 );
 
