@@ -354,6 +354,7 @@ CREATE UNIQUE INDEX "contacts_business_id_phone_index" ON "contacts" USING btree
 CREATE INDEX "invite_codes_issuer_user_id_index" ON "invite_codes" USING btree ("issuer_user_id");--> statement-breakpoint
 CREATE INDEX "invite_codes_issuer_business_id_created_at_index" ON "invite_codes" USING btree ("issuer_business_id","created_at");--> statement-breakpoint
 CREATE INDEX "invite_codes_staff_id_index" ON "invite_codes" USING btree ("staff_id");--> statement-breakpoint
+CREATE INDEX "invite_codes_used_by_index" ON "invite_codes" USING btree ("used_by");--> statement-breakpoint
 CREATE INDEX "cards_business_id_index" ON "cards" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "cards_expires_at_index" ON "cards" USING btree ("expires_at") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "charges_sales_index" ON "charges" USING btree ("business_id","paid_at","status","staff_id","services_hash","amount_cents","discount_cents") WHERE paid_at IS NOT NULL;--> statement-breakpoint
