@@ -15,8 +15,23 @@ import { DeletionPreviewService } from './deletion-preview.service.js';
 import { UserErasureRepository } from './user-erasure.repository.js';
 
 @Module({
-  imports: [BookingsModule, BusinessesModule, CardsModule, ChargesModule, FavouritesModule, NotificationsModule, ReviewsModule, UsersModule],
+  imports: [
+    BookingsModule,
+    BusinessesModule,
+    CardsModule,
+    ChargesModule,
+    FavouritesModule,
+    NotificationsModule,
+    ReviewsModule,
+    UsersModule,
+  ],
   controllers: [AccountDeletionController],
-  providers: [AccountDeletionService, BusinessClosureRepository, BusinessClosureService, DeletionPreviewService, UserErasureRepository],
+  providers: [
+    AccountDeletionService,
+    BusinessClosureRepository,
+    BusinessClosureService,
+    DeletionPreviewService,
+    UserErasureRepository,
+  ],
 })
 export class AccountDeletionModule {}

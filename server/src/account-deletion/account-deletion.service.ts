@@ -47,7 +47,8 @@ export class AccountDeletionService {
       const staffIds = await this.anonymizeStaffMembers(userId);
       await this.repository.eraseLoyaltyRecords(userId);
       await this.notifications.eraseNotificationsOfPeople([userId, ...staffIds]);
-      for (const businessId of ownedBusinessIds) await this.closure.closeBusiness(businessId, userId);
+      for (const businessId of ownedBusinessIds)
+        await this.closure.closeBusiness(businessId, userId);
       await this.bookings.cancelBookingsOfCustomer(userId);
       await this.reviews.eraseCustomerReviews(userId);
       await this.favourites.eraseCustomerFavourites(userId);

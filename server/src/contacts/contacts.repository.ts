@@ -9,7 +9,12 @@ export type NewContact = typeof contacts.$inferInsert;
 type ContactChanges = Partial<Omit<NewContact, 'id' | 'businessId' | 'createdAt'>>;
 
 /** `requestHash` is erased too: it derives from the phone. */
-export const ERASED_CONTACT_FIELDS = { name: 'Deleted contact', phone: null, notes: null, requestHash: '' };
+export const ERASED_CONTACT_FIELDS = {
+  name: 'Deleted contact',
+  phone: null,
+  notes: null,
+  requestHash: '',
+};
 
 function isContactOf(businessId: string, contactId: string): SQL | undefined {
   return and(

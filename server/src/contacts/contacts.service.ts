@@ -8,6 +8,7 @@ import { assertSameRequest, hashRequest } from '../http/idempotency.js';
 import type { EmptyResponse } from '../http/output-schemas.js';
 import { parsePhoneNumber } from '../http/phone-number.js';
 import { ProblemError } from '../http/problem.js';
+import { NotificationsService } from '../notifications/notifications.service.js';
 import { Clock } from '../time/clock.js';
 import { ContactsRepository } from './contacts.repository.js';
 import type { Contact, CreateContactRequest, UpdateContactRequest } from './contacts.schemas.js';
@@ -22,6 +23,7 @@ export class ContactsService {
   constructor(
     private readonly repository: ContactsRepository,
     private readonly clients: ClientsRepository,
+    private readonly notifications: NotificationsService,
     private readonly businessLock: BusinessLock,
     private readonly transactions: TransactionManager,
     private readonly clock: Clock,
@@ -81,6 +83,7 @@ export class ContactsService {
         );
       }
       await this.repository.eraseContact(businessId, contactId, now);
+      await this.notifications.eraseNotificationsOfPeople([contactId]);
       return {};
     });
   }

@@ -38,7 +38,11 @@ export class FavouritesService {
     await this.transactions.runInTransaction(async () => {
       // Excludes account deletion, which would otherwise miss this row.
       await this.users.lockUser(customerId);
-      await this.repository.insertFavourite({ customerId, businessId, createdAt: this.clock.getNow() });
+      await this.repository.insertFavourite({
+        customerId,
+        businessId,
+        createdAt: this.clock.getNow(),
+      });
     });
     return { businessId, isFavourite: true };
   }

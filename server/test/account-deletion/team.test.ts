@@ -3,10 +3,22 @@ import { and, eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
 import { bookings } from '../../src/database/tables/bookings.js';
-import { createBookingFixture, createBookingScenario, requestBooking, requestStaffBooking, toInstant } from '../support/booking-fixtures.js';
+import {
+  createBookingFixture,
+  createBookingScenario,
+  requestBooking,
+  requestStaffBooking,
+  toInstant,
+} from '../support/booking-fixtures.js';
 import { requestContact } from '../support/client-fixtures.js';
 import { createPhotoFixture } from '../support/discovery-fixtures.js';
-import { type BusinessFixture, buildBusinessRequest, createBusinessFixture, createMemberFixture, createUserFixture } from '../support/fixtures.js';
+import {
+  type BusinessFixture,
+  buildBusinessRequest,
+  createBusinessFixture,
+  createMemberFixture,
+  createUserFixture,
+} from '../support/fixtures.js';
 import { createChargeFixture } from '../support/loyalty-fixtures.js';
 import { listNotifications } from '../support/notification-fixtures.js';
 import { listTablesContaining } from '../support/table-search.js';
@@ -22,10 +34,22 @@ function createUniqueName() {
 async function createBookedMember(business: BusinessFixture) {
   const name = createUniqueName();
   const user = await createUserFixture(server, { name });
-  const member = await requireBody(business.owner.api.post(`/businesses/${business.id}/staff`, { displayName: name, withInvite: true }));
+  const member = await requireBody(
+    business.owner.api.post(`/businesses/${business.id}/staff`, {
+      displayName: name,
+      withInvite: true,
+    }),
+  );
   await requireBody(user.api.post('/me/memberships', { code: member.pendingInvite.code }));
-  await requireBody(business.owner.api.patch(`/businesses/${business.id}/staff/${member.id}`, { permissions: ['agenda'] }));
-  await createBookingFixture({ business, customer: await createUserFixture(server) }, { staffId: member.id });
+  await requireBody(
+    business.owner.api.patch(`/businesses/${business.id}/staff/${member.id}`, {
+      permissions: ['agenda'],
+    }),
+  );
+  await createBookingFixture(
+    { business, customer: await createUserFixture(server) },
+    { staffId: member.id },
+  );
   return { ...user, name };
 }
 
@@ -37,7 +61,13 @@ describe("deleting a member's account", () => {
     await requireBody(member.api.delete('/me'));
 
     const { items } = await requireBody(business.owner.api.get(`/businesses/${business.id}/staff`));
-    expect(items[1]).toMatchObject({ displayName: 'Team member', hasApp: false, active: true, permissions: [], upcomingBookingCount: 1 });
+    expect(items[1]).toMatchObject({
+      displayName: 'Team member',
+      hasApp: false,
+      active: true,
+      permissions: [],
+      upcomingBookingCount: 1,
+    });
   });
 
   it('leaves their name in no table', async () => {
@@ -74,8 +104,12 @@ describe("deleting an owner's account", () => {
     const scenario = await createBookingScenario(server);
     await createBookingFixture(scenario);
 
-    expect(await requireBody(scenario.business.owner.api.get('/me/deletion-preview'))).toMatchObject({
-      closingBusinesses: [{ id: scenario.business.id, name: 'Northside Barbers', upcomingBookingCount: 1 }],
+    expect(
+      await requireBody(scenario.business.owner.api.get('/me/deletion-preview')),
+    ).toMatchObject({
+      closingBusinesses: [
+        { id: scenario.business.id, name: 'Northside Barbers', upcomingBookingCount: 1 },
+      ],
     });
   });
 
@@ -104,7 +138,9 @@ describe("deleting an owner's account", () => {
 
     const [notice] = await listNotifications(scenario.customer);
     expect(notice.type).toBe('booking_cancelled');
-    expect(await requireBody(scenario.customer.api.get(`/bookings/${notice.target.id}`))).toMatchObject({ status: 'cancelled' });
+    expect(
+      await requireBody(scenario.customer.api.get(`/bookings/${notice.target.id}`)),
+    ).toMatchObject({ status: 'cancelled' });
   });
 
   it('leaves their name in no table, cancellation notices included', async () => {
@@ -112,7 +148,14 @@ describe("deleting an owner's account", () => {
     const owner = await createUserFixture(server, { name });
     const business = await requireBody(owner.api.post('/businesses', buildBusinessRequest()));
     const customer = await createUserFixture(server);
-    await requireBody(customer.api.post('/bookings', { id: randomUUID(), businessId: business.id, serviceIds: [business.services[0].id], start: toInstant('10:00') }));
+    await requireBody(
+      customer.api.post('/bookings', {
+        id: randomUUID(),
+        businessId: business.id,
+        serviceIds: [business.services[0].id],
+        start: toInstant('10:00'),
+      }),
+    );
 
     await requireBody(owner.api.delete('/me'));
 
@@ -124,7 +167,9 @@ describe("deleting an owner's account", () => {
     const member = await createMemberFixture(server, business, []);
     const name = createUniqueName();
     const contact = await requireBody(requestContact(business, { name, phone: '+12125550188' }));
-    await requireBody(requestStaffBooking(business, { contactId: contact.id, staffId: member.staffId }));
+    await requireBody(
+      requestStaffBooking(business, { contactId: contact.id, staffId: member.staffId }),
+    );
     const photo = await createPhotoFixture(business);
 
     await requireBody(business.owner.api.delete('/me'));
@@ -136,11 +181,15 @@ describe("deleting an owner's account", () => {
 
   it("revokes the business's unused invites", async () => {
     const business = await createBusinessFixture(server);
-    const { code } = await requireBody(business.owner.api.post(`/businesses/${business.id}/invites`));
+    const { code } = await requireBody(
+      business.owner.api.post(`/businesses/${business.id}/invites`),
+    );
 
     await requireBody(business.owner.api.delete('/me'));
 
-    expect((await createAnonymousClient(server).post('/invites/redeem', { code })).body.code).toBe('invite_invalid');
+    expect((await createAnonymousClient(server).post('/invites/redeem', { code })).body.code).toBe(
+      'invite_invalid',
+    );
   });
 
   it('leaves no booking and gives no 5xx when it races a booking and a payment', async () => {
@@ -156,10 +205,17 @@ describe("deleting an owner's account", () => {
       ];
 
       // Each round starts a different request first.
-      const responses = await Promise.all(requests.map((_, index) => requests[(index + round) % requests.length]()));
+      const responses = await Promise.all(
+        requests.map((_, index) => requests[(index + round) % requests.length]()),
+      );
 
       expect(responses.filter(({ status }) => status >= 500)).toEqual([]);
-      expect(await server.database.$count(bookings, and(eq(bookings.businessId, business.id), eq(bookings.status, 'booked')))).toBe(0);
+      expect(
+        await server.database.$count(
+          bookings,
+          and(eq(bookings.businessId, business.id), eq(bookings.status, 'booked')),
+        ),
+      ).toBe(0);
     }
   });
 });

@@ -1,10 +1,12 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { requireBody } from '../../dev/api-client.js';
 import { notifications } from '../../src/database/tables/notifications.js';
 import { TransactionManager } from '../../src/database/transaction-manager.js';
 import { PushSender } from '../../src/realtime/push-sender.js';
 import { eq } from 'drizzle-orm';
 import {
   createBusinessFixture,
+  createContactFixture,
   createMemberFixture,
   createStaffFixture,
 } from '../support/fixtures.js';
@@ -99,5 +101,19 @@ describe('notifying a business', () => {
     });
 
     expect(await listRecipientIds(business.id)).toEqual([business.owner.id]);
+  });
+});
+
+describe('deleting a contact', () => {
+  it('erases the notifications that name it', async () => {
+    const business = await createBusinessFixture(server);
+    const contactId = await createContactFixture(server, business);
+    await notifyBusiness(server, business, { clientId: contactId });
+
+    await requireBody(
+      business.owner.api.delete(`/businesses/${business.id}/contacts/${contactId}`),
+    );
+
+    expect(await listRecipientIds(business.id)).toEqual([]);
   });
 });

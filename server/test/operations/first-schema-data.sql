@@ -36,7 +36,7 @@ BEGIN
 	INSERT INTO time_off (id, business_id, staff_id, label, start_at, end_at, is_all_day, request_hash, created_at)
 		VALUES (gen_random_uuid(), business_id, staff_id, 'Lunch', '2027-02-02T12:00-05:00', '2027-02-02T13:00-05:00', false, '', created_at);
 
-	INSERT INTO business_customers (business_id, customer_id) VALUES (business_id, customer_id);
+	INSERT INTO business_customers (business_id, customer_id, search_name) VALUES (business_id, customer_id, 'sam ortiz');
 	INSERT INTO contacts (id, business_id, name, phone, request_hash, created_at)
 		VALUES (contact_id, business_id, 'Walter Reed', '+12125550143', '', created_at);
 	INSERT INTO client_notes (id, business_id, customer_id, text, author_staff_id, request_hash, created_at)

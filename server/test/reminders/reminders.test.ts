@@ -1,8 +1,16 @@
 import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
 import type { DevAccount } from '../../dev/dev-accounts.js';
-import { createBookingFixture, createBookingScenario, toInstant } from '../support/booking-fixtures.js';
-import { createBusinessFixture, createUniqueEmail, createUserFixture } from '../support/fixtures.js';
+import {
+  createBookingFixture,
+  createBookingScenario,
+  toInstant,
+} from '../support/booking-fixtures.js';
+import {
+  createBusinessFixture,
+  createUniqueEmail,
+  createUserFixture,
+} from '../support/fixtures.js';
 import { startFailingSmtpServer, startInstance } from '../support/instances.js';
 import { createLoyaltyFixture, earnReward, payNewCharge } from '../support/loyalty-fixtures.js';
 import { listNotifications } from '../support/notification-fixtures.js';
@@ -29,15 +37,24 @@ describe('a booking reminder', () => {
   it('goes to the list, the push sender and the e-mail address the day before', async () => {
     const email = createUniqueEmail();
     const customer = await createUserFixture(server, { target: email });
-    const booking = await createBookingFixture({ business: await createBusinessFixture(server), customer });
+    const booking = await createBookingFixture({
+      business: await createBusinessFixture(server),
+      customer,
+    });
 
     await sendRemindersAt(DAY_BEFORE_BOOKING);
 
     const title = 'Your booking at Northside Barbers';
     const body = 'Classic cut on Tuesday, February 2 at 10:00 AM.';
-    expect(await listNotifications(customer)).toMatchObject([{ type: 'booking_reminder', title, body, target: { kind: 'booking', id: booking.id } }]);
-    expect(server.outbox.listMessages(customer.id)).toMatchObject([{ channel: 'push', title, body }]);
-    expect(server.outbox.listMessages(email)).toMatchObject([{ title, body: expect.stringContaining(body) }]);
+    expect(await listNotifications(customer)).toMatchObject([
+      { type: 'booking_reminder', title, body, target: { kind: 'booking', id: booking.id } },
+    ]);
+    expect(server.outbox.listMessages(customer.id)).toMatchObject([
+      { channel: 'push', title, body },
+    ]);
+    expect(server.outbox.listMessages(email)).toMatchObject([
+      { title, body: expect.stringContaining(body) },
+    ]);
   });
 
   it('reaches a user with a phone number by push and never by SMS', async () => {
@@ -70,7 +87,9 @@ describe('a booking reminder', () => {
 
     await sendRemindersAt('2027-02-02T09:00:00+09:00');
 
-    expect(await listBodies(scenario.customer)).toEqual(['Classic cut on Wednesday, February 3 at 10:00 AM.']);
+    expect(await listBodies(scenario.customer)).toEqual([
+      'Classic cut on Wednesday, February 3 at 10:00 AM.',
+    ]);
   });
 
   it('is not sent again by a later run', async () => {
@@ -83,19 +102,27 @@ describe('a booking reminder', () => {
   });
 
   it('is sent once for each of 60 bookings, more than a batch, by concurrent runs on two instances', async () => {
-    const otherInstance = await startInstance({ databaseUrl: server.databaseUrl, outbox: server.outbox });
+    const otherInstance = await startInstance({
+      databaseUrl: server.databaseUrl,
+      outbox: server.outbox,
+    });
     const email = createUniqueEmail();
     const customer = await createUserFixture(server, { target: email });
     for (let businessIndex = 0; businessIndex < 10; businessIndex++) {
       const business = await createBusinessFixture(server);
-      for (let hour = 10; hour < 16; hour++) await createBookingFixture({ business, customer }, { start: toInstant(`${hour}:00`) });
+      for (let hour = 10; hour < 16; hour++)
+        await createBookingFixture({ business, customer }, { start: toInstant(`${hour}:00`) });
     }
     otherInstance.clock.setNow(DAY_BEFORE_BOOKING);
     server.clock.setNow(DAY_BEFORE_BOOKING);
 
-    await Promise.all([server, otherInstance].map((instance) => runJob(instance, 'send_reminders')));
+    await Promise.all(
+      [server, otherInstance].map((instance) => runJob(instance, 'send_reminders')),
+    );
 
-    expect(await requireBody(customer.api.get('/notifications/unread-count'))).toEqual({ unreadCount: 60 });
+    expect(await requireBody(customer.api.get('/notifications/unread-count'))).toEqual({
+      unreadCount: 60,
+    });
     expect(server.outbox.listMessages(email)).toHaveLength(60);
   });
 
@@ -120,18 +147,24 @@ describe('a booking reminder', () => {
   it.each([
     ['another day', toInstant('10:00', '2027-02-04'), '2027-02-03T09:00:00-05:00', 2],
     ['the same day', toInstant('15:00'), '2027-02-01T10:00:00-05:00', 1],
-  ])('after a move to %s (%s) and a run at %s has been sent %i times', async (_description, start, now, expectedCount) => {
-    const { customer, booking } = await createBookedScenario();
-    await sendRemindersAt(DAY_BEFORE_BOOKING);
-    await requireBody(customer.api.patch(`/bookings/${booking.id}`, { start }));
+  ])(
+    'after a move to %s (%s) and a run at %s has been sent %i times',
+    async (_description, start, now, expectedCount) => {
+      const { customer, booking } = await createBookedScenario();
+      await sendRemindersAt(DAY_BEFORE_BOOKING);
+      await requireBody(customer.api.patch(`/bookings/${booking.id}`, { start }));
 
-    await sendRemindersAt(now);
+      await sendRemindersAt(now);
 
-    expect(await listBodies(customer)).toHaveLength(expectedCount);
-  });
+      expect(await listBodies(customer)).toHaveLength(expectedCount);
+    },
+  );
 
   it('reaches the list although SMTP fails, as does the booking itself', async () => {
-    const instance = await startInstance({ databaseUrl: server.databaseUrl, smtpUrl: await startFailingSmtpServer() });
+    const instance = await startInstance({
+      databaseUrl: server.databaseUrl,
+      smtpUrl: await startFailingSmtpServer(),
+    });
     const scenario = await createBookingScenario(instance);
     await createBookingFixture(scenario);
     instance.clock.setNow(DAY_BEFORE_BOOKING);
@@ -148,14 +181,17 @@ describe('a card reminder', () => {
     ['2027-07-18T12:00:00-04:00', ['Visit by August 1 to keep your visit.']],
     ['2027-07-20T12:00:00-04:00', ['Visit by August 1 to keep your visit.']],
     ['2027-08-02T12:00:00-04:00', []],
-  ])('for a card that expires on 1 August, by a first run at %s, is %j', async (now, expectedBodies) => {
-    const fixture = await createLoyaltyFixture(server);
-    await payNewCharge(fixture, 2500);
+  ])(
+    'for a card that expires on 1 August, by a first run at %s, is %j',
+    async (now, expectedBodies) => {
+      const fixture = await createLoyaltyFixture(server);
+      await payNewCharge(fixture, 2500);
 
-    await sendRemindersAt(now);
+      await sendRemindersAt(now);
 
-    expect(await listBodies(fixture.customer)).toEqual(expectedBodies);
-  });
+      expect(await listBodies(fixture.customer)).toEqual(expectedBodies);
+    },
+  );
 
   it('is not sent again on the next day', async () => {
     const fixture = await createLoyaltyFixture(server);
