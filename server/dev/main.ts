@@ -4,6 +4,7 @@ import { getDevDatabaseUrl } from './databases.js';
 import { createOperatorInvite } from './dev-accounts.js';
 import { registerDevRoutes } from './dev-routes.js';
 import { DEMO_LOGINS } from './demo/demo-logins.js';
+import { getDemoNow } from './demo/demo-now.js';
 import { Outbox } from './outbox.js';
 
 const port = Number(process.env.PORT ?? 3000);
@@ -11,6 +12,7 @@ const outbox = new Outbox(({ channel, recipient, body }) =>
   console.log(`[${channel}] ${recipient}: ${body}`),
 );
 const server = await createDevServer({ databaseUrl: getDevDatabaseUrl(), outbox });
+server.clock.setNow(getDemoNow());
 
 // The browser preview is served from another port of this machine.
 server.app.enableCors({

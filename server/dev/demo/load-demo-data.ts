@@ -1,61 +1,41 @@
-import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
 import { Database } from '../../src/database/database.js';
 import { users } from '../../src/database/tables/users.js';
-import { DAY_MS } from '../../src/time/durations.js';
-import { requireBody } from '../api-client.js';
 import { createDevServer, type DevServer } from '../create-dev-server.js';
-import { signInWithoutCode } from '../dev-accounts.js';
-import { DEMO_LOGINS } from './demo-logins.js';
+import { getDatabaseName } from '../databases.js';
+import { createDemoData } from './create-demo-data.js';
 
-const DEMO_BUSINESSES = [
-  { name: 'Northside Barbers', category: 'barber', visitCount: 9 },
-  { name: 'Maison Lumi', category: 'salon', visitCount: 12 },
-  { name: 'Stillwater Spa', category: 'spa', visitCount: 3 },
-];
+/** Exists only during the load, so finding it means that a load was interrupted. */
+export const LOAD_MARKER_TABLE = 'demo_load_in_progress';
 
-async function loadDemoData({ app, clock }: DevServer): Promise<void> {
-  const customer = await signInWithoutCode(app, { ...DEMO_LOGINS.customer, role: 'customer' });
-  for (const [index, { name, category, visitCount }] of DEMO_BUSINESSES.entries()) {
-    const login =
-      index === 0
-        ? DEMO_LOGINS.owner
-        : { target: `owner${index}@tenora.example`, name: 'Ana Lumi' };
-    const owner = await signInWithoutCode(app, { ...login, role: 'owner' });
-    const businessId = randomUUID();
-    const hours = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
-      weekday,
-      open: '09:00',
-      close: '19:00',
-    }));
-    const services = [{ name: 'Classic cut', priceCents: 2800, minutes: 30 }];
-    await requireBody(
-      owner.api.post('/businesses', {
-        id: businessId,
-        name,
-        category,
-        address: '12 Bedford Ave',
-        lat: 40.72,
-        lng: -73.95,
-        hours,
-        services,
-      }),
+async function loadIntoEmptyDatabase(server: DevServer, databaseName: string): Promise<void> {
+  const database = server.app.get(Database);
+  const markers = await database.execute(
+    sql`SELECT FROM pg_tables WHERE tablename = ${LOAD_MARKER_TABLE}`,
+  );
+  if (markers.rows.length > 0) {
+    throw new Error(
+      `The demo data in database ${databaseName} is incomplete because its load was interrupted. Drop it (dropdb ${databaseName}) and start again.`,
     );
-    for (let daysAgo = visitCount * 7; daysAgo > 0; daysAgo -= 7) {
-      clock.setNow(new Date(Date.now() - daysAgo * DAY_MS));
-      const id = randomUUID();
-      await requireBody(owner.api.post('/charges', { id, businessId, subtotalCents: 2800 }));
-      await requireBody(customer.api.post(`/charges/${id}/pay`));
-    }
-    clock.setNow(undefined);
   }
+  if ((await database.$count(users)) > 0) return;
+
+  console.log('Loading demo data. This happens once and takes about 30 seconds.');
+  await database.execute(sql`CREATE TABLE ${sql.identifier(LOAD_MARKER_TABLE)} ()`);
+  await createDemoData(server);
+  await database.execute(sql`DROP TABLE ${sql.identifier(LOAD_MARKER_TABLE)}`);
 }
 
-/** Loads the demo data through the API's own routes, unless the database already has users. */
-export async function loadDemoDataOnce(databaseUrl: string): Promise<void> {
-  const server = await createDevServer({ databaseUrl });
+/** Loads the demo data as of `now`, unless the database already has users. */
+export async function loadDemoDataOnce(databaseUrl: string, now?: Date): Promise<void> {
+  // Thousands of small transactions need not each wait for the disk: the marker detects a crash.
+  const loadUrl = new URL(databaseUrl);
+  loadUrl.searchParams.set('options', '-c synchronous_commit=off');
+  const server = await createDevServer({ databaseUrl: loadUrl.href });
+  server.clock.setNow(now);
   await server.app.init();
   try {
-    if ((await server.app.get(Database).$count(users)) === 0) await loadDemoData(server);
+    await loadIntoEmptyDatabase(server, getDatabaseName(databaseUrl));
   } finally {
     await server.close();
   }

@@ -1,0 +1,137 @@
+import { describe, expect, it } from 'vitest';
+import { requireBody } from '../../dev/api-client.js';
+import {
+  createBookingFixture,
+  createBookingScenario,
+  requestStaffBooking,
+  toInstant,
+} from '../support/booking-fixtures.js';
+import {
+  type BusinessFixture,
+  createContactFixture,
+  createStaffFixture,
+  createUserFixture,
+} from '../support/fixtures.js';
+import {
+  createChargeFixture,
+  earnReward,
+  payNewCharge,
+  requestCharge,
+} from '../support/loyalty-fixtures.js';
+import { voidCharge } from '../support/sales-fixtures.js';
+import { useTestServer } from '../support/test-server.js';
+
+const server = useTestServer();
+
+async function createBookedScenario() {
+  const scenario = await createBookingScenario(server);
+  return { ...scenario, bookingId: (await createBookingFixture(scenario)).id };
+}
+
+async function getBookingStatus({ owner }: BusinessFixture, bookingId: string) {
+  return (await requireBody(owner.api.get(`/bookings/${bookingId}`))).status;
+}
+
+describe('charging a booking', () => {
+  it("takes the booking's member and services", async () => {
+    const scenario = await createBookingScenario(server);
+    const staffId = await createStaffFixture(server, scenario.business);
+    const { id: bookingId } = await createBookingFixture(scenario, { staffId });
+
+    expect(await createChargeFixture(scenario.business, 2500, { bookingId })).toMatchObject({
+      services: [{ name: 'Classic cut', priceCents: 2500 }],
+      details: { staffId, customer: { name: 'Sam Ortiz' } },
+    });
+  });
+
+  it('marks it done on payment, also before its start', async () => {
+    const { bookingId, ...scenario } = await createBookedScenario();
+
+    await payNewCharge(scenario, 2500, { bookingId });
+
+    expect(await getBookingStatus(scenario.business, bookingId)).toBe('done');
+  });
+
+  it("marks a contact's booking done at once", async () => {
+    const { business } = await createBookingScenario(server);
+    const contactId = await createContactFixture(server, business);
+    const { id: bookingId } = await requireBody(requestStaffBooking(business, { contactId }));
+
+    await createChargeFixture(business, 2500, { bookingId });
+
+    expect(await getBookingStatus(business, bookingId)).toBe('done');
+  });
+
+  it('marks it done when its unscanned charge is recorded', async () => {
+    const { business, bookingId } = await createBookedScenario();
+    const { id } = await createChargeFixture(business, 2500, { bookingId });
+
+    await business.owner.api.post(`/charges/${id}/record`, {});
+
+    expect(await getBookingStatus(business, bookingId)).toBe('done');
+  });
+
+  it('refuses payment by another customer', async () => {
+    const { business, bookingId } = await createBookedScenario();
+    const { id } = await createChargeFixture(business, 2500, { bookingId });
+    const { api } = await createUserFixture(server);
+
+    expect((await api.post(`/charges/${id}/pay`)).body.code).toBe('charge_for_another_customer');
+  });
+
+  it("refuses another customer's reward", async () => {
+    const { business, bookingId } = await createBookedScenario();
+    const customer = await createUserFixture(server);
+    const rewardId = await earnReward(server, { business, customer }, 1000);
+
+    const response = await requestCharge(business, 2500, { bookingId, rewardId });
+
+    expect(response.body.code).toBe('charge_for_another_customer');
+  });
+
+  it('refuses a second charge after payment', async () => {
+    const { bookingId, ...scenario } = await createBookedScenario();
+    await payNewCharge(scenario, 2500, { bookingId });
+
+    const response = await requestCharge(scenario.business, 2500, { bookingId });
+
+    expect(response.body.code).toBe('booking_already_charged');
+  });
+});
+
+describe("voiding a booking's charge", () => {
+  it('reopens the booking that the payment marked done', async () => {
+    const { bookingId, ...scenario } = await createBookedScenario();
+    const { charge } = await payNewCharge(scenario, 25_000, { bookingId });
+
+    await voidCharge(scenario.business, charge.id);
+
+    expect(await getBookingStatus(scenario.business, bookingId)).toBe('booked');
+  });
+
+  it('leaves done a booking that staff had marked done', async () => {
+    const { bookingId, ...scenario } = await createBookedScenario();
+    server.clock.setNow(toInstant('10:30'));
+    await scenario.business.owner.api.put(`/bookings/${bookingId}/status`, { status: 'done' });
+    const { charge } = await payNewCharge(scenario, 25_000, { bookingId });
+
+    await voidCharge(scenario.business, charge.id);
+
+    expect(await getBookingStatus(scenario.business, bookingId)).toBe('done');
+  });
+
+  it('lets the booking be charged again', async () => {
+    const { bookingId, ...scenario } = await createBookedScenario();
+    const { charge } = await payNewCharge(scenario, 25_000, { bookingId });
+    await voidCharge(scenario.business, charge.id);
+
+    expect((await payNewCharge(scenario, 2500, { bookingId })).outcome).toBe('visit_added');
+  });
+
+  it('keeps the customer visible to the business', async () => {
+    const { bookingId, ...scenario } = await createBookedScenario();
+    const { charge } = await payNewCharge(scenario, 25_000, { bookingId });
+
+    expect((await voidCharge(scenario.business, charge.id)).client.name).toBe('Sam Ortiz');
+  });
+});
