@@ -53,7 +53,7 @@ export function aggregateRanges({
   start,
   end,
 }: typeof bookings | typeof timeOff): SQL<TimeRange[]> {
-  return sql`json_agg(ARRAY[date_part('epoch', ${start}) * 1000, date_part('epoch', ${end}) * 1000]::bigint[])`;
+  return sql`to_json(array_agg(ARRAY[date_part('epoch', ${start}) * 1000, date_part('epoch', ${end}) * 1000]::bigint[]))`;
 }
 
 export const isTimeOffInPeriod = and(
