@@ -81,7 +81,7 @@ export class ContactsController {
     summary:
       'Erase a contact and its notes; sales and past bookings remain, upcoming ones give contact_has_bookings',
     access: 'clients',
-    tags: ['contacts', 'clients', 'notes', 'bookings', 'sales'],
+    tags: ['contacts', 'clients', 'notes', 'bookings', 'sales', 'notifications'],
     response: emptyResponseSchema,
   })
   deleteContact(

@@ -83,7 +83,7 @@ export class ContactsService {
         );
       }
       await this.repository.eraseContact(businessId, contactId, now);
-      await this.notifications.eraseNotificationsOfPeople([contactId]);
+      await this.notifications.eraseNotificationsOfContact(businessId, contactId);
       return {};
     });
   }

@@ -81,6 +81,17 @@ export class NotificationsRepository {
       );
   }
 
+  async deleteNotificationsOfContact(businessId: string, contactId: string): Promise<void> {
+    await this.database
+      .delete(notifications)
+      .where(
+        and(
+          eq(notifications.businessId, businessId),
+          arrayOverlaps(notifications.namedPersonIds, [contactId]),
+        ),
+      );
+  }
+
   async deleteNotificationsOfBusiness(businessId: string): Promise<void> {
     await this.database.delete(notifications).where(eq(notifications.businessId, businessId));
   }

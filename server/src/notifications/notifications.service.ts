@@ -78,9 +78,14 @@ export class NotificationsService {
     this.deliverAfterCommit(deliveries);
   }
 
-  /** Deletes every notification sent to, or naming, one of these users, contacts or members. */
+  /** Deletes every notification sent to, or naming, one of these users or members. */
   async eraseNotificationsOfPeople(personIds: [string, ...string[]]): Promise<void> {
     await this.repository.deleteNotificationsOfPeople(personIds);
+  }
+
+  /** Limited to the business, because a contact's id is client-generated and may equal a user's. */
+  async eraseNotificationsOfContact(businessId: string, contactId: string): Promise<void> {
+    await this.repository.deleteNotificationsOfContact(businessId, contactId);
   }
 
   async eraseNotificationsOfBusiness(businessId: string): Promise<void> {

@@ -7,7 +7,8 @@ import { requestStaffBooking } from '../support/booking-fixtures.js';
 import { listClientNames, requestContact } from '../support/client-fixtures.js';
 import { countStatuses } from '../support/count-statuses.js';
 import { createBusinessFixture } from '../support/fixtures.js';
-import { createChargeFixture } from '../support/loyalty-fixtures.js';
+import { createChargeFixture, createLoyaltyFixture } from '../support/loyalty-fixtures.js';
+import { listNotifications, notifyCustomer } from '../support/notification-fixtures.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -133,6 +134,17 @@ describe('deleting a contact', () => {
     await api.delete(url);
 
     expect(await server.database.$count(clientNotes, eq(clientNotes.contactId, contactId))).toBe(0);
+  });
+
+  it('keeps the notifications of a user with the same id', async () => {
+    const fixture = await createLoyaltyFixture(server);
+    await notifyCustomer(server, fixture);
+    const business = await createBusinessFixture(server);
+    const { id } = await requireBody(requestContact(business, { id: fixture.customer.id }));
+
+    await requireBody(business.owner.api.delete(`/businesses/${business.id}/contacts/${id}`));
+
+    expect(await listNotifications(fixture.customer)).toHaveLength(1);
   });
 
   it('frees its phone number', async () => {
