@@ -1,5 +1,7 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
+import { cards } from '../../src/database/tables/loyalty.js';
 import { DAY_MS } from '../../src/time/durations.js';
 import { createBusinessFixture, createMemberFixture } from '../support/fixtures.js';
 import {
@@ -99,6 +101,16 @@ describe('voiding a visit', () => {
     await voidCharge(fixture.business, (await payNewCharge(fixture, 1000)).charge.id);
 
     expect(await getCard(fixture)).toMatchObject({ status: 'expired', count: 0, rewards: [] });
+  });
+
+  it('gives no card back to a customer who deleted their account', async () => {
+    const { business, customer, chargeId } = await createPaidVisits(10);
+    await requireBody(customer.api.delete('/me'));
+
+    const sale = await voidCharge(business, chargeId);
+
+    expect(sale).toMatchObject({ status: 'voided', client: { name: 'Deleted customer' } });
+    expect(await server.database.$count(cards, eq(cards.customerId, customer.id))).toBe(0);
   });
 
   it('notifies the customer once, however often it is requested', async () => {
