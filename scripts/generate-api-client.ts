@@ -1,0 +1,110 @@
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { generateEndpoints } from '@rtk-query/codegen-openapi';
+import { format, resolveConfig } from 'prettier';
+
+const SCHEMA_FILE = 'server/openapi.json';
+const OUTPUT_DIRECTORY = 'src/api/generated';
+
+interface Operation {
+  operationId: string;
+  tags: string[];
+  parameters: { name: string; in: 'path' | 'query' }[];
+}
+
+interface ObjectSchema {
+  type: string;
+  properties?: Record<string, ObjectSchema>;
+}
+
+interface OpenApiDocument {
+  'x-limits': Record<string, number>;
+  paths: Record<string, { get?: Operation }>;
+  components: { schemas: { RealtimeEvents: ObjectSchema } };
+}
+
+function capitalizeName(name: string): string {
+  return name.charAt(0).toUpperCase() + name.slice(1);
+}
+
+function renderPagedEndpoint(path: string, { operationId, tags, parameters }: Operation): string {
+  const typeName = `Api.${capitalizeName(operationId)}Api`;
+  const url = path.replaceAll(/\{(\w+)\}/g, '${queryArg.$1}');
+  const params = parameters
+    .filter((parameter) => parameter.in === 'query')
+    .map(({ name }) => (name === 'cursor' ? 'cursor: pageParam' : `${name}: queryArg.${name}`));
+  return `${operationId}Pages: build.infiniteQuery<${typeName}Response, Omit<${typeName}Arg, 'cursor'>, string | null>({
+    infiniteQueryOptions,
+    query: ({ queryArg, pageParam }) => ({ url: \`${url}\`, params: { ${params.join(', ')} } }),
+    providesTags: ${JSON.stringify(tags)},
+  })`;
+}
+
+/** The code generator has no infinite queries, so this adds one for each route with a cursor. */
+function renderPagedEndpoints({ paths }: OpenApiDocument): string {
+  const pagedRoutes = Object.entries(paths).flatMap(([path, { get }]) =>
+    get?.parameters.some(({ name }) => name === 'cursor') ? [{ path, operation: get }] : [],
+  );
+  const hookNames = pagedRoutes.map(
+    ({ operation }) => `use${capitalizeName(operation.operationId)}PagesInfiniteQuery`,
+  );
+  return `import { endpointsApi } from './endpoints';
+    import type * as Api from './endpoints';
+
+    const infiniteQueryOptions = {
+      initialPageParam: null,
+      getNextPageParam: (lastPage: { nextCursor: string | null }) => lastPage.nextCursor,
+    };
+
+    export const api = endpointsApi.injectEndpoints({
+      endpoints: (build) => ({ ${pagedRoutes.map(({ path, operation }) => renderPagedEndpoint(path, operation)).join(',')} }),
+    });
+
+    export const { ${hookNames.join(', ')} } = api;`;
+}
+
+/** The code generator skips schemas that no route uses, such as the socket events. */
+function renderType({ type, properties }: ObjectSchema): string {
+  if (!properties) return type;
+  return `{ ${Object.entries(properties)
+    .map(([name, schema]) => `'${name}': ${renderType(schema)}`)
+    .join('; ')} }`;
+}
+
+async function writeSourceFile(fileName: string, source: string): Promise<void> {
+  const filepath = `${OUTPUT_DIRECTORY}/${fileName}`;
+  const header = `// Generated from ${SCHEMA_FILE} by \`npm run api:generate\`.\n`;
+  await writeFile(
+    filepath,
+    await format(header + source, { ...(await resolveConfig(filepath)), filepath }),
+  );
+}
+
+async function generateApiClient(): Promise<void> {
+  const document = JSON.parse(await readFile(SCHEMA_FILE, 'utf8')) as OpenApiDocument;
+  const endpoints = await generateEndpoints({
+    schemaFile: SCHEMA_FILE,
+    apiFile: '@/api/baseApi',
+    apiImport: 'baseApi',
+    exportName: 'endpointsApi',
+    hooks: true,
+    tag: true,
+    encodePathParams: true,
+  });
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  await writeSourceFile('endpoints.ts', endpoints ?? '');
+  await writeSourceFile('pagedEndpoints.ts', renderPagedEndpoints(document));
+  await writeSourceFile(
+    'limits.ts',
+    `export const LIMITS = ${JSON.stringify(document['x-limits'])} as const;`,
+  );
+  await writeSourceFile(
+    'events.ts',
+    `export type RealtimeEvents = ${renderType(document.components.schemas.RealtimeEvents)};`,
+  );
+  await writeSourceFile(
+    'index.ts',
+    "export * from './endpoints'; export * from './events'; export * from './limits'; export * from './pagedEndpoints';",
+  );
+}
+
+void generateApiClient();

@@ -1,0 +1,80 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import relativeTime from 'dayjs/plugin/relativeTime';
+import utc from 'dayjs/plugin/utc';
+
+dayjs.extend(utc);
+dayjs.extend(relativeTime);
+
+export const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
+const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
+
+/**
+ * Reads a local date, or an API time with a business's offset, as that business's wall clock.
+ * The result is in dayjs's UTC mode, so the phone's own zone never shifts it.
+ */
+export function toWallClock(dateOrInstant: string): Dayjs {
+  return dayjs.utc(dateOrInstant.slice(0, WALL_CLOCK_LENGTH));
+}
+
+/** Returns the current wall clock of `timeZone`. dayjs's timezone plugin is unreliable on Hermes. */
+export function getWallClockNow(timeZone: string): Dayjs {
+  const format = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hourCycle: 'h23',
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+  const [month, day, year, hour, minute] = format.format(Date.now()).match(/\d+/g) ?? [];
+  return dayjs.utc(`${year}-${month}-${day}T${hour}:${minute}`);
+}
+
+export function getToday(timeZone: string): string {
+  return getWallClockNow(timeZone).format(LOCAL_DATE_FORMAT);
+}
+
+export function addDays(localDate: string, dayCount: number): string {
+  return toWallClock(localDate).add(dayCount, 'day').format(LOCAL_DATE_FORMAT);
+}
+
+/** "10:00 AM" */
+export function formatTime(instant: string): string {
+  return toWallClock(instant).format('h:mm A');
+}
+
+/** "9 AM" or "9:30 AM", from "HH:MM". */
+export function formatTimeOfDay(time: string): string {
+  return toWallClock(`2000-01-01T${time}`).format(time.endsWith(':00') ? 'h A' : 'h:mm A');
+}
+
+/** "Jul 4", with the year when it is not the current one. */
+export function formatDate(dateOrInstant: string): string {
+  const date = toWallClock(dateOrInstant);
+  return date.format(date.year() === dayjs().year() ? 'MMM D' : 'MMM D, YYYY');
+}
+
+/** "Thu, Jan 14" */
+export function formatWeekdayDate(dateOrInstant: string): string {
+  return `${toWallClock(dateOrInstant).format('ddd')}, ${formatDate(dateOrInstant)}`;
+}
+
+/** "5 minutes ago" */
+export function formatAge(instant: string | number): string {
+  const now = Date.now();
+  return dayjs(Math.min(dayjs(instant).valueOf(), now)).from(now);
+}
+
+/** "45 min", "1 h" or "1 h 15 min" */
+export function formatMinutes(minutes: number): string {
+  const hourCount = Math.floor(minutes / 60);
+  return [hourCount > 0 && `${hourCount} h`, minutes % 60 > 0 && `${minutes % 60} min`]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** "14:32" */
+export function formatCountdown(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { LIMITS } from '@/api/generated';
+
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Use at most ${maxLength.toLocaleString('en-US')} characters.`);
+}
+
+export function createNameSchema(requiredMessage: string): z.ZodString {
+  return createTextSchema(LIMITS.nameLength).min(1, requiredMessage);
+}

@@ -1,0 +1,14 @@
+/** "1 visit" or "3 visits" */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
+
+/** "Classic cut, Beard trim" */
+export function joinNames(items: { name: string }[]): string {
+  return items.map(({ name }) => name).join(', ');
+}
+
+/** "Barber · 0.2 mi", without the parts that are missing. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
