@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import type { Card } from '@/api/generated';
+import { Panel } from '@/components/shared/Panel';
+import { Pill } from '@/components/shared/Pill';
+import { Column, createStyles, radius, Row, Text } from '@/design-system';
+import { describeCardProgress, formatCardCount, STAMP_COUNT } from './cardText';
+
+const NEW_CARD = { count: 0, status: 'active', rewards: [] } satisfies Partial<Card>;
+
+/** A card as one line and a segmented bar. Null stands for a customer without a visit. */
+export function CardProgress({
+  card,
+}: {
+  card: Pick<Card, 'count' | 'status' | 'rewards'> | null;
+}): ReactElement {
+  const styles = useStyles();
+  const { count, rewards } = card ?? NEW_CARD;
+  return (
+    <Panel accessible gap="md" padding="lg">
+      <Row gap="md" justify="space-between">
+        <Column flex={1}>
+          <Text variant="bodyStrong">
+            {card ? describeCardProgress(card) : 'Ten visits earn a Treat'}
+          </Text>
+        </Column>
+        <Pill
+          label={formatCardCount(count)}
+          tone={rewards.length > 0 ? 'reward' : 'accent'}
+          icon={rewards.length > 0 ? 'gift' : undefined}
+        />
+      </Row>
+      <Row gap="xs">
+        {Array.from({ length: STAMP_COUNT }, (_, index) => (
+          <Column
+            key={index}
+            flex={1}
+            style={[styles.segment, index < count && styles.filledSegment]}
+          />
+        ))}
+      </Row>
+    </Panel>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  segment: { height: 6, borderRadius: radius.full, backgroundColor: colors.border },
+  filledSegment: { backgroundColor: colors.accent },
+}));

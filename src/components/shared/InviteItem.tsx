@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useDevice } from '@/config/dependencies';
+import { Column, Row, Text } from '@/design-system';
+import { Button } from './Button';
+
+/** "K7QM-2XYZ" */
+export function formatInviteCode(code: string): string {
+  return `${code.slice(0, 4)}-${code.slice(4)}`;
+}
+
+/** An invite code with its Share button. `invitation` opens the shared message. */
+export function InviteItem({
+  code,
+  invitation,
+}: {
+  code: string;
+  invitation: string;
+}): ReactElement {
+  const { shareText } = useDevice();
+  const formattedCode = formatInviteCode(code);
+  return (
+    <Row gap="md" paddingX="lg" paddingY="sm">
+      <Column flex={1}>
+        <Text variant="heading" selectable style={{ letterSpacing: 1.5 }}>
+          {formattedCode}
+        </Text>
+      </Column>
+      <Button
+        label="Share"
+        accessibilityLabel={`Share ${formattedCode}`}
+        icon="export-variant"
+        variant="tinted"
+        isCompact
+        onPress={() => void shareText(`${invitation} Your invite code: ${formattedCode}`)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,98 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { hasErrorCode } from '@/api/apiError';
+import { getErrorMessage } from '@/api/errorMessages';
+import { Column, type IconName, Text, type Tone } from '@/design-system';
+import { Button, type ButtonProps } from './Button';
+import { TintedIcon } from './TintedIcon';
+
+interface MessageViewProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+  children?: ReactNode;
+}
+
+/** The empty, permission and error states: an icon, a sentence and the next action. */
+export function MessageView({
+  icon,
+  tone,
+  title,
+  message,
+  action,
+  children,
+}: MessageViewProps): ReactElement {
+  return (
+    <Column
+      align="center"
+      justify="center"
+      gap="xl"
+      paddingX="lg"
+      paddingY="section"
+      style={styles.container}
+    >
+      <TintedIcon name={icon} tone={tone} size="large" />
+      <Column gap="sm" style={styles.text}>
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </Column>
+      {action && (
+        <Column style={styles.action}>
+          <Button {...action} />
+        </Column>
+      )}
+      {children}
+    </Column>
+  );
+}
+
+export function ErrorView({
+  error,
+  onRetry,
+  isRetrying,
+}: {
+  error: unknown;
+  onRetry: () => void;
+  isRetrying?: boolean;
+}): ReactElement {
+  const action: ButtonProps = {
+    label: 'Try again',
+    variant: 'tinted',
+    onPress: onRetry,
+    isLoading: isRetrying,
+  };
+  if (hasErrorCode(error, 'no_connection')) {
+    return (
+      <MessageView
+        icon="wifi-off"
+        tone="neutral"
+        title={getErrorMessage(error)}
+        message="Check your Wi-Fi or mobile data."
+        action={action}
+      />
+    );
+  }
+  return (
+    <MessageView
+      icon="alert-circle-outline"
+      tone="danger"
+      title="We couldn't load this"
+      message={getErrorMessage(error)}
+      action={action}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  text: { maxWidth: 320 },
+  action: { minWidth: 180 },
+});

@@ -1,0 +1,72 @@
+import type { ComponentType } from 'react';
+
+/** `denied` can still be requested again. `blocked` can only be changed in the system settings. */
+export type PermissionState = 'granted' | 'undetermined' | 'denied' | 'blocked';
+
+export interface PermissionGate {
+  getPermission: () => Promise<PermissionState>;
+  requestPermission: () => Promise<PermissionState>;
+}
+
+export interface KeyValueStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+export interface QrScannerProps {
+  isTorchOn: boolean;
+  /** Called repeatedly while a code is in view. */
+  onScan: (text: string) => void;
+}
+
+export interface Camera extends PermissionGate {
+  /** Fills its parent. The camera runs while it is mounted. */
+  QrScanner: ComponentType<QrScannerProps>;
+}
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export interface Location extends PermissionGate {
+  /** Answers at once. */
+  getLastKnownCoordinates: () => Promise<Coordinates | null>;
+  /** Can take many seconds. Gives null when location services are off or there is no fix. */
+  getCurrentCoordinates: (accuracy: 'approximate' | 'precise') => Promise<Coordinates | null>;
+}
+
+export interface PickedPhoto {
+  uri: string;
+  /** The value of an upload's `file` field. */
+  file: Blob;
+}
+
+export interface DateTimePickerProps {
+  title: string;
+  /** `date` values are YYYY-MM-DD. `time` values are HH:MM, on a quarter hour. */
+  mode: 'date' | 'time';
+  value: string;
+  minimumDate?: string;
+  maximumDate?: string;
+  onConfirm: (value: string) => void;
+  /** Called after `onConfirm` too. */
+  onClose: () => void;
+}
+
+/** Everything that needs the phone's hardware or operating system. */
+export interface Device {
+  secureStorage: KeyValueStorage;
+  cacheStorage: KeyValueStorage;
+  camera: Camera;
+  location: Location;
+  /** Open while it is mounted. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Gives null when the user cancels. */
+  pickPhoto: (shape: 'square' | 'original') => Promise<PickedPhoto | null>;
+  shareText: (message: string) => Promise<void>;
+  openSettings: () => Promise<void>;
+  /** Returns the function that unsubscribes. */
+  subscribeToConnectivity: (listener: (isConnected: boolean) => void) => () => void;
+}

@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import * as SecureStore from 'expo-secure-store';
+import { Linking, Share } from 'react-native';
+import type { Device } from './device';
+import { nativeCamera } from './nativeCamera';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { nativeLocation } from './nativeLocation';
+import { pickPhoto } from './nativePhotoPicker';
+
+// By default NetInfo polls a third party's URL. Failed API calls already reveal a dead network.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+export const nativeDevice: Device = {
+  secureStorage: {
+    getItem: SecureStore.getItemAsync,
+    setItem: SecureStore.setItemAsync,
+    removeItem: SecureStore.deleteItemAsync,
+  },
+  cacheStorage: AsyncStorage,
+  camera: nativeCamera,
+  location: nativeLocation,
+  DateTimePicker: NativeDateTimePicker,
+  pickPhoto,
+  shareText: async (message) => void (await Share.share({ message })),
+  openSettings: () => Linking.openSettings(),
+  subscribeToConnectivity: (listener) =>
+    NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+};

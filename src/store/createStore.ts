@@ -1,0 +1,95 @@
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+  type Middleware,
+  type Store,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { REMEMBER_REHYDRATED, rememberEnhancer, rememberReducer } from 'redux-remember';
+import { api } from '@/api/generated';
+import type { AppDependencies } from '@/config/dependencies';
+import { accountCacheMiddleware } from './accountCacheMiddleware';
+import { preferencesSlice } from './preferencesSlice';
+import { sessionEnded, sessionSlice, sessionStarted } from './sessionSlice';
+import { snapshotsSlice } from './snapshotsSlice';
+import { toastSlice } from './toastSlice';
+
+export const TOKEN_STORAGE_KEY = 'sessionToken';
+/** Increase the version when a cached response changes shape, so that older caches are ignored. */
+const CACHE_VERSION = 1;
+const PERSIST_THROTTLE_MS = 500;
+
+const rootReducer = combineSlices(api, sessionSlice, preferencesSlice, snapshotsSlice, toastSlice);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, AppDependencies, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+function serializeSlice(state: unknown): string {
+  return JSON.stringify({ version: CACHE_VERSION, state });
+}
+
+function deserializeSlice(json: string, sliceName: string): unknown {
+  const { version, state } = JSON.parse(json) as { version: number; state: unknown };
+  if (version === CACHE_VERSION) return state;
+  return (sliceName === snapshotsSlice.name ? snapshotsSlice : preferencesSlice).getInitialState();
+}
+
+function createSessionMiddleware(
+  { device }: AppDependencies,
+  onRehydrated: () => void,
+): Middleware {
+  const { middleware, startListening } = createListenerMiddleware();
+  startListening({ type: REMEMBER_REHYDRATED, effect: onRehydrated });
+  startListening({
+    actionCreator: sessionStarted,
+    effect: ({ payload: token }) => device.secureStorage.setItem(TOKEN_STORAGE_KEY, token),
+  });
+  startListening({
+    actionCreator: sessionEnded,
+    effect: async (_action, { dispatch }) => {
+      dispatch(api.util.resetApiState());
+      await device.secureStorage.removeItem(TOKEN_STORAGE_KEY);
+    },
+  });
+  return middleware;
+}
+
+/** Resolves once the session token and the cache have been read from the device. */
+export async function createStore(dependencies: AppDependencies): Promise<AppStore> {
+  const { secureStorage, cacheStorage } = dependencies.device;
+  // Android's keystore cannot decrypt a value after the screen lock is reset. That signs out.
+  const token = await secureStorage.getItem(TOKEN_STORAGE_KEY).catch(() => null);
+
+  return new Promise((resolve) => {
+    const store = configureStore({
+      reducer: rememberReducer(rootReducer),
+      preloadedState: { session: { token } } as RootState,
+      middleware: (getDefaultMiddleware) =>
+        getDefaultMiddleware({
+          thunk: { extraArgument: dependencies },
+          serializableCheck: false,
+          immutableCheck: false,
+        })
+          .prepend(createSessionMiddleware(dependencies, finishStartup))
+          .concat(api.middleware, accountCacheMiddleware),
+      enhancers: (getDefaultEnhancers) =>
+        getDefaultEnhancers().prepend(
+          rememberEnhancer(cacheStorage, [preferencesSlice.name, snapshotsSlice.name], {
+            prefix: 'tenora.',
+            persistThrottle: PERSIST_THROTTLE_MS,
+            serialize: serializeSlice,
+            unserialize: deserializeSlice,
+          }),
+        ),
+    });
+
+    function finishStartup(): void {
+      // Erases a cache whose session ended before the erasure reached the disk.
+      if (!token) store.dispatch(sessionEnded());
+      resolve(store);
+    }
+  });
+}

@@ -1,0 +1,79 @@
+import { createSlice, isFulfilled, type PayloadAction } from '@reduxjs/toolkit';
+import { sessionEnded } from './sessionSlice';
+import { SNAPSHOT_ENDPOINTS } from './snapshotEndpoints';
+
+const MAX_SNAPSHOT_COUNT = 80;
+/** Android's storage cannot read a value over 2 MB, and a character takes up to 3 bytes. */
+const MAX_TOTAL_LENGTH = 600_000;
+
+/** The last successful response of a query. It is shown until, or instead of, a fresh one. */
+export interface Snapshot {
+  key: string;
+  data: unknown;
+  savedAtMs: number;
+  jsonLength: number;
+}
+
+interface QueryMeta {
+  arg: { endpointName?: string; originalArgs?: unknown };
+  fulfilledTimeStamp: number;
+}
+
+/**
+ * Returns undefined for a query that is not kept. The key omits coordinates, so that Discover
+ * finds its last list after the phone has moved.
+ */
+export function getSnapshotKey(
+  endpointName: string | undefined,
+  args: unknown,
+): string | undefined {
+  const { lat: _lat, lng: _lng, searchText, ...keyArgs } = (args ?? {}) as Record<string, unknown>;
+  if (!endpointName || !SNAPSHOT_ENDPOINTS.has(endpointName) || searchText) return undefined;
+  return `${endpointName}${JSON.stringify(keyArgs, Object.keys(keyArgs).sort())}`;
+}
+
+function keepFirstPage(data: unknown): unknown {
+  const { pages } = data as { pages?: unknown[] };
+  return pages ? { pages: pages.slice(0, 1), pageParams: [null] } : data;
+}
+
+function dropOldestSnapshots(snapshots: Snapshot[]): Snapshot[] {
+  let totalLength = 0;
+  return snapshots
+    .slice(0, MAX_SNAPSHOT_COUNT)
+    .filter(({ jsonLength }) => (totalLength += jsonLength) <= MAX_TOTAL_LENGTH);
+}
+
+/** Ordered newest first. */
+const initialState: Snapshot[] = [];
+
+export const snapshotsSlice = createSlice({
+  name: 'snapshots',
+  initialState,
+  reducers: {},
+  extraReducers: (builder) =>
+    builder
+      .addCase(sessionEnded, () => initialState)
+      .addMatcher(isFulfilled, (snapshots, action) => {
+        const { payload, meta } = action as unknown as PayloadAction<unknown, string, QueryMeta>;
+        const key = getSnapshotKey(meta.arg.endpointName, meta.arg.originalArgs);
+        if (!key) return snapshots;
+
+        const data = keepFirstPage(payload);
+        const snapshot = {
+          key,
+          data,
+          savedAtMs: meta.fulfilledTimeStamp,
+          jsonLength: JSON.stringify(data).length,
+        };
+        if (snapshot.jsonLength > MAX_TOTAL_LENGTH / 2) return snapshots;
+        // Every launch needs the account, so it is never the snapshot that gets dropped.
+        const others = snapshots.filter((other) => other.key !== key);
+        const isAccount = (other: Snapshot): boolean => other.key.startsWith('getAccount{');
+        return dropOldestSnapshots([
+          ...others.filter(isAccount),
+          snapshot,
+          ...others.filter((other) => !isAccount(other)),
+        ]);
+      }),
+});
