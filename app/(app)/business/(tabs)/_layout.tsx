@@ -1,0 +1,1 @@
+export { BusinessTabsLayout as default } from '@/screens/layouts/BusinessTabsLayout';

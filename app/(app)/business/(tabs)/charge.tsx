@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/navigation/Screen';
+
+export default function ChargeRoute(): ReactElement {
+  return <Screen title="Charge">{null}</Screen>;
+}

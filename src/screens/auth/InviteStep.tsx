@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { CodeField } from '@/components/form/CodeField';
+import { Screen } from '@/components/navigation/Screen';
+import { Button } from '@/components/shared/Button';
+import { useInviteForm } from '@/hooks/useInviteForm';
+import { StepHeading } from './StepHeading';
+
+interface InviteStepProps {
+  message: string;
+  isLoading: boolean;
+  /** Resolves to the request's error, if any. */
+  onSubmit: (inviteCode: string) => Promise<unknown>;
+}
+
+/** Asks for an invite after the one-time code, when the verified target has no account. */
+export function InviteStep({ message, isLoading, onSubmit }: InviteStepProps): ReactElement {
+  const { fieldProps, submit } = useInviteForm(onSubmit);
+  return (
+    <Screen footer={<Button label="Join Tenora" isLoading={isLoading} onPress={submit} />}>
+      <StepHeading title="Tenora is invite-only" message={message} />
+      <CodeField autoFocus {...fieldProps} />
+    </Screen>
+  );
+}

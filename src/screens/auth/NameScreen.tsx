@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { AccountPhotoEditor } from '@/components/account/AccountPhotoEditor';
+import { useNameForm } from '@/components/account/useNameForm';
+import { Screen } from '@/components/navigation/Screen';
+import { Button } from '@/components/shared/Button';
+import { useSignOut } from '@/hooks/useSignOut';
+import { StepHeading } from './StepHeading';
+
+export function NameScreen(): ReactElement {
+  const { fields, submit, isSaving } = useNameForm();
+  const { signOut, isSigningOut } = useSignOut();
+  return (
+    <Screen
+      leadingButton="none"
+      actions={
+        <Button
+          label="Sign out"
+          variant="plain"
+          isCompact
+          isLoading={isSigningOut}
+          onPress={signOut}
+        />
+      }
+      footer={<Button label="Continue" isLoading={isSaving} onPress={submit} />}
+    >
+      <StepHeading
+        title="What's your name?"
+        message="It's how you're greeted at the counter. A photo is optional."
+      />
+      <AccountPhotoEditor />
+      {fields}
+    </Screen>
+  );
+}

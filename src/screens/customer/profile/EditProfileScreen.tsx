@@ -1,0 +1,26 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccountPhotoEditor } from '@/components/account/AccountPhotoEditor';
+import { useNameForm } from '@/components/account/useNameForm';
+import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { goBack } from '@/components/navigation/goBack';
+import { Screen } from '@/components/navigation/Screen';
+import { Button } from '@/components/shared/Button';
+
+export function EditProfileScreen(): ReactElement {
+  const { fields, submit, isDirty, isSaving, isSaved } = useNameForm();
+
+  useEffect(() => {
+    if (isSaved) goBack();
+  }, [isSaved]);
+
+  return (
+    <Screen
+      title="Edit profile"
+      footer={<Button label="Save" isLoading={isSaving} onPress={submit} />}
+    >
+      <AccountPhotoEditor />
+      {fields}
+      <DiscardGuard hasUnsavedChanges={isDirty && !isSaved} />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { AppTabs, type TabDefinition } from '@/components/navigation/AppTabs';
+import { useMembership } from '@/hooks/useAccount';
+
+export function BusinessTabsLayout(): ReactElement {
+  const { permissions } = useMembership();
+  const tabs: TabDefinition[] = [
+    {
+      routeName: 'agenda',
+      label: 'Agenda',
+      icon: 'calendar-month-outline',
+      selectedIcon: 'calendar-month',
+    },
+    {
+      routeName: 'clients',
+      label: 'Clients',
+      icon: 'account-group-outline',
+      selectedIcon: 'account-group',
+      isAllowed: permissions.includes('clients'),
+    },
+    {
+      routeName: 'charge',
+      label: 'Charge',
+      icon: 'qrcode',
+      selectedIcon: 'qrcode',
+      isPrimary: true,
+      isAllowed: permissions.includes('charge'),
+    },
+    {
+      routeName: 'sales',
+      label: 'Sales',
+      icon: 'chart-box-outline',
+      selectedIcon: 'chart-box',
+      isAllowed: permissions.includes('sales'),
+    },
+    { routeName: 'more', label: 'More', icon: 'view-grid-outline', selectedIcon: 'view-grid' },
+  ];
+  return <AppTabs tabs={tabs} />;
+}
