@@ -53,3 +53,9 @@ export async function createDatabase(
 export async function dropDatabase(databaseName: string): Promise<void> {
   await runAdminQuery(`DROP DATABASE IF EXISTS ${escapeIdentifier(databaseName)}`);
 }
+
+export async function renameDatabase(databaseName: string, newName: string): Promise<void> {
+  await runAdminQuery(
+    `ALTER DATABASE ${escapeIdentifier(databaseName)} RENAME TO ${escapeIdentifier(newName)}`,
+  );
+}

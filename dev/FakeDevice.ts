@@ -1,0 +1,76 @@
+import type {
+  Coordinates,
+  Device,
+  KeyValueStorage,
+  PermissionGate,
+  PermissionState,
+  PickedPhoto,
+  QrScannerProps,
+} from '@/device/device';
+import { useEffect } from 'react';
+import { TextDateTimePicker } from './TextDateTimePicker';
+
+export class FakeStorage implements KeyValueStorage {
+  readonly values = new Map<string, string>();
+  getItem = async (key: string): Promise<string | null> => this.values.get(key) ?? null;
+  setItem = async (key: string, value: string): Promise<void> => void this.values.set(key, value);
+  removeItem = async (key: string): Promise<void> => void this.values.delete(key);
+}
+
+export class FakePermissionGate implements PermissionGate {
+  permission: PermissionState = 'granted';
+  /** What the user answers to the system's prompt. */
+  promptAnswer: PermissionState = 'granted';
+  getPermission = async (): Promise<PermissionState> => this.permission;
+  requestPermission = async (): Promise<PermissionState> => (this.permission = this.promptAnswer);
+}
+
+class FakeCamera extends FakePermissionGate {
+  /** Defined while the camera runs. Call it to show the camera a code. */
+  showCode?: (text: string) => void;
+
+  QrScanner = createQrScanner((onScan) => (this.showCode = onScan));
+}
+
+function createQrScanner(
+  setScanListener: (onScan?: QrScannerProps['onScan']) => void,
+): (props: QrScannerProps) => null {
+  return function FakeQrScanner({ onScan }) {
+    useEffect(() => {
+      setScanListener(onScan);
+      return () => setScanListener(undefined);
+    }, [onScan]);
+    return null;
+  };
+}
+
+class FakeLocation extends FakePermissionGate {
+  coordinates: Coordinates | null = { lat: 40.72, lng: -73.95 };
+  getLastKnownCoordinates = async (): Promise<Coordinates | null> => this.coordinates;
+  getCurrentCoordinates = async (): Promise<Coordinates | null> => this.coordinates;
+}
+
+/** The device of screen tests. Its fields arrange what it answers, and record what the app asked. */
+export class FakeDevice implements Device {
+  readonly secureStorage = new FakeStorage();
+  readonly cacheStorage = new FakeStorage();
+  readonly camera = new FakeCamera();
+  readonly location = new FakeLocation();
+  readonly DateTimePicker = TextDateTimePicker;
+
+  pickedPhoto: PickedPhoto | null = { uri: 'file:///photo.jpg', file: new Blob(['photo']) };
+  pickPhoto = async (): Promise<PickedPhoto | null> => this.pickedPhoto;
+
+  readonly sharedMessages: string[] = [];
+  shareText = async (message: string): Promise<void> => void this.sharedMessages.push(message);
+
+  openSettingsCount = 0;
+  openSettings = async (): Promise<void> => void (this.openSettingsCount += 1);
+
+  /** Call it to report that the phone has gone online or offline. */
+  setConnected: (isConnected: boolean) => void = () => undefined;
+  subscribeToConnectivity = (listener: (isConnected: boolean) => void): (() => void) => {
+    this.setConnected = listener;
+    return () => undefined;
+  };
+}

@@ -1,0 +1,40 @@
+import type { Device, KeyValueStorage } from '@/device/device';
+import { TextDateTimePicker } from '../TextDateTimePicker';
+import { chooseFile } from './browserFiles';
+import { createPermissionGate } from './browserPermission';
+import { BrowserQrScanner } from './BrowserQrScanner';
+
+/** Among the demo businesses. */
+const PREVIEW_COORDINATES = { lat: 40.7178, lng: -73.9535 };
+
+/** Separate for each tab, so that one tab can be the owner and another the customer. */
+const tabStorage: KeyValueStorage = {
+  getItem: async (key) => sessionStorage.getItem(key),
+  setItem: async (key, value) => sessionStorage.setItem(key, value),
+  removeItem: async (key) => sessionStorage.removeItem(key),
+};
+
+export const browserDevice: Device = {
+  secureStorage: tabStorage,
+  cacheStorage: tabStorage,
+  camera: { ...createPermissionGate('camera'), QrScanner: BrowserQrScanner },
+  location: {
+    ...createPermissionGate('location'),
+    getLastKnownCoordinates: async () => PREVIEW_COORDINATES,
+    getCurrentCoordinates: async () => PREVIEW_COORDINATES,
+  },
+  DateTimePicker: TextDateTimePicker,
+  pickPhoto: async () => {
+    const file = await chooseFile('image/*');
+    return file && { uri: URL.createObjectURL(file), file };
+  },
+  shareText: async (message) => window.alert(`Share sheet:\n${message}`),
+  openSettings: async () => window.alert('The system settings open here.'),
+  subscribeToConnectivity: (listener) => {
+    const controller = new AbortController();
+    for (const eventName of ['online', 'offline']) {
+      window.addEventListener(eventName, () => listener(navigator.onLine), controller);
+    }
+    return () => controller.abort();
+  },
+};

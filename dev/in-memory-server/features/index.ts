@@ -1,0 +1,9 @@
+import { AccountFeature } from './AccountFeature';
+import { BusinessFeature } from './BusinessFeature';
+import { LoyaltyFeature } from './LoyaltyFeature';
+
+export class Features {
+  readonly account = new AccountFeature();
+  readonly business = new BusinessFeature();
+  readonly loyalty = new LoyaltyFeature();
+}

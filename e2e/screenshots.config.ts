@@ -1,0 +1,3 @@
+import { createConfig } from './support/createConfig';
+
+export default { ...createConfig('screenshots', '--demo'), timeout: 240_000 };

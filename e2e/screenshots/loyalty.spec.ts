@@ -1,0 +1,100 @@
+import {
+  API_URL,
+  createBusiness,
+  createCharge,
+  createCustomer,
+  setServerTime,
+  signInAs,
+} from '../support/api';
+import { captureScreen } from '../support/captureScreen';
+import { START_TIME } from '../support/createConfig';
+import { expect, openTab, pressButton, test } from '../support/test';
+
+/** A business far from the demo ones, and a customer with `visitCount` visits there. */
+async function createRegular(visitCount: number) {
+  const [business, customer] = [
+    await createBusiness({ lat: 42.9, lng: -78.9 }),
+    await createCustomer(),
+  ];
+  for (let day = 1; day <= visitCount; day++) {
+    await setServerTime(`2027-01-0${day}T12:00:00-05:00`);
+    await customer.call('POST', `/charges/${(await createCharge(business, 4200)).id}/pay`);
+  }
+  await setServerTime(START_TIME);
+  const charge = await createCharge(business, 4200, {
+    serviceIds: business.services.map(({ id }) => id),
+  });
+  return { business, customer, charge };
+}
+
+test('cards', async ({ openPhone }) => {
+  const page = await openPhone({
+    user: await signInAs({ target: 'sam@tenora.example' }),
+    path: '/cards',
+  });
+  await expect(page.getByText(/A Treat at/)).toBeVisible();
+  await captureScreen(page, 'cards/list');
+
+  await pressButton(page, /A Treat at/);
+  await expect(page.getByText(/Treat earned/).first()).toBeAttached();
+  await captureScreen(page, 'cards/detail');
+
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.goto('/cards');
+  await expect(page.getByText(/You're offline/)).toBeVisible();
+  await captureScreen(page, 'cards/offline');
+});
+
+test('cards without data', async ({ openPhone }) => {
+  const page = await openPhone({ user: await createCustomer(), path: '/profile' });
+  await page.route(`${API_URL}/cards`, () => undefined);
+  await openTab(page, 'Cards');
+  await captureScreen(page, 'cards/loading');
+
+  await page.route(`${API_URL}/cards`, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText('No connection, try again')).toBeVisible();
+  await captureScreen(page, 'cards/error');
+
+  await page.unrouteAll();
+  await pressButton(page, 'Try again');
+  await expect(page.getByText('No cards yet')).toBeVisible();
+  await captureScreen(page, 'cards/empty');
+});
+
+test('scanning', async ({ openPhone }) => {
+  const { customer, charge } = await createRegular(7);
+  const page = await openPhone({ user: customer, path: '/scan' });
+  await expect(page.getByText(/point at the code/)).toBeVisible();
+  await captureScreen(page, 'scan/camera');
+
+  await page.goto(`/pay/${charge.id}`);
+  await expect(page.getByRole('button', { name: 'Confirm' })).toBeVisible();
+  await captureScreen(page, 'scan/confirm');
+
+  await pressButton(page, 'Confirm');
+  await expect(page.getByText('Visit added (8/10)')).toBeVisible();
+  await captureScreen(page, 'scan/visit-added');
+
+  await page.reload();
+  await expect(page.getByText('Already paid')).toBeVisible();
+  await captureScreen(page, 'scan/already-paid');
+});
+
+test('the tenth visit', async ({ openPhone }) => {
+  const { customer, charge } = await createRegular(9);
+  const page = await openPhone({ user: customer, path: `/pay/${charge.id}` });
+  await pressButton(page, 'Confirm');
+  await expect(page.getByText('Reward ready')).toBeVisible();
+  await captureScreen(page, 'scan/reward-ready');
+});
+
+test('camera denied', async ({ openPhone }) => {
+  const page = await openPhone({
+    user: await createCustomer(),
+    path: '/scan',
+    permissions: { camera: 'blocked' },
+  });
+  await expect(page.getByText('Camera access is off')).toBeVisible();
+  await captureScreen(page, 'scan/camera-denied');
+});

@@ -1,0 +1,89 @@
+import {
+  advanceTime,
+  createBusinessApp,
+  createCustomerApp,
+  enterText,
+  launchApp,
+  press,
+  screen,
+} from '@test/renderApp';
+
+async function editName(app = createCustomerApp()) {
+  await launchApp(app, '/profile');
+  await press(/Sam Ortiz/);
+  await enterText('Your name', 'Samuel Ortiz');
+}
+
+it('shows the new name after saving', async () => {
+  await editName();
+
+  await press('Save');
+
+  expect(await screen.findByRole('button', { name: /Samuel Ortiz/ })).toBeOnTheScreen();
+});
+
+it('keeps the typed name when saving fails', async () => {
+  const app = createCustomerApp();
+  await editName(app);
+  app.server.isReachable = false;
+
+  await press('Save');
+
+  expect(await screen.findByText('No connection, try again')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Samuel Ortiz');
+});
+
+it('asks before discarding a typed name', async () => {
+  await editName();
+
+  await press('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('leaves the form after discarding', async () => {
+  await editName();
+  await press('Back');
+
+  await press('Discard');
+
+  expect(screen).toHavePathname('/profile');
+});
+
+it('shares an invite code', async () => {
+  const app = createCustomerApp();
+  await launchApp(app, '/invites');
+
+  await press('Share K7QM-2XYZ');
+
+  expect(app.device.sharedMessages).toEqual([
+    expect.stringContaining('Your invite code: K7QM-2XYZ'),
+  ]);
+});
+
+it('explains when every invite code is used', async () => {
+  const app = createCustomerApp();
+  app.server.records.account.invites = { items: [], usedCount: 25 };
+
+  await launchApp(app, '/invites');
+
+  expect(await screen.findByText('All your codes are used')).toBeOnTheScreen();
+});
+
+it('switches to a business', async () => {
+  await launchApp(createBusinessApp(), '/profile');
+
+  await press(/Northside Barbers/);
+  await advanceTime(100);
+
+  expect(screen).toHavePathname('/business/agenda');
+});
+
+it('returns to Welcome after signing out', async () => {
+  await launchApp(createCustomerApp(), '/profile');
+
+  await press('Sign out');
+  await press('Yes, sign out');
+
+  expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
+});
