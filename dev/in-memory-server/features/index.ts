@@ -1,9 +1,11 @@
 import { AccountFeature } from './AccountFeature';
 import { BusinessFeature } from './BusinessFeature';
 import { LoyaltyFeature } from './LoyaltyFeature';
+import { NotificationsFeature } from './NotificationsFeature';
 
 export class Features {
   readonly account = new AccountFeature();
   readonly business = new BusinessFeature();
   readonly loyalty = new LoyaltyFeature();
+  readonly notifications = new NotificationsFeature();
 }
