@@ -1,11 +1,13 @@
 import { AccountFeature } from './AccountFeature';
 import { BusinessFeature } from './BusinessFeature';
+import { ClientNamesFeature } from './ClientNamesFeature';
 import { LoyaltyFeature } from './LoyaltyFeature';
 import { NotificationsFeature } from './NotificationsFeature';
 
 export class Features {
   readonly account = new AccountFeature();
   readonly business = new BusinessFeature();
+  readonly clientNames = new ClientNamesFeature();
   readonly loyalty = new LoyaltyFeature();
   readonly notifications = new NotificationsFeature();
 }

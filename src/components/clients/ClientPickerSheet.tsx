@@ -1,0 +1,101 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import {
+  type ClientKind,
+  type ClientName,
+  useSearchClientNamesPagesInfiniteQuery,
+} from '@/api/generated';
+import { SearchField } from '@/components/form/SearchField';
+import { Avatar } from '@/components/shared/Avatar';
+import { ListItem } from '@/components/shared/ListItem';
+import { MessageView } from '@/components/shared/MessageView';
+import { PanelList } from '@/components/shared/Panel';
+import { QueryList } from '@/components/shared/QueryList';
+import { Sheet } from '@/components/shared/Sheet';
+import { TintedIcon } from '@/components/shared/TintedIcon';
+import { Column } from '@/design-system';
+import { useMembership } from '@/hooks/useAccount';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { NewContactSheet } from './NewContactSheet';
+
+const KIND_LABELS: Record<ClientKind, string> = { customer: 'Uses Tenora', contact: 'Contact' };
+
+interface ClientPickerSheetProps {
+  title?: string;
+  /** Lists both kinds when omitted. */
+  kind?: ClientKind;
+  /** A `ListItem` above "New contact", such as a walk-in option. */
+  extraOption?: ReactNode;
+  onSelect: (client: ClientName) => void;
+  /** Called after `onSelect` too. */
+  onClose: () => void;
+}
+
+/** Searches the selected business's clients by name, and can create a contact on the spot. */
+export function ClientPickerSheet({
+  title = 'Choose a client',
+  kind,
+  extraOption,
+  onSelect,
+  onClose,
+}: ClientPickerSheetProps): ReactElement {
+  const { businessId } = useMembership();
+  const [typedText, setTypedText] = useState('');
+  const [isCreatingContact, setIsCreatingContact] = useState(false);
+  const searchText = useDebouncedValue(typedText.trim()) || undefined;
+  const query = useSearchClientNamesPagesInfiniteQuery({ businessId, kind, searchText });
+  const listName = kind === 'contact' ? 'contacts' : 'clients';
+
+  function selectClient(client: ClientName): void {
+    onSelect(client);
+    onClose();
+  }
+
+  return (
+    <Sheet title={title} isScrollable={false} onClose={onClose}>
+      <Column paddingX="gutter">
+        <SearchField
+          placeholder={`Search ${listName}`}
+          value={typedText}
+          onChangeText={setTypedText}
+        />
+      </Column>
+      <QueryList
+        query={query}
+        getKey={({ id }) => id}
+        header={
+          <PanelList>
+            {!searchText && extraOption}
+            <ListItem
+              title="New contact"
+              subtitle={searchText ? `Add “${searchText}”` : 'Save their name for next time'}
+              leading={<TintedIcon name="account-plus-outline" />}
+              onPress={() => setIsCreatingContact(true)}
+            />
+          </PanelList>
+        }
+        renderItem={(client) => (
+          <ListItem
+            title={client.name}
+            subtitle={kind ? undefined : KIND_LABELS[client.kind]}
+            leading={<Avatar name={client.name} photoUrl={client.photoUrl} />}
+            onPress={() => selectClient(client)}
+          />
+        )}
+        empty={
+          <MessageView
+            icon="account-search-outline"
+            title={searchText ? 'Nobody by that name' : `No ${listName} yet`}
+            message="Add them as a new contact."
+          />
+        }
+      />
+      {isCreatingContact && (
+        <NewContactSheet
+          initialName={typedText.trim()}
+          onSelect={selectClient}
+          onClose={() => setIsCreatingContact(false)}
+        />
+      )}
+    </Sheet>
+  );
+}
