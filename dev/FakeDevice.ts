@@ -8,6 +8,7 @@ import type {
   QrScannerProps,
 } from '@/device/device';
 import { useEffect } from 'react';
+import { FakeCsvFiles } from './FakeCsvFiles';
 import { TextDateTimePicker } from './TextDateTimePicker';
 
 export class FakeStorage implements KeyValueStorage {
@@ -54,6 +55,7 @@ class FakeLocation extends FakePermissionGate {
 export class FakeDevice implements Device {
   readonly secureStorage = new FakeStorage();
   readonly cacheStorage = new FakeStorage();
+  readonly csvFiles = new FakeCsvFiles();
   readonly camera = new FakeCamera();
   readonly location = new FakeLocation();
   readonly DateTimePicker = TextDateTimePicker;
@@ -63,6 +65,10 @@ export class FakeDevice implements Device {
 
   readonly sharedMessages: string[] = [];
   shareText = async (message: string): Promise<void> => void this.sharedMessages.push(message);
+
+  readonly openedPhoneLinks: string[] = [];
+  openPhoneLink = async (scheme: string, phone: string): Promise<void> =>
+    void this.openedPhoneLinks.push(`${scheme}:${phone}`);
 
   openSettingsCount = 0;
   openSettings = async (): Promise<void> => void (this.openSettingsCount += 1);

@@ -1,6 +1,6 @@
 import type { Device, KeyValueStorage } from '@/device/device';
 import { TextDateTimePicker } from '../TextDateTimePicker';
-import { chooseFile } from './browserFiles';
+import { browserCsvFiles, chooseFile } from './browserFiles';
 import { createPermissionGate } from './browserPermission';
 import { BrowserQrScanner } from './BrowserQrScanner';
 
@@ -17,6 +17,8 @@ const tabStorage: KeyValueStorage = {
 export const browserDevice: Device = {
   secureStorage: tabStorage,
   cacheStorage: tabStorage,
+  csvFiles: browserCsvFiles,
+  openPhoneLink: async (scheme, phone) => window.alert(`The phone opens ${scheme}:${phone}`),
   camera: { ...createPermissionGate('camera'), QrScanner: BrowserQrScanner },
   location: {
     ...createPermissionGate('location'),

@@ -1,3 +1,5 @@
+import type { CsvFiles } from '@/device/device';
+
 /** Opens the browser's file dialog. Gives null when it is cancelled. */
 export function chooseFile(acceptedTypes: string): Promise<File | null> {
   const input = Object.assign(document.createElement('input'), {
@@ -10,3 +12,16 @@ export function chooseFile(acceptedTypes: string): Promise<File | null> {
     input.click();
   });
 }
+
+export const browserCsvFiles: CsvFiles = {
+  pickFile: async () => {
+    const file = await chooseFile('');
+    return file && { name: file.name, sizeBytes: file.size, file, deleteCopy: () => undefined };
+  },
+  shareFile: async (fileName, bytes) => {
+    const href = URL.createObjectURL(new Blob([bytes], { type: 'text/csv' }));
+    Object.assign(document.createElement('a'), { href, download: fileName }).click();
+    URL.revokeObjectURL(href);
+  },
+  deleteTemporaryFiles: () => undefined,
+};

@@ -81,7 +81,9 @@ export class InMemoryApiServer {
       body,
     );
     this.requests.push({ operationId, args });
-    const { status, data } = this.runHandler(operationId, args);
+    const { status, data: text } = this.runHandler(operationId, args);
+    const data =
+      config.responseType === 'arraybuffer' ? new TextEncoder().encode(text).buffer : text;
 
     await this.responseGates.get(operationId);
     if (this.lostResponses.delete(operationId)) throw networkError;
@@ -96,7 +98,8 @@ export class InMemoryApiServer {
     const handler = this.handlers[operationId] as ((args: object) => unknown) | undefined;
     try {
       if (!handler) throw new Error(`InMemoryApiServer has no handler for ${operationId}`);
-      return { status: 200, data: JSON.stringify(handler(args)) };
+      const result = handler(args);
+      return { status: 200, data: typeof result === 'string' ? result : JSON.stringify(result) };
     } catch (error) {
       if (error instanceof ProblemResponse)
         return { status: error.problem.status, data: JSON.stringify(error.problem) };

@@ -1,4 +1,5 @@
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+import type { AxiosRequestConfig } from 'axios';
 import type { AppDependencies } from '@/config/dependencies';
 import { selectToken, sessionEnded, type SessionState } from '@/store/sessionSlice';
 import { type ApiError, toApiError } from './apiError';
@@ -8,19 +9,29 @@ interface ApiRequest {
   method?: string;
   params?: object;
   body?: object;
+  /** Returns the response's bytes instead of decoding them. */
+  isBinary?: boolean;
 }
 
-const UPLOAD_TIMEOUT_MS = 60_000;
+const FILE_TIMEOUT_MS = 60_000;
+
+const BINARY_RESPONSE_CONFIG: AxiosRequestConfig = {
+  responseType: 'arraybuffer',
+  timeout: FILE_TIMEOUT_MS,
+  // A refusal is still a JSON problem document.
+  transformResponse: (data: ArrayBuffer, _headers, status): unknown =>
+    status === 200 ? new Uint8Array(data) : JSON.parse(new TextDecoder().decode(data)),
+};
 
 function toRequestData(body: object | undefined): { data?: object; timeout?: number } {
   if (!body || !('file' in body)) return { data: body };
   const data = new FormData();
   data.append('file', body.file as Blob);
-  return { data, timeout: UPLOAD_TIMEOUT_MS };
+  return { data, timeout: FILE_TIMEOUT_MS };
 }
 
 const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
-  { url, method = 'GET', params, body },
+  { url, method = 'GET', params, body, isBinary },
   { extra, getState, dispatch, signal },
 ) => {
   const getToken = (): string | null => selectToken(getState() as { session: SessionState });
@@ -37,6 +48,7 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
         ...(!body && { 'Content-Type': false }),
       },
       ...toRequestData(body),
+      ...(isBinary && BINARY_RESPONSE_CONFIG),
     });
     // A response that outlives its session must not reach the next user's cache.
     return getToken() === token ? { data } : { error: { code: 'unauthenticated' } };

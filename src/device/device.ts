@@ -43,6 +43,24 @@ export interface PickedPhoto {
   file: Blob;
 }
 
+export interface PickedFile {
+  name: string;
+  sizeBytes: number;
+  /** The value of an upload's `file` field. */
+  file: Blob;
+  /** Deletes the app's copy. The user's original stays. */
+  deleteCopy: () => void;
+}
+
+export interface CsvFiles {
+  /** Gives null when the user cancels. */
+  pickFile: () => Promise<PickedFile | null>;
+  /** Resolves when the share sheet closes. */
+  shareFile: (fileName: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
+  /** Deletes what picking and sharing left behind, for example when the app was quit meanwhile. */
+  deleteTemporaryFiles: () => void;
+}
+
 export interface DateTimePickerProps {
   title: string;
   /** `date` values are YYYY-MM-DD. `time` values are HH:MM, on a quarter hour. */
@@ -59,6 +77,9 @@ export interface DateTimePickerProps {
 export interface Device {
   secureStorage: KeyValueStorage;
   cacheStorage: KeyValueStorage;
+  csvFiles: CsvFiles;
+  /** Opens the phone's dialler or messages app. */
+  openPhoneLink: (scheme: 'tel' | 'sms', phone: string) => Promise<void>;
   camera: Camera;
   location: Location;
   /** Open while it is mounted. */

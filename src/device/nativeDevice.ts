@@ -5,6 +5,7 @@ import { Linking, Share } from 'react-native';
 import type { Device } from './device';
 import { nativeCamera } from './nativeCamera';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { nativeCsvFiles } from './nativeFiles';
 import { nativeLocation } from './nativeLocation';
 import { pickPhoto } from './nativePhotoPicker';
 
@@ -18,6 +19,8 @@ export const nativeDevice: Device = {
     removeItem: SecureStore.deleteItemAsync,
   },
   cacheStorage: AsyncStorage,
+  csvFiles: nativeCsvFiles,
+  openPhoneLink: (scheme, phone) => Linking.openURL(`${scheme}:${phone}`),
   camera: nativeCamera,
   location: nativeLocation,
   DateTimePicker: NativeDateTimePicker,

@@ -44,6 +44,10 @@ function createSessionMiddleware(
   const { middleware, startListening } = createListenerMiddleware();
   startListening({ type: REMEMBER_REHYDRATED, effect: onRehydrated });
   startListening({
+    predicate: (action) => action.type === REMEMBER_REHYDRATED || sessionEnded.match(action),
+    effect: () => device.csvFiles.deleteTemporaryFiles(),
+  });
+  startListening({
     actionCreator: sessionStarted,
     effect: ({ payload: token }) => device.secureStorage.setItem(TOKEN_STORAGE_KEY, token),
   });
