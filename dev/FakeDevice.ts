@@ -60,6 +60,10 @@ export class FakeDevice implements Device {
   readonly location = new FakeLocation();
   readonly DateTimePicker = TextDateTimePicker;
 
+  readonly mapFiles = new Map<string, string>();
+  readMapFile = async (fileName: string): Promise<string | null> =>
+    this.mapFiles.get(fileName) ?? null;
+
   pickedPhoto: PickedPhoto | null = { uri: 'file:///photo.jpg', file: new Blob(['photo']) };
   pickPhoto = async (): Promise<PickedPhoto | null> => this.pickedPhoto;
 

@@ -1,4 +1,5 @@
 import type { Device, KeyValueStorage } from '@/device/device';
+import { resolveMapFileUri } from '@/device/mapFiles';
 import { TextDateTimePicker } from '../TextDateTimePicker';
 import { browserCsvFiles, chooseFile } from './browserFiles';
 import { createPermissionGate } from './browserPermission';
@@ -24,6 +25,10 @@ export const browserDevice: Device = {
     ...createPermissionGate('location'),
     getLastKnownCoordinates: async () => PREVIEW_COORDINATES,
     getCurrentCoordinates: async () => PREVIEW_COORDINATES,
+  },
+  readMapFile: async (fileName) => {
+    const uri = await resolveMapFileUri(fileName);
+    return uri && (await fetch(uri)).text();
   },
   DateTimePicker: TextDateTimePicker,
   pickPhoto: async () => {

@@ -31,6 +31,10 @@ const lightColors = {
   dangerTint: '#FDE4E2',
   highlight: '#D6336C',
   star: '#C98A00',
+  mapLand: '#F3F4EC',
+  mapTown: '#E2DEEE',
+  mapWater: '#C3DDF4',
+  mapLabel: '#4C4F6B',
   scrim: 'rgba(15, 16, 32, 0.5)',
 };
 
@@ -57,6 +61,10 @@ const darkColors: Record<ColorName, string> = {
   dangerTint: '#43201F',
   highlight: '#FF7AA8',
   star: '#F7C548',
+  mapLand: '#272A40',
+  mapTown: '#3B3C5F',
+  mapWater: '#121C38',
+  mapLabel: '#B9BCD6',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 

@@ -82,6 +82,8 @@ export interface Device {
   openPhoneLink: (scheme: 'tel' | 'sms', phone: string) => Promise<void>;
   camera: Camera;
   location: Location;
+  /** Reads a bundled file of map tiles. Gives null for open sea, which has no file. */
+  readMapFile: (fileName: string) => Promise<string | null>;
   /** Open while it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Gives null when the user cancels. */

@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
+import { File } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import { Linking, Share } from 'react-native';
 import type { Device } from './device';
+import { resolveMapFileUri } from './mapFiles';
 import { nativeCamera } from './nativeCamera';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeCsvFiles } from './nativeFiles';
@@ -23,6 +25,10 @@ export const nativeDevice: Device = {
   openPhoneLink: (scheme, phone) => Linking.openURL(`${scheme}:${phone}`),
   camera: nativeCamera,
   location: nativeLocation,
+  readMapFile: async (fileName) => {
+    const uri = await resolveMapFileUri(fileName);
+    return uri && new File(uri).text();
+  },
   DateTimePicker: NativeDateTimePicker,
   pickPhoto,
   shareText: async (message) => void (await Share.share({ message })),
