@@ -1,4 +1,6 @@
 import type {
+  CalendarEditorResult,
+  CalendarEvent,
   Coordinates,
   Device,
   KeyValueStorage,
@@ -6,6 +8,7 @@ import type {
   PermissionState,
   PickedPhoto,
   QrScannerProps,
+  ScheduledNotification,
 } from '@/device/device';
 import { useEffect } from 'react';
 import { FakeCsvFiles } from './FakeCsvFiles';
@@ -51,6 +54,29 @@ class FakeLocation extends FakePermissionGate {
   getCurrentCoordinates = async (): Promise<Coordinates | null> => this.coordinates;
 }
 
+class FakeNotifications extends FakePermissionGate {
+  scheduled: ScheduledNotification[] = [];
+  private pressListener?: (id: string) => void;
+  private launchId?: string;
+
+  replaceSchedule = async (notifications: ScheduledNotification[]): Promise<void> =>
+    void (this.scheduled = notifications);
+  clearAll = async (): Promise<void> => void (this.scheduled = []);
+
+  subscribeToPresses = (listener: (id: string) => void): (() => void) => {
+    this.pressListener = listener;
+    if (this.launchId) listener(this.launchId);
+    this.launchId = undefined;
+    return () => (this.pressListener = undefined);
+  };
+
+  /** Before the app is launched, this is the press that launches it. */
+  pressNotification(id: string): void {
+    if (this.pressListener) this.pressListener(id);
+    else this.launchId = id;
+  }
+}
+
 /** The device of screen tests. Its fields arrange what it answers, and record what the app asked. */
 export class FakeDevice implements Device {
   readonly secureStorage = new FakeStorage();
@@ -58,7 +84,15 @@ export class FakeDevice implements Device {
   readonly csvFiles = new FakeCsvFiles();
   readonly camera = new FakeCamera();
   readonly location = new FakeLocation();
+  readonly notifications = new FakeNotifications();
   readonly DateTimePicker = TextDateTimePicker;
+
+  readonly calendarEvents: CalendarEvent[] = [];
+  calendarEditorResult: CalendarEditorResult = 'opened';
+  openCalendarEditor = async (event: CalendarEvent): Promise<CalendarEditorResult> => {
+    this.calendarEvents.push(event);
+    return this.calendarEditorResult;
+  };
 
   readonly mapFiles = new Map<string, string>();
   readMapFile = async (fileName: string): Promise<string | null> =>

@@ -30,6 +30,17 @@ export const browserDevice: Device = {
     const uri = await resolveMapFileUri(fileName);
     return uri && (await fetch(uri)).text();
   },
+  notifications: {
+    ...createPermissionGate('notifications'),
+    replaceSchedule: (notifications) =>
+      tabStorage.setItem('notifications', JSON.stringify(notifications)),
+    clearAll: () => tabStorage.removeItem('notifications'),
+    subscribeToPresses: () => () => undefined,
+  },
+  openCalendarEditor: async ({ title, start }) => {
+    window.alert(`Calendar editor:\n${title}\n${start}`);
+    return 'opened';
+  },
   DateTimePicker: TextDateTimePicker,
   pickPhoto: async () => {
     const file = await chooseFile('image/*');

@@ -61,6 +61,35 @@ export interface CsvFiles {
   deleteTemporaryFiles: () => void;
 }
 
+export interface CalendarEvent {
+  title: string;
+  /** ISO 8601 with an offset, as is `end`. */
+  start: string;
+  end: string;
+  timeZone: string;
+  location: string;
+  notes: string;
+}
+
+/** Android does not report whether the user saved the event, so neither does `opened`. */
+export type CalendarEditorResult = 'opened' | 'permission_denied' | 'unavailable';
+
+export interface ScheduledNotification {
+  id: string;
+  title: string;
+  body: string;
+  deliverAtMs: number;
+}
+
+export interface LocalNotifications extends PermissionGate {
+  /** Makes `notifications` the only pending ones. */
+  replaceSchedule: (notifications: ScheduledNotification[]) => Promise<void>;
+  /** Cancels the pending notifications and removes the delivered ones. */
+  clearAll: () => Promise<void>;
+  /** Also reports, once, the press that launched the app. Returns the function that unsubscribes. */
+  subscribeToPresses: (listener: (id: string) => void) => () => void;
+}
+
 export interface DateTimePickerProps {
   title: string;
   /** `date` values are YYYY-MM-DD. `time` values are HH:MM, on a quarter hour. */
@@ -82,6 +111,9 @@ export interface Device {
   openPhoneLink: (scheme: 'tel' | 'sms', phone: string) => Promise<void>;
   camera: Camera;
   location: Location;
+  notifications: LocalNotifications;
+  /** Opens the system's editor with `event` filled in. */
+  openCalendarEditor: (event: CalendarEvent) => Promise<CalendarEditorResult>;
   /** Reads a bundled file of map tiles. Gives null for open sea, which has no file. */
   readMapFile: (fileName: string) => Promise<string | null>;
   /** Open while it is mounted. */

@@ -5,10 +5,12 @@ import * as SecureStore from 'expo-secure-store';
 import { Linking, Share } from 'react-native';
 import type { Device } from './device';
 import { resolveMapFileUri } from './mapFiles';
+import { openCalendarEditor } from './nativeCalendar';
 import { nativeCamera } from './nativeCamera';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeCsvFiles } from './nativeFiles';
 import { nativeLocation } from './nativeLocation';
+import { nativeNotifications } from './nativeNotifications';
 import { pickPhoto } from './nativePhotoPicker';
 
 // By default NetInfo polls a third party's URL. Failed API calls already reveal a dead network.
@@ -25,6 +27,8 @@ export const nativeDevice: Device = {
   openPhoneLink: (scheme, phone) => Linking.openURL(`${scheme}:${phone}`),
   camera: nativeCamera,
   location: nativeLocation,
+  notifications: nativeNotifications,
+  openCalendarEditor,
   readMapFile: async (fileName) => {
     const uri = await resolveMapFileUri(fileName);
     return uri && new File(uri).text();

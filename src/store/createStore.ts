@@ -55,7 +55,10 @@ function createSessionMiddleware(
     actionCreator: sessionEnded,
     effect: async (_action, { dispatch }) => {
       dispatch(api.util.resetApiState());
-      await device.secureStorage.removeItem(TOKEN_STORAGE_KEY);
+      await Promise.all([
+        device.secureStorage.removeItem(TOKEN_STORAGE_KEY),
+        device.notifications.clearAll(),
+      ]);
     },
   });
   return middleware;

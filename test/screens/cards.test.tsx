@@ -117,6 +117,7 @@ describe('Card detail', () => {
         services: [CUT],
         amountCents: 200,
         discountCents: 0,
+        staffId: 'staff-marco',
         staffName: 'Marco',
       },
     ];

@@ -38,6 +38,7 @@ export class LoyaltyFeature {
   paymentResult: Omit<PaymentResult, 'charge'> = {
     outcome: 'visit_added',
     card: buildCard(),
+    staffId: OWNER_STAFF.id,
     staffName: OWNER_STAFF.displayName,
     hasRedeemedReward: false,
     earnedCapCents: null,

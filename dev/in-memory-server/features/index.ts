@@ -1,4 +1,5 @@
 import { AccountFeature } from './AccountFeature';
+import { BookingsFeature } from './BookingsFeature';
 import { BusinessFeature } from './BusinessFeature';
 import { ClientNamesFeature } from './ClientNamesFeature';
 import { LoyaltyFeature } from './LoyaltyFeature';
@@ -8,6 +9,7 @@ import { SalesFeature } from './SalesFeature';
 export class Features {
   readonly account = new AccountFeature();
   readonly sales = new SalesFeature();
+  readonly bookings = new BookingsFeature();
   readonly business = new BusinessFeature();
   readonly clientNames = new ClientNamesFeature();
   readonly loyalty = new LoyaltyFeature();

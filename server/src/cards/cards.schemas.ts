@@ -35,6 +35,7 @@ const cardHistoryEntrySchema = z
     services: z.array(serviceSchema),
     amountCents: z.int(),
     discountCents: z.int(),
+    staffId: z.uuid(),
     staffName: z.string(),
   })
   .meta({ id: 'CardHistoryEntry' });

@@ -12,6 +12,7 @@ export type CardHistoryRow = Pick<ChargeRow, 'services' | 'amountCents' | 'disco
   chargeId: string;
   paidAt: Date;
   outcome: PayOutcome;
+  staffId: string;
   staffName: string;
 };
 
@@ -71,6 +72,7 @@ export class VisitsRepository {
         services: charges.services,
         amountCents: charges.amountCents,
         discountCents: charges.discountCents,
+        staffId: charges.staffId,
         staffName: staffMembers.displayName,
       })
       .from(charges)

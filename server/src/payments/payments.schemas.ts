@@ -7,6 +7,7 @@ export const paymentResultSchema = z
     outcome: payOutcomeSchema,
     card: cardSchema.describe('The card immediately after this payment.'),
     charge: chargeSchema,
+    staffId: z.uuid(),
     staffName: z.string(),
     hasRedeemedReward: z.boolean(),
     earnedCapCents: z.int().nullable(),

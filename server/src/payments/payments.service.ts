@@ -94,6 +94,7 @@ export class PaymentsService {
       outcome,
       card: toCard(fromCardSnapshot(cardAfter), record.business, paidAt),
       charge: this.presenter.toScannerCharge(record),
+      staffId: record.charge.staffId,
       staffName: record.staffName,
       hasRedeemedReward: rewardId !== null,
       earnedCapCents: getEarnedReward(record.charge)?.capCents ?? null,

@@ -67,6 +67,17 @@ describe('counting visits', () => {
     },
   );
 
+  it('names the member who served in the payment result and the history', async () => {
+    const fixture = await createLoyaltyFixture(server);
+    const { business, customer } = fixture;
+    const { staff } = await requireBody(customer.api.get(`/businesses/${business.id}`));
+
+    const result = await payNewCharge(fixture, 500);
+
+    const { items } = await requireBody(customer.api.get(`/cards/${business.id}/history`));
+    expect([result.staffId, items[0].staffId]).toEqual([staff[0].id, staff[0].id]);
+  });
+
   it('lists the history newest first, across pages', async () => {
     const fixture = await createLoyaltyFixture(server);
     await payOnConsecutiveDays(server, fixture, [500, 200, 700]);

@@ -1917,6 +1917,7 @@ export type CardHistoryEntry = {
   services: Service[];
   amountCents: number;
   discountCents: number;
+  staffId: string;
   staffName: string;
 };
 export type RedeemableReward = {
@@ -2259,6 +2260,7 @@ export type PaymentResult = {
   /** The card immediately after this payment. */
   card: Card;
   charge: Charge;
+  staffId: string;
   staffName: string;
   hasRedeemedReward: boolean;
   earnedCapCents: number | null;

@@ -8,6 +8,7 @@ import { AccountContext } from '@/hooks/useAccount';
 import { useQueryContent } from '@/hooks/useQueryContent';
 import { NameScreen } from '@/screens/auth/NameScreen';
 import { RoleScreen } from '@/screens/auth/RoleScreen';
+import { BookingReminders } from '@/screens/customer/reminders/BookingReminders';
 
 /** Holds every signed-in route back until the account is loaded and has a name and a role. */
 export function SignedInLayout(): ReactElement {
@@ -32,6 +33,7 @@ export function SignedInLayout(): ReactElement {
             <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
             <Stack.Screen name="business" options={{ animation: 'fade' }} />
           </Stack>
+          <BookingReminders />
         </RealtimeProvider>
       )}
     </AccountContext>

@@ -11,10 +11,11 @@ import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
 import { MessageView } from '@/components/shared/MessageView';
-import { QueryList } from '@/components/shared/QueryList';
+import { getListItems, QueryList } from '@/components/shared/QueryList';
 import { Section } from '@/components/shared/Section';
 import { Text } from '@/design-system';
 import { useQueryContent } from '@/hooks/useQueryContent';
+import { getBookAgainLink } from '@/utils/bookAgainLink';
 import { CardHistoryItem } from './CardHistoryItem';
 
 function CardSummary({ card }: { card: Card }): ReactElement {
@@ -43,6 +44,9 @@ export function CardDetailScreen(): ReactElement {
     (item) => item.businessId === businessId,
   );
   const historyQuery = useListCardHistoryPagesInfiniteQuery({ businessId });
+  const lastServicedVisit = getListItems(useQueryContent(historyQuery).data).find(
+    ({ services }) => services.length > 0,
+  );
 
   return (
     <Screen
@@ -60,7 +64,10 @@ export function CardDetailScreen(): ReactElement {
       isFooterBar
       footer={
         card && (
-          <Button label="Book again" onPress={() => router.push(`/businesses/${businessId}`)} />
+          <Button
+            label="Book again"
+            onPress={() => router.push(getBookAgainLink(businessId, lastServicedVisit))}
+          />
         )
       }
     >

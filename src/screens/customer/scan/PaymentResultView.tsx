@@ -9,12 +9,13 @@ import { Button } from '@/components/shared/Button';
 import { TintedIcon } from '@/components/shared/TintedIcon';
 import { Column, Row, Text } from '@/design-system';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { getBookAgainLink } from '@/utils/bookAgainLink';
 import { playHaptic } from '@/utils/haptics';
 import { Confetti } from './Confetti';
 import { describePayment } from './paymentText';
 
 export function PaymentResultView({ result }: { result: PaymentResult }): ReactElement {
-  const { outcome, card, charge, staffName } = result;
+  const { outcome, card, charge, staffId, staffName } = result;
   const { title, message, icon, tone } = describePayment(result);
   const hasEarnedReward = outcome === 'reward_earned';
   useAnnouncement(`${title}. ${message}`);
@@ -26,7 +27,9 @@ export function PaymentResultView({ result }: { result: PaymentResult }): ReactE
         label="Book again"
         variant="secondary"
         isFlexible
-        onPress={() => router.replace(`/businesses/${card.businessId}`)}
+        onPress={() =>
+          router.replace(getBookAgainLink(card.businessId, { services: charge.services, staffId }))
+        }
       />
       <Button label="Done" isFlexible onPress={() => router.dismissTo('/cards')} />
     </Row>

@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import type { Booking } from '@/api/generated';
+import { BookingStatusPill, getBookingStatusStyle } from '@/components/bookings/BookingStatusPill';
+import { Button } from '@/components/shared/Button';
+import { GradientFill } from '@/components/shared/GradientFill';
+import { Divider, Panel } from '@/components/shared/Panel';
+import {
+  CATEGORY_STYLES,
+  Column,
+  createStyles,
+  Icon,
+  radius,
+  Row,
+  Text,
+  Touchable,
+} from '@/design-system';
+import { getBookAgainLink } from '@/utils/bookAgainLink';
+import { formatTime, toWallClock } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
+import { describeServices, formatBookingDay } from './bookingText';
+
+export const BOOKING_CARD_HEIGHT = 100;
+
+interface BookingCardProps {
+  booking: Booking;
+  isPast: boolean;
+}
+
+function DateTile({ booking, isPast }: BookingCardProps): ReactElement {
+  const styles = useStyles();
+  const day = toWallClock(booking.start);
+  return (
+    <Column align="center" justify="center" style={styles.tile}>
+      {!isPast && <GradientFill gradient={CATEGORY_STYLES[booking.business.category].gradient} />}
+      <Text
+        variant="captionStrong"
+        color={isPast ? 'textSecondary' : 'onGradient'}
+        maxFontSizeMultiplier={1.2}
+      >
+        {day.format('MMM').toUpperCase()}
+      </Text>
+      <Text variant="title" color={isPast ? 'text' : 'onGradient'} maxFontSizeMultiplier={1.2}>
+        {day.format('D')}
+      </Text>
+    </Column>
+  );
+}
+
+export function BookingCard({ booking, isPast }: BookingCardProps): ReactElement {
+  const { business, status } = booking;
+  const startText = joinDetails(formatBookingDay(booking), formatTime(booking.start));
+  const servicesText = describeServices(booking);
+  const statusText = isPast && getBookingStatusStyle({ status }).label;
+
+  return (
+    <Panel>
+      <Touchable
+        role="button"
+        aria-label={joinDetails(business.name, startText, servicesText, statusText)}
+        onPress={() => router.push(`/bookings/${booking.id}`)}
+      >
+        <Row gap="md" padding="lg">
+          <DateTile booking={booking} isPast={isPast} />
+          <Column flex={1} gap="xxs">
+            <Text variant="labelStrong" color={isPast ? 'textSecondary' : 'accent'}>
+              {startText}
+            </Text>
+            <Text variant="button" numberOfLines={2}>
+              {business.name}
+            </Text>
+            <Text variant="label" color="textSecondary" numberOfLines={2}>
+              {servicesText}
+            </Text>
+          </Column>
+          <Icon name="chevron-right" color="textSecondary" />
+        </Row>
+      </Touchable>
+      {isPast && (
+        <>
+          <Divider />
+          <Row gap="sm" paddingX="lg" paddingY="sm" justify="space-between" wrap>
+            <BookingStatusPill status={status} />
+            {!business.isClosed && (
+              <Button
+                label="Book again"
+                accessibilityLabel={`Book again at ${business.name}`}
+                variant="tinted"
+                isCompact
+                onPress={() => router.push(getBookAgainLink(business.id, booking))}
+              />
+            )}
+          </Row>
+        </>
+      )}
+    </Panel>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  tile: {
+    width: 58,
+    height: 66,
+    overflow: 'hidden',
+    borderRadius: radius.md,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

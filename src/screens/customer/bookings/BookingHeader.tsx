@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Booking } from '@/api/generated';
+import { BookingStatusPill } from '@/components/bookings/BookingStatusPill';
+import { GradientFill } from '@/components/shared/GradientFill';
+import { CATEGORY_STYLES, Column, Icon, radius, Row, Text, useTheme } from '@/design-system';
+import { formatMinutes, formatTime } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
+import { formatBookingDay } from './bookingText';
+
+export const BOOKING_HEADER_HEIGHT = 160;
+
+/** The day and time on the category's gradient, or struck out on grey once cancelled. */
+export function BookingHeader({ booking }: { booking: Booking }): ReactElement {
+  const { colors } = useTheme();
+  const { icon, gradient } = CATEGORY_STYLES[booking.business.category];
+  const isCancelled = booking.status === 'cancelled';
+  const color = isCancelled ? 'textSecondary' : 'onGradient';
+  const timeRange = `${formatTime(booking.start)} – ${formatTime(booking.end)}`;
+
+  return (
+    <Column
+      padding="xl"
+      gap="lg"
+      justify="space-between"
+      style={[styles.header, { backgroundColor: colors.border }]}
+    >
+      {!isCancelled && <GradientFill gradient={gradient} />}
+      <Row gap="md" justify="space-between">
+        <BookingStatusPill status={booking.status} />
+        <Icon name={icon} size={30} color={color} />
+      </Row>
+      <Column gap="xs">
+        <Text
+          role="heading"
+          variant="display"
+          color={color}
+          style={isCancelled && styles.cancelled}
+        >
+          {formatBookingDay(booking)}
+        </Text>
+        <Text variant="button" color={color}>
+          {joinDetails(timeRange, formatMinutes(booking.totalMinutes))}
+        </Text>
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: BOOKING_HEADER_HEIGHT, borderRadius: radius.xl, overflow: 'hidden' },
+  cancelled: { textDecorationLine: 'line-through' },
+});

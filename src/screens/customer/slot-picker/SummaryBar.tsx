@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import type { Service } from '@/api/generated';
+import { Button, type ButtonProps } from '@/components/shared/Button';
+import { Column, Row, Text } from '@/design-system';
+import { formatMinutes } from '@/utils/dates';
+import { formatCents } from '@/utils/money';
+import { joinDetails } from '@/utils/text';
+
+function formatTotals(services: Service[]): string {
+  return joinDetails(
+    formatMinutes(services.reduce((sum, { minutes }) => sum + minutes, 0)),
+    formatCents(services.reduce((sum, { priceCents }) => sum + priceCents, 0)),
+  );
+}
+
+interface SummaryBarProps {
+  title: string;
+  services: Service[];
+  action: ButtonProps;
+}
+
+export function SummaryBar({ title, services, action }: SummaryBarProps): ReactElement {
+  return (
+    <Row gap="md">
+      <Column flex={4} accessible aria-live="polite">
+        <Text variant="bodyStrong">{title}</Text>
+        {services.length > 0 && (
+          <Text variant="label" color="textSecondary">
+            {formatTotals(services)}
+          </Text>
+        )}
+      </Column>
+      <Column flex={3}>
+        <Button {...action} />
+      </Column>
+    </Row>
+  );
+}
