@@ -5,6 +5,7 @@ import { ProblemError } from '../http/problem.js';
 import { SlotSearchService } from '../slots/slot-search.service.js';
 import { Clock } from '../time/clock.js';
 import { parseDateTime } from '../time/wall-clock.js';
+import { BookingChargesRepository } from './booking-charges.repository.js';
 import { BookingEvents } from './booking-events.js';
 import { BookingPresenter } from './booking-presenter.js';
 import { type BookingRecord, BookingRecordsRepository } from './booking-records.repository.js';
@@ -14,6 +15,7 @@ import {
   assertStartBookable,
   assertStatusSettable,
   canManageAgenda,
+  isChargeable,
   isScheduled,
 } from './booking-rules.js';
 import { BookingsRepository } from './bookings.repository.js';
@@ -33,6 +35,7 @@ export class BookingChangesService {
   constructor(
     private readonly repository: BookingsRepository,
     private readonly records: BookingRecordsRepository,
+    private readonly charges: BookingChargesRepository,
     private readonly bookings: BookingsService,
     private readonly presenter: BookingPresenter,
     private readonly events: BookingEvents,
@@ -111,7 +114,10 @@ export class BookingChangesService {
     });
   }
 
-  /** Authorizes the caller, takes the locks, and runs `applyChange` on the booking's current state. */
+  /**
+   * Authorizes the caller, takes the locks, and runs `applyChange` on the booking's current state.
+   * A change that leaves nothing to pay for also cancels the booking's pending charge.
+   */
   private async changeBooking(
     userId: string,
     bookingId: string,
@@ -123,12 +129,18 @@ export class BookingChangesService {
 
     return this.transactions.runInTransaction(async () => {
       await this.businessLock.lockBusiness(record.business.id);
+      const pendingChargeId = await this.charges.lockPendingCharge(bookingId);
       await this.repository.lockBooking(bookingId);
       const changedRecord = await applyChange({
         record: await this.records.getRecord(bookingId),
         caller,
       });
-      return this.presenter.toBooking(changedRecord, caller);
+      if (!pendingChargeId || isChargeable(changedRecord.booking))
+        return this.presenter.toBooking(changedRecord, caller);
+
+      await this.charges.cancelLockedCharge(pendingChargeId);
+      this.events.emitChargeCancelled(pendingChargeId, record.business.id);
+      return this.presenter.toBooking({ ...changedRecord, charge: null }, caller);
     });
   }
 }

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { BookingRow } from '../database/tables/bookings.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { RealtimeGateway } from '../realtime/realtime.gateway.js';
-import type { Room } from '../realtime/realtime.schemas.js';
+import { listChargeRooms, type Room } from '../realtime/realtime.schemas.js';
 import { toZonedDateTime } from '../time/zoned-time.js';
 import type { BookingRecord } from './booking-records.repository.js';
 
@@ -43,6 +43,10 @@ export class BookingEvents {
     const rooms: Room[] = [`business:${businessId}`];
     if (customerId) rooms.push(`user:${customerId}`);
     this.realtime.emitAfterCommit(rooms, 'booking:changed', { bookingId: id, businessId });
+  }
+
+  emitChargeCancelled(chargeId: string, businessId: string): void {
+    this.realtime.emitAfterCommit(listChargeRooms(chargeId, businessId), 'charge:changed', { chargeId });
   }
 
   /** Notifies the customer, the owner and the booked member, except whoever made the change. */

@@ -18,6 +18,10 @@ export function isScheduled({ status }: BookingState): boolean {
   return status === 'booked' || status === 'rescheduled';
 }
 
+export function isChargeable({ status }: BookingState): boolean {
+  return status !== 'cancelled' && status !== 'no_show';
+}
+
 export function canManageAgenda({ member }: BookingCaller): boolean {
   return member?.permissions.includes('agenda') ?? false;
 }

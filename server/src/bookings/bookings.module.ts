@@ -7,6 +7,7 @@ import { StaffModule } from '../staff/staff.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { BookingCancellationService } from './booking-cancellation.service.js';
 import { BookingChangesService } from './booking-changes.service.js';
+import { BookingChargesRepository } from './booking-charges.repository.js';
 import { BookingCheckoutRepository } from './booking-checkout.repository.js';
 import { BookingCreationService } from './booking-creation.service.js';
 import { BookingEvents } from './booking-events.js';
@@ -29,6 +30,7 @@ import { BookingsService } from './bookings.service.js';
   providers: [
     BookingCancellationService,
     BookingChangesService,
+    BookingChargesRepository,
     BookingCheckoutRepository,
     BookingCreationService,
     BookingEvents,

@@ -17,17 +17,11 @@ import { CHARGE_LIFETIME_MS } from './charge-status.js';
 import type { NewCharge } from './charges.repository.js';
 import type { CreateChargeRequest } from './charges.schemas.js';
 
-function assertBookingChargeable(
+function assertPayerMatchesBooking(
   booking: BookingRow,
   request: CreateChargeRequest,
   reward?: RewardRow,
 ): void {
-  if (booking.status === 'cancelled' || booking.status === 'no_show') {
-    throw new ProblemError(
-      'booking_not_chargeable',
-      `bookingId ${booking.id} has status ${booking.status}`,
-    );
-  }
   const isOtherContact = request.contactId !== undefined && request.contactId !== booking.contactId;
   const isOtherCustomer = reward !== undefined && reward.customerId !== booking.customerId;
   if (isOtherContact || isOtherCustomer || request.isWalkIn) {
@@ -60,7 +54,7 @@ export class ChargeDraftService {
     if (request.contactId)
       await this.clientLinks.assertContactExists(businessId, request.contactId);
     if (request.staffId) await this.assertStaffActive(businessId, request.staffId);
-    if (booking) assertBookingChargeable(booking, request, reward);
+    if (booking) assertPayerMatchesBooking(booking, request, reward);
 
     const services = await this.resolveServices(request, booking);
     const pricesCents = services.map((service) => service.priceCents);

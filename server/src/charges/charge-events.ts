@@ -3,6 +3,7 @@ import { BookingCheckoutRepository } from '../bookings/booking-checkout.reposito
 import { BookingEvents } from '../bookings/booking-events.js';
 import type { ChargeRow } from '../database/tables/loyalty.js';
 import { RealtimeGateway } from '../realtime/realtime.gateway.js';
+import { listChargeRooms } from '../realtime/realtime.schemas.js';
 import { ChargesRepository } from './charges.repository.js';
 
 type ChargeIds = Pick<ChargeRow, 'id' | 'businessId'>;
@@ -18,7 +19,7 @@ export class ChargeEvents {
   ) {}
 
   handleChargeChanged({ id, businessId }: ChargeIds): void {
-    this.realtime.emitAfterCommit([`charge:${id}`, `charges:${businessId}`], 'charge:changed', {
+    this.realtime.emitAfterCommit(listChargeRooms(id, businessId), 'charge:changed', {
       chargeId: id,
     });
   }
@@ -29,7 +30,7 @@ export class ChargeEvents {
     bookingId,
     customerId = null,
   }: ChargeIds & Partial<Pick<ChargeRow, 'bookingId' | 'customerId'>>): Promise<void> {
-    this.realtime.emitAfterCommit([`charge:${id}`, `charges:${businessId}`], 'charge:paid', {
+    this.realtime.emitAfterCommit(listChargeRooms(id, businessId), 'charge:paid', {
       chargeId: id,
     });
     if (!bookingId) return;

@@ -1,6 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { MembershipsService } from '../access/memberships.service.js';
 import type { SessionUser } from '../access/principals.js';
+import { BookingCheckoutRepository } from '../bookings/booking-checkout.repository.js';
+import { isChargeable } from '../bookings/booking-rules.js';
+import { BusinessLock } from '../businesses/business-lock.js';
 import { CardLedgerService } from '../cards/card-ledger.service.js';
 import { TransactionManager } from '../database/transaction-manager.js';
 import { assertSameRequest, hashRequest } from '../http/idempotency.js';
@@ -26,6 +29,8 @@ export class ChargesService {
     private readonly memberships: MembershipsService,
     private readonly users: UsersRepository,
     private readonly ledger: CardLedgerService,
+    private readonly bookings: BookingCheckoutRepository,
+    private readonly businessLock: BusinessLock,
     private readonly transactions: TransactionManager,
   ) {}
 
@@ -55,6 +60,7 @@ export class ChargesService {
     const { id, businessId, customerId, rewardId, bookingId } = charge;
     return this.transactions.runInTransaction(async () => {
       if (customerId) await this.users.lockUser(customerId);
+      if (bookingId) await this.lockChargeableBooking(businessId, bookingId);
       if (customerId && rewardId)
         await this.ledger.assertRewardAvailable(
           { businessId, customerId },
@@ -81,5 +87,13 @@ export class ChargesService {
       else this.events.handleChargeChanged(charge);
       return record;
     });
+  }
+
+  /** A concurrent cancellation either commits first, or waits and then cancels the new charge. */
+  private async lockChargeableBooking(businessId: string, bookingId: string): Promise<void> {
+    await this.businessLock.lockBusiness(businessId);
+    const booking = await this.bookings.getBooking(businessId, bookingId);
+    if (isChargeable(booking)) return;
+    throw new ProblemError('booking_not_chargeable', `bookingId ${bookingId} has status ${booking.status}`);
   }
 }

@@ -18,3 +18,7 @@ export type RealtimeEvents = z.infer<typeof realtimeEventsSchema>;
  * needs membership; `charges` (of a business) and `charge` need the charge permission.
  */
 export type Room = `${'user' | 'session' | 'business' | 'charges' | 'charge'}:${string}`;
+
+export function listChargeRooms(chargeId: string, businessId: string): Room[] {
+  return [`charge:${chargeId}`, `charges:${businessId}`];
+}

@@ -99,6 +99,48 @@ describe('charging a booking', () => {
   });
 });
 
+describe("a booking's pending charge", () => {
+  it('cannot be paid after the booking is cancelled', async () => {
+    const { business, customer, bookingId } = await createBookedScenario();
+    const { id } = await createChargeFixture(business, 2500, { bookingId });
+
+    await requireBody(customer.api.post(`/bookings/${bookingId}/cancel`));
+
+    expect((await customer.api.post(`/charges/${id}/pay`)).body.code).toBe('charge_cancelled');
+  });
+
+  it('cannot be paid after the booking is marked no-show', async () => {
+    const { business, customer, bookingId } = await createBookedScenario();
+    server.clock.setNow(toInstant('10:30'));
+    const { id } = await createChargeFixture(business, 2500, { bookingId });
+
+    await requireBody(business.owner.api.put(`/bookings/${bookingId}/status`, { status: 'no_show' }));
+
+    expect((await customer.api.post(`/charges/${id}/pay`)).body.code).toBe('charge_cancelled');
+  });
+
+  it('can be paid after the booking is moved', async () => {
+    const { business, customer, bookingId } = await createBookedScenario();
+    const { id } = await createChargeFixture(business, 2500, { bookingId });
+
+    await requireBody(customer.api.patch(`/bookings/${bookingId}`, { start: toInstant('11:00') }));
+
+    expect((await customer.api.post(`/charges/${id}/pay`)).body.outcome).toBe('visit_added');
+  });
+
+  it('does not survive a concurrent cancellation', async () => {
+    const { business, bookingId } = await createBookedScenario();
+
+    await Promise.all([
+      requestCharge(business, 2500, { bookingId }),
+      requireBody(business.owner.api.post(`/bookings/${bookingId}/cancel`)),
+    ]);
+
+    const { body } = await business.owner.api.get(`/businesses/${business.id}/charges/unpaid`);
+    expect(body.items).toEqual([]);
+  });
+});
+
 describe("voiding a booking's charge", () => {
   it('reopens the booking that the payment marked done', async () => {
     const { bookingId, ...scenario } = await createBookedScenario();
