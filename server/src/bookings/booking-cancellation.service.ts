@@ -36,7 +36,7 @@ export class BookingCancellationService {
     }
   }
 
-  /** Notifies the customers; hold the business lock. `staffId` or `contactId` narrows the set. */
+  /** Notifies the customers; hold the business lock. The other fields narrow the set. */
   async cancelBookingsOfBusiness(
     filter: FutureBookingFilter & { businessId: string },
     actorUserId: string,

@@ -29,6 +29,7 @@ export interface BookingRecord extends ClientFields {
 }
 
 export interface FutureBookingFilter {
+  id?: string;
   businessId?: string;
   customerId?: string;
   contactId?: string;

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { BookingCancellationService } from '../bookings/booking-cancellation.service.js';
 import { BookingCheckoutRepository } from '../bookings/booking-checkout.repository.js';
 import { BookingEvents } from '../bookings/booking-events.js';
 import type { ChargeRow } from '../database/tables/loyalty.js';
@@ -15,6 +16,7 @@ export class ChargeEvents {
     private readonly charges: ChargesRepository,
     private readonly bookings: BookingCheckoutRepository,
     private readonly bookingEvents: BookingEvents,
+    private readonly cancellation: BookingCancellationService,
     private readonly realtime: RealtimeGateway,
   ) {}
 
@@ -39,13 +41,18 @@ export class ChargeEvents {
     this.bookingEvents.emitBookingChanged({ id: bookingId, businessId, customerId });
   }
 
-  /** Reopens the booking if the payment marked it done, so that it can be charged again. */
-  async handleChargeVoided(charge: ChargeRow): Promise<void> {
+  /**
+   * Reopens the booking if the payment marked it done, so that it can be charged again. A future
+   * booking whose client or member has been removed since the payment is cancelled instead.
+   */
+  async handleChargeVoided(charge: ChargeRow, actorUserId: string): Promise<void> {
     const { businessId, bookingId, customerId, bookingStatusBefore } = charge;
     this.handleChargeChanged(charge);
     if (!bookingId) return;
     if (bookingStatusBefore === 'booked' || bookingStatusBefore === 'rescheduled')
       await this.bookings.reopenDoneBooking(bookingId, bookingStatusBefore);
+    if (await this.bookings.hasRemovedParticipant(bookingId))
+      await this.cancellation.cancelBookingsOfBusiness({ businessId, id: bookingId }, actorUserId);
     this.bookingEvents.emitBookingChanged({ id: bookingId, businessId, customerId });
   }
 }

@@ -76,7 +76,7 @@ export class VoidsService {
         ...buildVoidNotification(charge, member.businessName),
       });
     }
-    await this.events.handleChargeVoided(charge);
+    await this.events.handleChargeVoided(charge, member.userId);
   }
 
   private async cancelChargesForEarnedReward(charge: ChargeRow): Promise<void> {

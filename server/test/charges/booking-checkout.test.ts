@@ -19,6 +19,7 @@ import {
   requestCharge,
 } from '../support/loyalty-fixtures.js';
 import { voidCharge } from '../support/sales-fixtures.js';
+import { requestDeactivation } from '../support/team-fixtures.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -149,6 +150,43 @@ describe("voiding a booking's charge", () => {
     await voidCharge(scenario.business, charge.id);
 
     expect(await getBookingStatus(scenario.business, bookingId)).toBe('booked');
+  });
+
+  it('cancels a future booking whose customer was deleted', async () => {
+    const { bookingId, ...scenario } = await createBookedScenario();
+    const { charge } = await payNewCharge(scenario, 2500, { bookingId });
+    await requireBody(scenario.customer.api.delete('/me'));
+
+    await voidCharge(scenario.business, charge.id);
+
+    expect(await getBookingStatus(scenario.business, bookingId)).toBe('cancelled');
+  });
+
+  it('cancels a future booking whose contact was deleted', async () => {
+    const { business } = await createBookingScenario(server);
+    const contactId = await createContactFixture(server, business);
+    const { id: bookingId } = await requireBody(requestStaffBooking(business, { contactId }));
+    const charge = await createChargeFixture(business, 2500, { bookingId });
+    await requireBody(business.owner.api.delete(`/businesses/${business.id}/contacts/${contactId}`));
+
+    await voidCharge(business, charge.id);
+
+    expect(await getBookingStatus(business, bookingId)).toBe('cancelled');
+  });
+
+  it('cancels a future booking whose member was deactivated, and notifies the customer', async () => {
+    const scenario = await createBookingScenario(server);
+    const staffId = await createStaffFixture(server, scenario.business);
+    const { id: bookingId } = await createBookingFixture(scenario, { staffId });
+    const { charge } = await payNewCharge(scenario, 2500, { bookingId });
+    await requireBody(requestDeactivation(scenario.business, staffId));
+
+    await voidCharge(scenario.business, charge.id);
+
+    expect(await getBookingStatus(scenario.business, bookingId)).toBe('cancelled');
+    expect((await scenario.customer.api.get('/notifications')).body.items).toContainEqual(
+      expect.objectContaining({ type: 'booking_cancelled' }),
+    );
   });
 
   it('leaves done a booking that staff had marked done', async () => {
