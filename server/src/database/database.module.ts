@@ -21,9 +21,9 @@ function createPool(config: Config, logger: AppLogger): Pool {
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
   });
   // Without both listeners, a lost connection (idle or checked out) terminates the process.
-  pool.on('error', (error) => logger.logError(error, 'idle database connection failed'));
+  pool.on('error', (error) => logger.logConnectionError(error, 'idle database connection failed'));
   pool.on('connect', (client) => {
-    client.on('error', (error) => logger.logError(error, 'database connection failed'));
+    client.on('error', (error) => logger.logConnectionError(error, 'database connection failed'));
   });
   return pool;
 }

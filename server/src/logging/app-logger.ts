@@ -1,3 +1,4 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
 import type { LoggerService } from '@nestjs/common';
 import { type DestinationStream, type Level, type Logger, pino } from 'pino';
 import { unwrapQueryError } from '../database/database-errors.js';
@@ -13,13 +14,24 @@ function serializeError(error: unknown): object {
 
 export class AppLogger implements LoggerService {
   readonly pino: Logger;
+  private readonly requestIds = new AsyncLocalStorage<string>();
 
   constructor(level: Level, destination?: DestinationStream) {
     this.pino = pino({ level, serializers: { err: serializeError } }, destination);
   }
 
+  /** Adds `requestId` to the entry of every `logError` call that `callback` leads to. */
+  runWithRequestId(requestId: string, callback: () => void): void {
+    this.requestIds.run(requestId, callback);
+  }
+
   logError(error: unknown, message: string, fields: object = {}): void {
-    this.pino.error({ ...fields, err: error }, message);
+    this.pino.error({ ...fields, reqId: this.requestIds.getStore(), err: error }, message);
+  }
+
+  /** For a connection, which outlives the request that happened to open it. */
+  logConnectionError(error: unknown, message: string): void {
+    this.pino.error({ err: error }, message);
   }
 
   log(message: string): void {

@@ -102,6 +102,21 @@ describe('a failing provider', () => {
     expect(response).toMatchObject({ status: 502, body: { code: 'code_delivery_failed' } });
   });
 
+  it('is logged with the id of the request that called it', async () => {
+    const instance = await startInstance({
+      databaseUrl: server.databaseUrl,
+      smtpUrl: await startFailingSmtpServer(),
+    });
+
+    const { headers } = await createAnonymousClient(instance).post('/auth/request', {
+      email: createUniqueEmail(),
+    });
+
+    expect(instance.logEntries).toContainEqual(
+      expect.objectContaining({ msg: 'code delivery failed', reqId: headers['x-request-id'] }),
+    );
+  });
+
   it('gives code_delivery_failed when the SMS gateway answers 500', async () => {
     const gateway = await startSmsGateway((response) => response.writeHead(500).end());
     const instance = await startInstance({
