@@ -88,7 +88,9 @@ export async function createServer(
   );
 
   // An earlier hook would lose the context while the body is read.
-  adapter.getInstance().addHook('preHandler', (request, _reply, done) => logger.runWithRequestId(request.id, done));
+  adapter
+    .getInstance()
+    .addHook('preHandler', (request, _reply, done) => logger.runWithRequestId(request.id, done));
   adapter.getInstance().addHook('onSend', addResponseHeaders);
   adapter.getInstance().addHook('onResponse', logResponse);
   // Photos are loaded by the app, whose origin is never this server's.

@@ -15,7 +15,13 @@ import type {
   VerifyCodeRequest,
 } from './auth.schemas.js';
 import { CodeDeliveryService } from './code-delivery.service.js';
-import { parseEmailIdentity, parsePhoneIdentity, parseTargetIdentity } from './identity.js';
+import { IdentitiesRepository } from './identities.repository.js';
+import {
+  type Identity,
+  parseEmailIdentity,
+  parsePhoneIdentity,
+  parseTargetIdentity,
+} from './identity.js';
 import { OneTimeCodesService } from './one-time-codes.service.js';
 import { SignInService } from './sign-in.service.js';
 
@@ -25,6 +31,7 @@ export class AuthService {
     private readonly codes: OneTimeCodesService,
     private readonly delivery: CodeDeliveryService,
     private readonly signInService: SignInService,
+    private readonly identities: IdentitiesRepository,
     private readonly invites: InvitesService,
     private readonly sessions: SessionsService,
     private readonly rateLimiter: RateLimiter,
@@ -65,7 +72,7 @@ export class AuthService {
     const identity = parseTargetIdentity(target, regionCode);
     await this.codes.checkCode(identity, code);
     const invite =
-      inviteCode === undefined
+      inviteCode === undefined || (await this.hasUsedInvite(identity, inviteCode))
         ? undefined
         : await this.invites.validateInvite(inviteCode, ipAddress);
     return this.transactions.runInTransaction(async () => {
@@ -78,5 +85,14 @@ export class AuthService {
     await this.sessions.revokeSession(user);
     this.realtime.disconnectAfterCommit(`session:${user.tokenHash}`);
     return {};
+  }
+
+  /** After a sign-up whose response was lost, the app sends the same invite with a new code. */
+  private async hasUsedInvite(identity: Identity, inviteCode: string): Promise<boolean> {
+    const userId = await this.identities.findUserId(identity);
+    return (
+      userId !== undefined &&
+      (await this.invites.findInviteUsedBy(inviteCode, userId)) !== undefined
+    );
   }
 }

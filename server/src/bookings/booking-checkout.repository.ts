@@ -31,7 +31,11 @@ export class BookingCheckoutRepository {
 
   /** Whether the booking's client has been deleted or its member deactivated. */
   async hasRemovedParticipant(bookingId: string): Promise<boolean> {
-    const isRemoved = or(not(staffMembers.active), eq(customerProfiles.isDeleted, true), isNotNull(contacts.deletedAt));
+    const isRemoved = or(
+      not(staffMembers.active),
+      eq(customerProfiles.isDeleted, true),
+      isNotNull(contacts.deletedAt),
+    );
     const rows = await this.database
       .select({ id: bookings.id })
       .from(bookings)

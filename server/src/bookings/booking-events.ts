@@ -46,7 +46,9 @@ export class BookingEvents {
   }
 
   emitChargeCancelled(chargeId: string, businessId: string): void {
-    this.realtime.emitAfterCommit(listChargeRooms(chargeId, businessId), 'charge:changed', { chargeId });
+    this.realtime.emitAfterCommit(listChargeRooms(chargeId, businessId), 'charge:changed', {
+      chargeId,
+    });
   }
 
   /** Notifies the customer, the owner and the booked member, except whoever made the change. */

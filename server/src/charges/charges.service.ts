@@ -94,6 +94,9 @@ export class ChargesService {
     await this.businessLock.lockBusiness(businessId);
     const booking = await this.bookings.getBooking(businessId, bookingId);
     if (isChargeable(booking)) return;
-    throw new ProblemError('booking_not_chargeable', `bookingId ${bookingId} has status ${booking.status}`);
+    throw new ProblemError(
+      'booking_not_chargeable',
+      `bookingId ${bookingId} has status ${booking.status}`,
+    );
   }
 }

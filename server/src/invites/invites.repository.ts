@@ -53,6 +53,14 @@ export class InvitesRepository {
     return invite;
   }
 
+  async findInviteUsedBy(code: string, userId: string): Promise<InviteCodeRow | undefined> {
+    const [invite] = await this.database
+      .select()
+      .from(inviteCodes)
+      .where(and(eq(inviteCodes.code, code), eq(inviteCodes.usedBy, userId)));
+    return invite;
+  }
+
   /** Atomic: of several concurrent calls for one code, only one returns the invite. */
   async markInviteUsed(
     code: string,

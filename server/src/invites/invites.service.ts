@@ -51,6 +51,12 @@ export class InvitesService {
     };
   }
 
+  /** Finds the invite of a repeated request whose first response was lost. */
+  async findInviteUsedBy(input: string, userId: string): Promise<InviteCodeRow | undefined> {
+    const code = parseInviteCode(input);
+    return code ? this.repository.findInviteUsedBy(code, userId) : undefined;
+  }
+
   /** Marks a code as used. Call it in the transaction that admits `userId`. */
   async consumeInvite(code: string, userId: string): Promise<InviteCodeRow> {
     const invite = await this.repository.markInviteUsed(code, userId, this.clock.getNow());

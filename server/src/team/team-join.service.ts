@@ -23,7 +23,12 @@ export class TeamJoinService {
     private readonly transactions: TransactionManager,
   ) {}
 
+  /** Repeating the call returns the same team, for as long as the user is its member. */
   async joinTeam(userId: string, input: string, ipAddress: string): Promise<JoinedTeam> {
+    const joinedBusinessId = await this.findJoinedBusinessId(userId, input);
+    if (joinedBusinessId)
+      return { businessId: joinedBusinessId, user: await this.users.getUser(userId) };
+
     const { code, isTeamInvite } = await this.invites.validateInvite(input, ipAddress);
     if (!isTeamInvite)
       throw new ProblemError(
@@ -58,5 +63,11 @@ export class TeamJoinService {
       this.writer.emitTeamChanged(businessId);
       return { businessId, wasMember: false };
     });
+  }
+
+  private async findJoinedBusinessId(userId: string, input: string): Promise<string | undefined> {
+    const invite = await this.invites.findInviteUsedBy(input, userId);
+    if (!invite?.staffId || !invite.issuerBusinessId) return undefined;
+    return (await this.memberships.findMember(userId, invite.issuerBusinessId))?.businessId;
   }
 }

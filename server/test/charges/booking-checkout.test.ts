@@ -115,7 +115,9 @@ describe("a booking's pending charge", () => {
     server.clock.setNow(toInstant('10:30'));
     const { id } = await createChargeFixture(business, 2500, { bookingId });
 
-    await requireBody(business.owner.api.put(`/bookings/${bookingId}/status`, { status: 'no_show' }));
+    await requireBody(
+      business.owner.api.put(`/bookings/${bookingId}/status`, { status: 'no_show' }),
+    );
 
     expect((await customer.api.post(`/charges/${id}/pay`)).body.code).toBe('charge_cancelled');
   });
@@ -167,7 +169,9 @@ describe("voiding a booking's charge", () => {
     const contactId = await createContactFixture(server, business);
     const { id: bookingId } = await requireBody(requestStaffBooking(business, { contactId }));
     const charge = await createChargeFixture(business, 2500, { bookingId });
-    await requireBody(business.owner.api.delete(`/businesses/${business.id}/contacts/${contactId}`));
+    await requireBody(
+      business.owner.api.delete(`/businesses/${business.id}/contacts/${contactId}`),
+    );
 
     await voidCharge(business, charge.id);
 
