@@ -237,6 +237,7 @@ CREATE TABLE "staff_members" (
 	"position" integer NOT NULL,
 	"hours" jsonb,
 	"service_ids" uuid[],
+	"request_hash" text,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -15,6 +15,10 @@ export class StaffRepository {
     return getOnlyRow(await this.database.insert(staffMembers).values(staffMember).returning());
   }
 
+  async hasStaffMember(staffId: string): Promise<boolean> {
+    return (await this.database.$count(staffMembers, eq(staffMembers.id, staffId))) > 0;
+  }
+
   async getStaffMember(businessId: string, staffId: string): Promise<StaffMemberRow> {
     const [staffMember] = await this.database
       .select()

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { PERMISSIONS, permissionSchema } from '../access/permissions.js';
-import { createIdListSchema, nameSchema } from '../http/input-schemas.js';
+import { createIdListSchema, idSchema, nameSchema } from '../http/input-schemas.js';
 import { LIMITS } from '../http/limits.js';
 import { createListSchema, idOutput, instantOutput } from '../http/output-schemas.js';
 import { userSchema } from '../users/users.schemas.js';
@@ -35,6 +35,7 @@ export type TeamMember = z.infer<typeof teamMemberSchema>;
 export const teamSchema = createListSchema(teamMemberSchema);
 
 export const addTeamMemberSchema = z.object({
+  id: idSchema.optional().describe('Repeating the request with this id returns the same member.'),
   displayName: nameSchema,
   withInvite: z.boolean().optional().describe('Also issues an invite, returned as pendingInvite.'),
 });

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { Member } from '../access/principals.js';
+import { assertSameRequest, hashRequest } from '../http/idempotency.js';
 import { LIMITS } from '../http/limits.js';
 import type { EmptyResponse, List } from '../http/output-schemas.js';
 import { createNotFoundError, ProblemError } from '../http/problem.js';
@@ -34,15 +36,23 @@ export class TeamService {
   }
 
   addMember(member: Member, request: AddTeamMemberRequest): Promise<TeamMember> {
+    const { id = randomUUID(), displayName, withInvite } = request;
+    const requestHash = hashRequest(member.userId, request);
     return this.writer.runChange(member, 'team', async (caller) => {
-      const { id } = await this.staff.insertStaffMember({
-        businessId: caller.businessId,
-        displayName: request.displayName,
-        permissions: [],
-        position: await this.getFreePosition(caller.businessId),
-        createdAt: this.clock.getNow(),
-      });
-      if (request.withInvite) await this.invites.issueTeamInvite(caller, id);
+      if (await this.staff.hasStaffMember(id)) {
+        assertSameRequest(await this.staff.getStaffMember(caller.businessId, id), requestHash);
+      } else {
+        await this.staff.insertStaffMember({
+          id,
+          businessId: caller.businessId,
+          displayName,
+          permissions: [],
+          position: await this.getFreePosition(caller.businessId),
+          requestHash,
+          createdAt: this.clock.getNow(),
+        });
+        if (withInvite) await this.invites.issueTeamInvite(caller, id);
+      }
       return this.presenter.toTeamMember(caller, await this.getRow(caller, id));
     });
   }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
 import {
@@ -35,6 +36,42 @@ describe('adding a member', () => {
         pendingInvite: null,
       },
     ]);
+  });
+
+  it('creates one member and one invite when the request is repeated', async () => {
+    const business = await createBusinessFixture(server);
+    const request = { id: randomUUID(), displayName: 'Theo', withInvite: true };
+    const firstMember = await requireBody(business.owner.api.post(getStaffUrl(business), request));
+
+    const response = await business.owner.api.post(getStaffUrl(business), request);
+
+    expect(response.body).toEqual(firstMember);
+    expect(await listTeam(business)).toHaveLength(2);
+  });
+
+  it('refuses the same id with another name', async () => {
+    const business = await createBusinessFixture(server);
+    const id = randomUUID();
+    await requireBody(business.owner.api.post(getStaffUrl(business), { id, displayName: 'Theo' }));
+
+    const response = await business.owner.api.post(getStaffUrl(business), {
+      id,
+      displayName: 'Luis',
+    });
+
+    expect(response.body.code).toBe('id_conflict');
+  });
+
+  it("returns 404 for the id of another business's member", async () => {
+    const business = await createBusinessFixture(server);
+    const { staffId } = await createMemberFixture(server, await createBusinessFixture(server), []);
+
+    const response = await business.owner.api.post(getStaffUrl(business), {
+      id: staffId,
+      displayName: 'Theo',
+    });
+
+    expect(response.status).toBe(404);
   });
 
   it('refuses the 101st active member', async () => {

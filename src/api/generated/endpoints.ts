@@ -1220,6 +1220,8 @@ export type AddTeamMemberApiResponse = /** status 200 Success */ TeamMember;
 export type AddTeamMemberApiArg = {
   businessId: string;
   body: {
+    /** Repeating the request with this id returns the same member. */
+    id?: string;
     displayName: string;
     /** Also issues an invite, returned as pendingInvite. */
     withInvite?: boolean;

@@ -29,6 +29,8 @@ export const staffMembers = pgTable(
     hours: jsonb().$type<HoursInterval[]>(),
     /** Null means every service. */
     serviceIds: uuid().array(),
+    /** Null for the owner, who is created with the business. */
+    requestHash: text(),
     ...createdAtColumn,
   },
   (table) => [
