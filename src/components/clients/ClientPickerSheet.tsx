@@ -15,7 +15,7 @@ import { TintedIcon } from '@/components/shared/TintedIcon';
 import { Column } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { NewContactSheet } from './NewContactSheet';
+import { NewContactForm } from './NewContactForm';
 
 const KIND_LABELS: Record<ClientKind, string> = { customer: 'Uses Tenora', contact: 'Contact' };
 
@@ -25,6 +25,8 @@ interface ClientPickerSheetProps {
   kind?: ClientKind;
   /** A `ListItem` above "New contact", such as a walk-in option. */
   extraOption?: ReactNode;
+  /** A `Notice` about what selecting a client does. */
+  notice?: ReactNode;
   onSelect: (client: ClientName) => void;
   /** Called after `onSelect` too. */
   onClose: () => void;
@@ -35,6 +37,7 @@ export function ClientPickerSheet({
   title = 'Choose a client',
   kind,
   extraOption,
+  notice,
   onSelect,
   onClose,
 }: ClientPickerSheetProps): ReactElement {
@@ -50,6 +53,19 @@ export function ClientPickerSheet({
     onClose();
   }
 
+  // Both steps share one modal, because iOS cannot reliably dismiss two at once.
+  if (isCreatingContact) {
+    return (
+      <Sheet title="New contact" isScrollable={false} onClose={onClose}>
+        <NewContactForm
+          initialName={typedText.trim()}
+          onSelect={selectClient}
+          onCancel={() => setIsCreatingContact(false)}
+        />
+      </Sheet>
+    );
+  }
+
   return (
     <Sheet title={title} isScrollable={false} onClose={onClose}>
       <Column paddingX="gutter">
@@ -63,7 +79,7 @@ export function ClientPickerSheet({
         query={query}
         getKey={({ id }) => id}
         header={
-          <PanelList>
+          <>{notice}<PanelList>
             {!searchText && extraOption}
             <ListItem
               title="New contact"
@@ -71,7 +87,7 @@ export function ClientPickerSheet({
               leading={<TintedIcon name="account-plus-outline" />}
               onPress={() => setIsCreatingContact(true)}
             />
-          </PanelList>
+          </PanelList></>
         }
         renderItem={(client) => (
           <ListItem
@@ -89,13 +105,6 @@ export function ClientPickerSheet({
           />
         }
       />
-      {isCreatingContact && (
-        <NewContactSheet
-          initialName={typedText.trim()}
-          onSelect={selectClient}
-          onClose={() => setIsCreatingContact(false)}
-        />
-      )}
     </Sheet>
   );
 }

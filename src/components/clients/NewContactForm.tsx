@@ -1,24 +1,26 @@
 import { type ReactElement, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { type ClientName, useCreateContactMutation } from '@/api/generated';
 import { Button } from '@/components/shared/Button';
-import { Sheet } from '@/components/shared/Sheet';
+import { Column, Row } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
 import { createId } from '@/utils/ids';
 import { ContactFields } from './ContactFields';
 import { useContactForm } from './useContactForm';
 
-interface NewContactSheetProps {
+interface NewContactFormProps {
   initialName: string;
   /** Receives the new contact, or the existing one with the same phone number. */
   onSelect: (contact: ClientName) => void;
-  onClose: () => void;
+  onCancel: () => void;
 }
 
-export function NewContactSheet({
+/** The content of a full-height `Sheet`. */
+export function NewContactForm({
   initialName,
   onSelect,
-  onClose,
-}: NewContactSheetProps): ReactElement {
+  onCancel,
+}: NewContactFormProps): ReactElement {
   const { businessId } = useMembership();
   const [id] = useState(createId);
   const [createContact] = useCreateContactMutation();
@@ -29,12 +31,16 @@ export function NewContactSheet({
   });
 
   return (
-    <Sheet
-      title="New contact"
-      onClose={onClose}
-      footer={<Button label="Save contact" isLoading={form.isSaving} onPress={form.submit} />}
-    >
-      <ContactFields form={form} onSelectDuplicate={onSelect} />
-    </Sheet>
+    <>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <Column gap="lg" paddingX="gutter">
+          <ContactFields form={form} onSelectDuplicate={onSelect} />
+        </Column>
+      </ScrollView>
+      <Row gap="md" paddingX="gutter" paddingY="md">
+        <Button label="Back" variant="secondary" onPress={onCancel} />
+        <Button label="Save contact" isFlexible isLoading={form.isSaving} onPress={form.submit} />
+      </Row>
+    </>
   );
 }
