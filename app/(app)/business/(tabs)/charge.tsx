@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/navigation/Screen';
-
-export default function ChargeRoute(): ReactElement {
-  return <Screen title="Charge">{null}</Screen>;
-}
+export { ChargeScreen as default } from '@/screens/business/charge/ChargeScreen';

@@ -1,0 +1,1 @@
+export { ChargeStatusScreen as default } from '@/screens/business/charge/ChargeStatusScreen';

@@ -1,0 +1,1 @@
+export { UnpaidChargesScreen as default } from '@/screens/business/charge/UnpaidChargesScreen';

@@ -1,0 +1,47 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { hasErrorCode } from '@/api/apiError';
+import { useGetChargeQuery } from '@/api/generated';
+import { Screen } from '@/components/navigation/Screen';
+import { ErrorView } from '@/components/shared/MessageView';
+import { QueryFallback } from '@/components/shared/QueryView';
+import { Skeleton } from '@/components/shared/Skeleton';
+import { ExpiredChargeView, WithdrawnChargeView } from './ClosedChargeViews';
+import { PaidChargeView } from './PaidChargeView';
+import { PendingChargeView } from './PendingChargeView';
+
+export function ChargeStatusScreen(): ReactElement {
+  const { chargeId } = useLocalSearchParams<{ chargeId: string }>();
+  const query = useGetChargeQuery({ chargeId });
+  const charge = query.currentData;
+
+  if (!charge?.details) {
+    return (
+      <Screen leadingButton="close">
+        {charge ? (
+          <ErrorView error={{ code: 'permission_denied' }} onRetry={query.refetch} />
+        ) : (
+          <QueryFallback query={query} skeleton={<Skeleton height={360} rounding="xxl" />} />
+        )}
+      </Screen>
+    );
+  }
+
+  switch (charge.status) {
+    case 'pending':
+      return (
+        <PendingChargeView
+          charge={charge}
+          fetchedAtMs={query.fulfilledTimeStamp ?? 0}
+          isOffline={hasErrorCode(query.error, 'no_connection')}
+        />
+      );
+    case 'paid':
+      return <PaidChargeView charge={charge} details={charge.details} />;
+    case 'expired':
+      return <ExpiredChargeView charge={charge} details={charge.details} />;
+    case 'cancelled':
+    case 'voided':
+      return <WithdrawnChargeView charge={charge} details={charge.details} />;
+  }
+}

@@ -1,0 +1,80 @@
+import { type ReactElement, useEffect } from 'react';
+import type { Charge, ChargeDetails, PayOutcome } from '@/api/generated';
+import { formatCardCount, STAMP_COUNT } from '@/components/loyalty/cardText';
+import { goBack } from '@/components/navigation/goBack';
+import { Avatar } from '@/components/shared/Avatar';
+import { Button } from '@/components/shared/Button';
+import { ListItem } from '@/components/shared/ListItem';
+import { Notice } from '@/components/shared/Notice';
+import { Panel } from '@/components/shared/Panel';
+import { Pill } from '@/components/shared/Pill';
+import { TintedIcon } from '@/components/shared/TintedIcon';
+import { playHaptic } from '@/utils/haptics';
+import { formatCents } from '@/utils/money';
+import { ChargeResultLayout } from './ChargeResultLayout';
+
+const COUNTED_TITLE = 'Paid – visit counted';
+const OUTCOME_TEXTS: Record<PayOutcome, { title: string; message: string }> = {
+  visit_added: { title: COUNTED_TITLE, message: 'Their card has a new stamp.' },
+  reward_earned: { title: COUNTED_TITLE, message: 'That stamp completes their card.' },
+  reward_redeemed: { title: 'Paid', message: 'The Treat covered it all, so no visit is added.' },
+  already_counted_today: { title: 'Paid', message: 'Already counted today: one visit counts a day.' },
+  below_minimum: { title: 'Paid', message: 'Below minimum: visits count from $3.' },
+};
+const WITHOUT_CARD_TEXT = { title: 'Paid', message: 'Recorded in your sales, with no card.' };
+
+function PayerPanel({ charge, details }: PaidChargeViewProps): ReactElement {
+  const { customer, contact, outcome, cardCount } = details;
+  const name = customer?.name ?? contact?.name;
+  const hasEarnedReward = outcome === 'reward_earned';
+  // The server has already reset a completed card, but this moment shows it full.
+  const count = hasEarnedReward ? STAMP_COUNT : cardCount;
+  return (
+    <Panel paddingY="xs">
+      <ListItem
+        title={name ?? (outcome ? 'Deleted customer' : 'Walk-in')}
+        subtitle={`Paid ${formatCents(charge.amountCents)}`}
+        leading={
+          name ? <Avatar name={name} photoUrl={customer?.photoUrl} size={56} /> : <TintedIcon name="walk" />
+        }
+        trailing={
+          count !== null && (
+            <Pill label={formatCardCount(count)} tone={hasEarnedReward ? 'reward' : 'accent'} />
+          )
+        }
+      />
+    </Panel>
+  );
+}
+
+interface PaidChargeViewProps {
+  charge: Charge;
+  details: ChargeDetails;
+}
+
+export function PaidChargeView({ charge, details }: PaidChargeViewProps): ReactElement {
+  const { outcome, rewardId } = details;
+  useEffect(() => playHaptic('success'), []);
+
+  return (
+    <ChargeResultLayout
+      {...(outcome ? OUTCOME_TEXTS[outcome] : WITHOUT_CARD_TEXT)}
+      icon="check-bold"
+      tone="success"
+      charge={charge}
+      footer={<Button label="Done" onPress={goBack} />}
+    >
+      <PayerPanel charge={charge} details={details} />
+      {rewardId && (
+        <Notice
+          tone="reward"
+          icon="gift-open"
+          message={`Treat used: ${formatCents(charge.discountCents)} off.`}
+        />
+      )}
+      {outcome === 'reward_earned' && (
+        <Notice tone="reward" icon="gift" message="Treat earned: they can use it next time." />
+      )}
+    </ChargeResultLayout>
+  );
+}

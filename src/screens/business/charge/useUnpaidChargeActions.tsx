@@ -1,0 +1,89 @@
+import { type ReactElement, useState } from 'react';
+import {
+  type Charge,
+  type ClientName,
+  useCancelChargeMutation,
+  useRecordChargeMutation,
+} from '@/api/generated';
+import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
+import { Notice } from '@/components/shared/Notice';
+import { useToast } from '@/hooks/useToast';
+import { formatCents } from '@/utils/money';
+import { ContactOrWalkInSheet } from './ContactOrWalkInSheet';
+
+interface UnpaidChargeActions {
+  startRecording: (charge: Charge) => void;
+  startCancelling: (charge: Charge) => void;
+  /** The charge whose record request is in flight. */
+  recordingChargeId?: string;
+  /** The open sheet, for the caller to render. */
+  sheet: ReactElement | undefined;
+}
+
+function CancelChargeSheet({
+  charge,
+  onClose,
+}: {
+  charge: Charge;
+  onClose: () => void;
+}): ReactElement {
+  const [cancelCharge, { isLoading, error }] = useCancelChargeMutation();
+  const rewardSentence = charge.discountCents > 0 ? ' The client keeps their Treat.' : '';
+  return (
+    <ConfirmSheet
+      title={`Cancel this ${formatCents(charge.amountCents)} charge?`}
+      message={`Its code stops working and no sale is recorded.${rewardSentence}`}
+      confirmLabel="Yes, cancel it"
+      cancelLabel="Keep it"
+      isDestructive
+      isLoading={isLoading}
+      error={error}
+      onConfirm={async () => {
+        const { data } = await cancelCharge({ chargeId: charge.id });
+        if (data) onClose();
+      }}
+      onClose={onClose}
+    />
+  );
+}
+
+function describeRecording({ discountCents, subtotalCents }: Charge): string {
+  return discountCents > 0
+    ? `This records the full ${formatCents(subtotalCents)} as paid. The Treat isn't used and no visit is added.`
+    : 'This records the sale as paid. No visit is added to a card.';
+}
+
+/** What staff can do with a charge that nobody has scanned. */
+export function useUnpaidChargeActions(onRecorded?: () => void): UnpaidChargeActions {
+  const toast = useToast();
+  const [action, setAction] = useState<{ kind: 'record' | 'cancel'; charge: Charge }>();
+  const [recordCharge, recording] = useRecordChargeMutation();
+  const closeSheet = (): void => setAction(undefined);
+
+  async function recordSale(chargeId: string, contact: ClientName | null): Promise<void> {
+    const { error } = await recordCharge({ chargeId, body: { contactId: contact?.id } });
+    if (error) toast.showError(error);
+    else onRecorded?.();
+  }
+
+  function renderSheet(): ReactElement | undefined {
+    if (!action) return undefined;
+    const { kind, charge } = action;
+    if (kind === 'cancel') return <CancelChargeSheet charge={charge} onClose={closeSheet} />;
+    return (
+      <ContactOrWalkInSheet
+        title={`Who paid ${formatCents(charge.subtotalCents)}?`}
+        notice={<Notice icon="information-outline" message={describeRecording(charge)} />}
+        onSelect={(contact) => recordSale(charge.id, contact)}
+        onClose={closeSheet}
+      />
+    );
+  }
+
+  return {
+    startRecording: (charge) => setAction({ kind: 'record', charge }),
+    startCancelling: (charge) => setAction({ kind: 'cancel', charge }),
+    recordingChargeId: recording.isLoading ? recording.originalArgs?.chargeId : undefined,
+    sheet: renderSheet(),
+  };
+}
