@@ -1,6 +1,7 @@
 import { AccountFeature } from './AccountFeature';
 import { BookingsFeature } from './BookingsFeature';
 import { BusinessFeature } from './BusinessFeature';
+import { ChargeFeature } from './ChargeFeature';
 import { ClientNamesFeature } from './ClientNamesFeature';
 import { LoyaltyFeature } from './LoyaltyFeature';
 import { NotificationsFeature } from './NotificationsFeature';
@@ -13,5 +14,6 @@ export class Features {
   readonly business = new BusinessFeature();
   readonly clientNames = new ClientNamesFeature();
   readonly loyalty = new LoyaltyFeature();
+  readonly charge = new ChargeFeature(this.loyalty, this.clientNames);
   readonly notifications = new NotificationsFeature();
 }

@@ -79,15 +79,18 @@ export function ClientPickerSheet({
         query={query}
         getKey={({ id }) => id}
         header={
-          <>{notice}<PanelList>
-            {!searchText && extraOption}
-            <ListItem
-              title="New contact"
-              subtitle={searchText ? `Add “${searchText}”` : 'Save their name for next time'}
-              leading={<TintedIcon name="account-plus-outline" />}
-              onPress={() => setIsCreatingContact(true)}
-            />
-          </PanelList></>
+          <>
+            {notice}
+            <PanelList>
+              {!searchText && extraOption}
+              <ListItem
+                title="New contact"
+                subtitle={searchText ? `Add “${searchText}”` : 'Save their name for next time'}
+                leading={<TintedIcon name="account-plus-outline" />}
+                onPress={() => setIsCreatingContact(true)}
+              />
+            </PanelList>
+          </>
         }
         renderItem={(client) => (
           <ListItem

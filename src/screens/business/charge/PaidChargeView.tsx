@@ -18,7 +18,10 @@ const OUTCOME_TEXTS: Record<PayOutcome, { title: string; message: string }> = {
   visit_added: { title: COUNTED_TITLE, message: 'Their card has a new stamp.' },
   reward_earned: { title: COUNTED_TITLE, message: 'That stamp completes their card.' },
   reward_redeemed: { title: 'Paid', message: 'The Treat covered it all, so no visit is added.' },
-  already_counted_today: { title: 'Paid', message: 'Already counted today: one visit counts a day.' },
+  already_counted_today: {
+    title: 'Paid',
+    message: 'Already counted today: one visit counts a day.',
+  },
   below_minimum: { title: 'Paid', message: 'Below minimum: visits count from $3.' },
 };
 const WITHOUT_CARD_TEXT = { title: 'Paid', message: 'Recorded in your sales, with no card.' };
@@ -35,7 +38,11 @@ function PayerPanel({ charge, details }: PaidChargeViewProps): ReactElement {
         title={name ?? (outcome ? 'Deleted customer' : 'Walk-in')}
         subtitle={`Paid ${formatCents(charge.amountCents)}`}
         leading={
-          name ? <Avatar name={name} photoUrl={customer?.photoUrl} size={56} /> : <TintedIcon name="walk" />
+          name ? (
+            <Avatar name={name} photoUrl={customer?.photoUrl} size={56} />
+          ) : (
+            <TintedIcon name="walk" />
+          )
         }
         trailing={
           count !== null && (

@@ -92,9 +92,9 @@ export function PendingChargeView({
         <Column align="center" justify="center" style={styles.code}>
           <PaymentQrCode chargeId={charge.id} />
         </Column>
-          <Text variant="heading" color="onGradient" align="center" numberOfLines={2}>
-            {isOffline ? 'No connection. Retrying…' : waitingText}
-          </Text>
+        <Text variant="heading" color="onGradient" align="center" numberOfLines={2}>
+          {isOffline ? 'No connection. Retrying…' : waitingText}
+        </Text>
         <CountdownText charge={charge} fetchedAtMs={fetchedAtMs} onExpire={refetchCharge} />
       </ScrollView>
       <Column paddingX="gutter">

@@ -15,7 +15,13 @@ import { joinDetails, joinNames } from '@/utils/text';
 import { CountdownPill } from './ChargeCountdown';
 import { useUnpaidChargeActions } from './useUnpaidChargeActions';
 
-function ChargeLink({ charge, fetchedAtMs }: { charge: Charge; fetchedAtMs: number }): ReactElement {
+function ChargeLink({
+  charge,
+  fetchedAtMs,
+}: {
+  charge: Charge;
+  fetchedAtMs: number;
+}): ReactElement {
   const { id, amountCents, discountCents, services, details } = charge;
   const description = joinDetails(
     details?.customer?.name,
