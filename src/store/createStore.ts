@@ -14,6 +14,7 @@ import { accountCacheMiddleware } from './accountCacheMiddleware';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionEnded, sessionSlice, sessionStarted } from './sessionSlice';
 import { snapshotsSlice } from './snapshotsSlice';
+import { teamCacheMiddleware } from './teamCacheMiddleware';
 import { toastSlice } from './toastSlice';
 
 export const TOKEN_STORAGE_KEY = 'sessionToken';
@@ -81,7 +82,7 @@ export async function createStore(dependencies: AppDependencies): Promise<AppSto
           immutableCheck: false,
         })
           .prepend(createSessionMiddleware(dependencies, finishStartup))
-          .concat(api.middleware, accountCacheMiddleware),
+          .concat(api.middleware, accountCacheMiddleware, teamCacheMiddleware),
       enhancers: (getDefaultEnhancers) =>
         getDefaultEnhancers().prepend(
           rememberEnhancer(cacheStorage, [preferencesSlice.name, snapshotsSlice.name], {

@@ -60,6 +60,11 @@ export class BookingsFeature {
         this.bookings.filter(({ canChange }) => canChange === (query.period !== 'past')),
         query,
       ),
+    listMemberBookings: (query) =>
+      toPage(
+        this.bookings.filter(({ staffId, canChange }) => canChange && staffId === query.staffId),
+        query,
+      ),
     getBooking: ({ bookingId }) => this.getBooking(bookingId),
     getAvailability: () => this.getAvailability(),
     listSlots: ({ date, staffId = OWNER_STAFF.id }) => {

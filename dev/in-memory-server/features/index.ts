@@ -6,6 +6,7 @@ import { ClientNamesFeature } from './ClientNamesFeature';
 import { LoyaltyFeature } from './LoyaltyFeature';
 import { NotificationsFeature } from './NotificationsFeature';
 import { SalesFeature } from './SalesFeature';
+import { TeamFeature } from './TeamFeature';
 
 export class Features {
   readonly account = new AccountFeature();
@@ -16,4 +17,5 @@ export class Features {
   readonly loyalty = new LoyaltyFeature();
   readonly charge = new ChargeFeature(this.loyalty, this.clientNames);
   readonly notifications = new NotificationsFeature();
+  readonly team = new TeamFeature();
 }

@@ -56,6 +56,7 @@ function TabBar({
             key={route.key}
             role="tab"
             aria-label={tab.label}
+            accessibilityHint={tab.hasBadge ? 'Has unread notifications' : undefined}
             aria-selected={isSelected}
             onPress={selectTab}
             style={styles.tab}

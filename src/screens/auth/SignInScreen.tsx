@@ -53,11 +53,23 @@ function createFormSchema(
     });
 }
 
+/** `teamName` is the business of a team invite, and `businessName` that of a customer invite. */
+type SignInParams = { inviteCode?: string; businessName?: string; teamName?: string };
+
+function getTitle({ inviteCode, teamName }: SignInParams): string {
+  if (teamName) return 'Join the team';
+  return inviteCode ? 'Create your account' : 'Welcome back';
+}
+
+function describeInvite({ businessName, teamName }: SignInParams): string {
+  if (teamName)
+    return `This is a team invite from ${teamName}. It works with a new or an existing account.`;
+  return businessName ? `${businessName} invited you.` : 'Your invite code is valid.';
+}
+
 export function SignInScreen(): ReactElement {
-  const { inviteCode, businessName } = useLocalSearchParams<{
-    inviteCode?: string;
-    businessName?: string;
-  }>();
+  const params = useLocalSearchParams<SignInParams>();
+  const { inviteCode, teamName } = params;
   const { data: signInMethods } = useGetSignInMethodsQuery();
   const [requestCode, { isLoading, error }] = useRequestCodeMutation();
   const [method, setMethod] = useState<Method>('email');
@@ -73,7 +85,7 @@ export function SignInScreen(): ReactElement {
     if (result.data)
       router.push({
         pathname: '/verify',
-        params: { method, target: result.data.target, inviteCode },
+        params: { method, target: result.data.target, inviteCode, teamName },
       });
     if (hasErrorCode(result.error, 'invalid_input'))
       setError(method, { message: METHODS[method].invalidMessage });
@@ -82,15 +94,11 @@ export function SignInScreen(): ReactElement {
   return (
     <Screen footer={<Button label="Send code" isLoading={isLoading} onPress={submit} />}>
       <StepHeading
-        title={inviteCode ? 'Create your account' : 'Welcome back'}
+        title={getTitle(params)}
         message="We'll send you a one-time code. There's no password to remember."
       />
       {inviteCode ? (
-        <Notice
-          tone="success"
-          icon="check-circle"
-          message={businessName ? `${businessName} invited you.` : 'Your invite code is valid.'}
-        />
+        <Notice tone="success" icon="check-circle" message={describeInvite(params)} />
       ) : null}
       {signInMethods?.isPhoneAvailable && (
         <SegmentedControl options={METHOD_OPTIONS} value={method} onChange={setMethod} />

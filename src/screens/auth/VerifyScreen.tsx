@@ -8,15 +8,21 @@ import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/shared/Button';
 import { useToast } from '@/hooks/useToast';
 import { useAppDispatch } from '@/store/hooks';
+import { businessSelected } from '@/store/preferencesSlice';
 import { sessionStarted } from '@/store/sessionSlice';
 import { InviteStep } from './InviteStep';
 import { ResendButton } from './ResendButton';
 import { StepHeading } from './StepHeading';
 
-type VerifyParams = { method: 'email' | 'phone'; target: string; inviteCode?: string };
+type VerifyParams = {
+  method: 'email' | 'phone';
+  target: string;
+  inviteCode?: string;
+  teamName?: string;
+};
 
 export function VerifyScreen(): ReactElement {
-  const { method, target, inviteCode } = useLocalSearchParams<VerifyParams>();
+  const { method, target, inviteCode, teamName } = useLocalSearchParams<VerifyParams>();
   const dispatch = useAppDispatch();
   const toast = useToast();
   const [verifyCode, verification] = useVerifyCodeMutation();
@@ -27,6 +33,10 @@ export function VerifyScreen(): ReactElement {
 
   async function signIn(body: { code: string; inviteCode?: string }): Promise<unknown> {
     const { data: session, error } = await verifyCode({ body: { target, ...body } });
+    const joinedTeam = session?.user.memberships.find(
+      ({ businessName }) => businessName === teamName,
+    );
+    if (joinedTeam) dispatch(businessSelected(joinedTeam.businessId));
     if (session) dispatch(sessionStarted(session.token));
     if (hasErrorCode(error, 'invite_required', 'invite_invalid')) setIsInviteNeeded(true);
     if (hasErrorCode(error, 'code_expired')) setIsInviteNeeded(false);

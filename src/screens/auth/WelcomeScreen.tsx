@@ -16,7 +16,10 @@ export function WelcomeScreen(): ReactElement {
     if (invite)
       router.push({
         pathname: '/sign-in',
-        params: { inviteCode: invite.code, businessName: invite.businessName ?? undefined },
+        params: {
+          inviteCode: invite.code,
+          [invite.isTeamInvite ? 'teamName' : 'businessName']: invite.businessName ?? undefined,
+        },
       });
     return error;
   });

@@ -2,6 +2,7 @@ import { Redirect, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRealtimeRoom } from '@/api/RealtimeProvider';
 import { MembershipContext, useAccount } from '@/hooks/useAccount';
+import { useMembershipEnd } from '@/hooks/useMembershipEnd';
 import { useAppSelector } from '@/store/hooks';
 
 /** Provides the selected business, and keeps its screens live. */
@@ -14,6 +15,7 @@ export function BusinessLayout(): ReactElement {
   useRealtimeRoom(
     membership?.permissions.includes('charge') ? `charges:${membership.businessId}` : null,
   );
+  useMembershipEnd(membership);
 
   if (!membership) return <Redirect href="/discover" />;
   return (

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { AppTabs, type TabDefinition } from '@/components/navigation/AppTabs';
 import { useMembership } from '@/hooks/useAccount';
+import { useUnreadCount } from '@/hooks/useUnreadCount';
 
 export function BusinessTabsLayout(): ReactElement {
-  const { permissions } = useMembership();
+  const { businessId, permissions } = useMembership();
+  const unreadCount = useUnreadCount(businessId);
   const tabs: TabDefinition[] = [
     {
       routeName: 'agenda',
@@ -33,7 +35,13 @@ export function BusinessTabsLayout(): ReactElement {
       selectedIcon: 'chart-box',
       isAllowed: permissions.includes('sales'),
     },
-    { routeName: 'more', label: 'More', icon: 'view-grid-outline', selectedIcon: 'view-grid' },
+    {
+      routeName: 'more',
+      label: 'More',
+      icon: 'view-grid-outline',
+      selectedIcon: 'view-grid',
+      hasBadge: unreadCount > 0,
+    },
   ];
   return <AppTabs tabs={tabs} />;
 }

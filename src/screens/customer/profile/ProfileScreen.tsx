@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { MembershipItem } from '@/components/account/MembershipItem';
 import { SignOutItem } from '@/components/account/SignOutItem';
 import { Screen } from '@/components/navigation/Screen';
 import { Avatar } from '@/components/shared/Avatar';
@@ -7,13 +8,11 @@ import { ListItem } from '@/components/shared/ListItem';
 import { PanelList } from '@/components/shared/Panel';
 import { Section } from '@/components/shared/Section';
 import { TintedIcon } from '@/components/shared/TintedIcon';
-import { CATEGORY_STYLES } from '@/design-system';
 import { useAccount } from '@/hooks/useAccount';
-import { useSideSwitch } from '@/hooks/useSideSwitch';
+import { RemindersItem } from './RemindersItem';
 
 export function ProfileScreen(): ReactElement {
   const { name, photoUrl, email, phone, memberships } = useAccount();
-  const { openBusiness } = useSideSwitch();
 
   return (
     <Screen title="Profile">
@@ -32,18 +31,24 @@ export function ProfileScreen(): ReactElement {
           leading={<TintedIcon name="ticket-confirmation-outline" tone="reward" />}
           onPress={() => router.push('/invites')}
         />
+        <ListItem
+          title="Favourites"
+          subtitle="The places you saved"
+          leading={<TintedIcon name="heart-outline" />}
+          onPress={() => router.push('/favourites')}
+        />
+        <RemindersItem />
       </PanelList>
       <Section title="For businesses">
         <PanelList>
-          {memberships.map(({ businessId, businessName, category, isOwner }) => (
-            <ListItem
-              key={businessId}
-              title={businessName}
-              subtitle={isOwner ? 'Owner' : 'Team member'}
-              leading={<TintedIcon name={CATEGORY_STYLES[category].icon} />}
-              onPress={() => openBusiness(businessId)}
-            />
+          {memberships.map((membership) => (
+            <MembershipItem key={membership.businessId} membership={membership} />
           ))}
+          <ListItem
+            title="Join a team"
+            leading={<TintedIcon name="account-multiple-plus-outline" />}
+            onPress={() => router.push('/join-team')}
+          />
           <ListItem
             title="Set up a business"
             leading={<TintedIcon name="storefront-plus-outline" />}
@@ -54,6 +59,12 @@ export function ProfileScreen(): ReactElement {
       <Section title="Account">
         <PanelList>
           <SignOutItem />
+          <ListItem
+            title="Delete account"
+            titleColor="danger"
+            leading={<TintedIcon name="trash-can-outline" tone="danger" />}
+            onPress={() => router.push('/delete-account')}
+          />
         </PanelList>
       </Section>
     </Screen>

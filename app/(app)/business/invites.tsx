@@ -1,0 +1,1 @@
+export { BusinessInvitesScreen as default } from '@/screens/business/more/BusinessInvitesScreen';

@@ -1,0 +1,1 @@
+export { BusinessNotificationsScreen as default } from '@/screens/business/more/BusinessNotificationsScreen';

@@ -1,0 +1,1 @@
+export { DeactivationScreen as default } from '@/screens/business/team/DeactivationScreen';

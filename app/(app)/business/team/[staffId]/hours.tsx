@@ -1,0 +1,1 @@
+export { MemberHoursScreen as default } from '@/screens/business/team/MemberHoursScreen';

@@ -1,0 +1,1 @@
+export { MemberServicesScreen as default } from '@/screens/business/team/MemberServicesScreen';

@@ -1,0 +1,1 @@
+export { TeamOrderScreen as default } from '@/screens/business/team/TeamOrderScreen';

@@ -1,0 +1,1 @@
+export { JoinTeamScreen as default } from '@/screens/customer/profile/JoinTeamScreen';
