@@ -35,6 +35,16 @@ export function getToday(timeZone: string): string {
   return getWallClockNow(timeZone).format(LOCAL_DATE_FORMAT);
 }
 
+/** Returns `text` if it is an existing date as YYYY-MM-DD. A route parameter can be anything. */
+export function parseLocalDate(text: string | undefined): string | undefined {
+  return text && toWallClock(text).format(LOCAL_DATE_FORMAT) === text ? text : undefined;
+}
+
+/** Returns `text` if it is a time as HH:MM. */
+export function parseTimeOfDay(text: string | undefined): string | undefined {
+  return text && /^([01]\d|2[0-3]):[0-5]\d$/.test(text) ? text : undefined;
+}
+
 export function addDays(localDate: string, dayCount: number): string {
   return toWallClock(localDate).add(dayCount, 'day').format(LOCAL_DATE_FORMAT);
 }

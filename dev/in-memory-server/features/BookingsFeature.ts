@@ -85,6 +85,8 @@ export class BookingsFeature {
       this.takeStart(start);
       return this.updateBooking(bookingId, { start, end: start, status: 'rescheduled' });
     },
+    setBookingStatus: ({ bookingId, body: { status } }) =>
+      this.updateBooking(bookingId, { status, canChange: status === 'booked' }),
     cancelBooking: ({ bookingId }) =>
       this.updateBooking(bookingId, { status: 'cancelled', canChange: false }),
   };

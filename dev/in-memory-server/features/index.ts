@@ -1,4 +1,5 @@
 import { AccountFeature } from './AccountFeature';
+import { AgendaFeature } from './AgendaFeature';
 import { BookingsFeature } from './BookingsFeature';
 import { BusinessFeature } from './BusinessFeature';
 import { ChargeFeature } from './ChargeFeature';
@@ -10,6 +11,7 @@ import { TeamFeature } from './TeamFeature';
 
 export class Features {
   readonly account = new AccountFeature();
+  readonly agenda = new AgendaFeature();
   readonly sales = new SalesFeature();
   readonly bookings = new BookingsFeature();
   readonly business = new BusinessFeature();

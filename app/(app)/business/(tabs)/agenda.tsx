@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/navigation/Screen';
-
-export default function AgendaRoute(): ReactElement {
-  return <Screen title="Agenda">{null}</Screen>;
-}
+export { AgendaScreen as default } from '@/screens/business/agenda/AgendaScreen';

@@ -27,7 +27,10 @@ export function BookingHeader({ booking }: { booking: Booking }): ReactElement {
     >
       {!isCancelled && <GradientFill gradient={gradient} />}
       <Row gap="md" justify="space-between">
-        <BookingStatusPill status={booking.status} />
+        <BookingStatusPill
+          status={booking.status}
+          isPaid={booking.details?.charge?.status === 'paid'}
+        />
         <Icon name={icon} size={30} color={color} />
       </Row>
       <Column gap="xs">

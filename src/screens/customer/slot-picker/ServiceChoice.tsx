@@ -13,7 +13,7 @@ import { SummaryBar } from './SummaryBar';
 const TITLE = 'Choose services';
 
 interface ServiceChoiceProps {
-  business: BusinessDetail;
+  business: Pick<BusinessDetail, 'name' | 'services'>;
   initialServices: Service[];
   onConfirm: (serviceIds: string[]) => void;
 }

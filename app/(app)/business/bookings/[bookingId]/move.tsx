@@ -1,0 +1,1 @@
+export { MoveBookingScreen as default } from '@/screens/business/bookings/MoveBookingScreen';

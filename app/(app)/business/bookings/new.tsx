@@ -1,0 +1,1 @@
+export { NewBookingScreen as default } from '@/screens/business/bookings/NewBookingScreen';

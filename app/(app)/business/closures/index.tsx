@@ -1,0 +1,1 @@
+export { ClosuresScreen as default } from '@/screens/business/time-off/TimeOffListScreens';

@@ -1,0 +1,1 @@
+export { NewTimeOffScreen as default } from '@/screens/business/time-off/TimeOffFormScreens';

@@ -1,0 +1,143 @@
+import { type ReactElement, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import type { TimeOff } from '@/api/generated';
+import { Screen } from '@/components/navigation/Screen';
+import { IconButton } from '@/components/shared/IconButton';
+import { OfflineNotice, QueryFallback } from '@/components/shared/QueryView';
+import { SegmentedControl } from '@/components/shared/SegmentedControl';
+import { useHasPermission, useMembership } from '@/hooks/useAccount';
+import { addDays } from '@/utils/dates';
+import { formatCount, joinDetails } from '@/utils/text';
+import { RemoveTimeOffSheet } from '../time-off/RemoveTimeOffSheet';
+import { AddSheet } from './AddSheet';
+import type { AgendaColumn } from './agendaColumns';
+import { type AgendaMode, containsDate, getPeriodHeading } from './agendaPeriod';
+import { AgendaSkeleton, ClosedDayView, EmptyHint, TodayButton } from './AgendaStates';
+import { DateButton, DayToolbar, WeekToolbar } from './AgendaToolbars';
+import { DayHeader, MemberHeader } from './ColumnHeaders';
+import type { GridCell } from './GridColumn';
+import { TimeGrid } from './TimeGrid';
+import { useAgenda } from './useAgenda';
+
+const MODE_OPTIONS = [
+  { value: 'day', label: 'Day' },
+  { value: 'week', label: 'Week' },
+] as const;
+const MIN_COLUMN_WIDTHS = { day: 100, week: 44 };
+
+export function AgendaScreen(): ReactElement {
+  const canEdit = useHasPermission('agenda');
+  const [mode, setMode] = useState<AgendaMode>('day');
+  const [staffId, setStaffId] = useState(useMembership().staffId);
+  const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
+  const [selectedCell, setSelectedCell] = useState<GridCell>();
+  const [selectedTimeOff, setSelectedTimeOff] = useState<TimeOff>();
+  const scrollOffsets = { day: useSharedValue(0), week: useSharedValue(0) };
+  const weekStaffId = mode === 'week' ? staffId : undefined;
+  const { today, date, period, query, agenda, columns, setDate } = useAgenda(weekStaffId);
+  const { title, detail } = getPeriodHeading(period, today);
+
+  function showWeek({ member }: AgendaColumn): void {
+    setStaffId(member.id);
+    setMode('week');
+  }
+
+  function showDay(column: AgendaColumn): void {
+    setDate(column.date);
+    setMode('day');
+  }
+
+  function closeAddSheet(): void {
+    setIsAddSheetOpen(false);
+    setSelectedCell(undefined);
+  }
+
+  function renderHeader(column: AgendaColumn): ReactElement {
+    return mode === 'day' ? (
+      <MemberHeader column={column} onPress={() => showWeek(column)} />
+    ) : (
+      <DayHeader column={column} isToday={column.date === today} onPress={() => showDay(column)} />
+    );
+  }
+
+  function renderContent(): ReactElement {
+    if (!agenda) return <QueryFallback query={query} skeleton={<AgendaSkeleton />} />;
+    const isEmpty = agenda.bookings.length === 0;
+    if (mode === 'day' && isEmpty && agenda.days[0]?.isClosed) {
+      return (
+        <ClosedDayView
+          agenda={agenda}
+          date={date}
+          onShowNextDay={() => setDate(addDays(date, 1))}
+        />
+      );
+    }
+    return (
+      <>
+        <TimeGrid
+          key={`${mode}:${period.startDate}`}
+          columns={columns}
+          minColumnWidth={MIN_COLUMN_WIDTHS[mode]}
+          today={today}
+          selectedCell={selectedCell}
+          scrollX={scrollOffsets[mode]}
+          renderHeader={renderHeader}
+          onRefresh={query.refetch}
+          onSelectCell={setSelectedCell}
+          onSelectTimeOff={setSelectedTimeOff}
+        />
+        {isEmpty && <EmptyHint canEdit={canEdit} />}
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title={title}
+      subtitle={
+        <DateButton
+          text={joinDetails(detail, agenda && formatCount(agenda.bookings.length, 'booking'))}
+          date={date}
+          onChangeDate={setDate}
+        />
+      }
+      actions={<SegmentedControl options={MODE_OPTIONS} value={mode} onChange={setMode} />}
+      toolbar={
+        <>
+          {mode === 'day' ? (
+            <DayToolbar date={date} today={today} onChangeDate={setDate} />
+          ) : (
+            <WeekToolbar
+              date={date}
+              staffId={staffId}
+              onChangeDate={setDate}
+              onChangeMember={setStaffId}
+            />
+          )}
+          <OfflineNotice query={query} />
+        </>
+      }
+      isScrollable={false}
+    >
+      {renderContent()}
+      {!containsDate(period, today) && <TodayButton onPress={() => setDate(today)} />}
+      {canEdit && (
+        <IconButton
+          variant="floating"
+          icon="plus"
+          label="Add to the agenda"
+          onPress={() => setIsAddSheetOpen(true)}
+        />
+      )}
+      {(isAddSheetOpen || selectedCell) && (
+        <AddSheet date={date} staffId={weekStaffId} cell={selectedCell} onClose={closeAddSheet} />
+      )}
+      {selectedTimeOff && (
+        <RemoveTimeOffSheet
+          timeOff={selectedTimeOff}
+          onClose={() => setSelectedTimeOff(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,127 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import type { Agenda } from '@/api/generated';
+import { MessageView } from '@/components/shared/MessageView';
+import { Skeleton } from '@/components/shared/Skeleton';
+import {
+  Column,
+  createStyles,
+  Icon,
+  radius,
+  Row,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+} from '@/design-system';
+import { formatWeekdayDate } from '@/utils/dates';
+import { formatTimeOffPeriod, getTimeOffTitle } from '../time-off/timeOffText';
+
+const SKELETON_BLOCK_HEIGHTS = [
+  [80, 54, 108],
+  [54, 108, 80, 54],
+  [108, 54],
+];
+
+export function AgendaSkeleton(): ReactElement {
+  return (
+    <Row gap="sm" align="flex-start" paddingX="gutter" paddingY="sm">
+      {SKELETON_BLOCK_HEIGHTS.map((heights, columnIndex) => (
+        <Column key={columnIndex} flex={1} gap="xl">
+          <Row gap="sm">
+            <Skeleton height={30} width={30} rounding="full" />
+            <Skeleton height={12} width="45%" />
+          </Row>
+          {heights.map((height, index) => (
+            <Skeleton key={index} height={height} rounding="sm" />
+          ))}
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+interface ClosedDayProps {
+  agenda: Agenda;
+  date: string;
+  onShowNextDay: () => void;
+}
+
+export function ClosedDayView({ agenda, date, onShowNextDay }: ClosedDayProps): ReactElement {
+  const [closure] = agenda.closures;
+  return (
+    <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+      <MessageView
+        icon="store-off-outline"
+        tone="neutral"
+        title={closure ? getTimeOffTitle(closure) : 'Closed'}
+        message={
+          closure
+            ? `Closed ${formatTimeOffPeriod(closure)}`
+            : `There are no opening hours on ${formatWeekdayDate(date)}.`
+        }
+        action={{ label: 'Next day', variant: 'tinted', onPress: onShowNextDay }}
+      />
+    </ScrollView>
+  );
+}
+
+/** Floats over an empty grid, and lets presses through to it. */
+export function EmptyHint({ canEdit }: { canEdit: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column gap="xs" align="center" padding="lg" style={styles.hint}>
+      <Icon name="calendar-blank-outline" size={26} color="accent" />
+      <Text variant="bodyStrong" align="center">
+        No bookings yet
+      </Text>
+      <Text variant="label" color="textSecondary" align="center">
+        {canEdit ? 'Tap a free time to add one.' : 'New ones appear here right away.'}
+      </Text>
+    </Column>
+  );
+}
+
+export function TodayButton({ onPress }: { onPress: () => void }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable role="button" aria-label="Back to today" onPress={onPress} style={styles.today}>
+      <Icon name="calendar-today" size={18} color="accent" />
+      <Text variant="labelStrong" color="accent" maxFontSizeMultiplier={1.3}>
+        Today
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, shadows }) => {
+  const floatingSurface = {
+    position: 'absolute',
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: shadows.card,
+  } as const;
+  return {
+    hint: {
+      ...floatingSurface,
+      top: '38%',
+      alignSelf: 'center',
+      maxWidth: '75%',
+      borderRadius: radius.lg,
+      backgroundColor: colors.surface,
+      pointerEvents: 'none',
+    },
+    today: {
+      ...floatingSurface,
+      left: spacing.gutter,
+      bottom: spacing.xxl,
+      minHeight: sizes.touchTarget,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      borderRadius: radius.full,
+    },
+  };
+});

@@ -1,0 +1,149 @@
+import { type ReactElement, useMemo, useRef } from 'react';
+import { type FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
+import Animated, {
+  type SharedValue,
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
+import { createStyles, spacing } from '@/design-system';
+import { useMembership } from '@/hooks/useAccount';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { getWallClockNow } from '@/utils/dates';
+import { type AgendaColumn, getColumnsRange } from './agendaColumns';
+import { MAX_GRID_FONT_SCALE } from './BookingBlock';
+import { type GridActions, type GridCell, GridColumn } from './GridColumn';
+import { getOffsetY, MINUTES_PER_HOUR } from './gridLayout';
+import { AXIS_WIDTH, HourAxis, NowLine } from './HourAxis';
+
+const MINUTE_HEIGHT = 1.8;
+const MINUTES_SHOWN_BEFORE_NOW = 90;
+/** How much of the next column shows when not all of them fit, as a hint to scroll. */
+const NEXT_COLUMN_FRACTION = 0.3;
+
+function getColumnWidth(availableWidth: number, columnCount: number, minWidth: number): number {
+  if (columnCount * minWidth <= availableWidth) return availableWidth / columnCount;
+  const fullColumnCount = Math.max(1, Math.floor(availableWidth / minWidth - NEXT_COLUMN_FRACTION));
+  return availableWidth / (fullColumnCount + NEXT_COLUMN_FRACTION);
+}
+
+interface TimeGridProps extends GridActions {
+  columns: AgendaColumn[];
+  minColumnWidth: number;
+  today: string;
+  selectedCell?: GridCell;
+  /** The horizontal offset. It outlives the grid, so that another day opens on the same members. */
+  scrollX: SharedValue<number>;
+  renderHeader: (column: AgendaColumn) => ReactElement;
+  onRefresh: () => PromiseLike<unknown>;
+}
+
+/** Columns that scroll both ways, under a header and beside an hour axis that stay in view. */
+export function TimeGrid({
+  columns,
+  minColumnWidth,
+  today,
+  selectedCell,
+  scrollX,
+  renderHeader,
+  onRefresh,
+  ...actions
+}: TimeGridProps): ReactElement {
+  const styles = useStyles();
+  const { timeZone } = useMembership();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const refreshControl = useRefreshControl(onRefresh);
+  const verticalRef = useRef<ScrollView>(null);
+  const horizontalRef = useRef<FlatList<AgendaColumn>>(null);
+  const hasScrolledRef = useRef(false);
+
+  const minuteHeight = MINUTE_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_GRID_FONT_SCALE);
+  const scale = useMemo(
+    () => ({ ...getColumnsRange(columns), minuteHeight }),
+    [columns, minuteHeight],
+  );
+  const availableWidth = windowWidth - AXIS_WIDTH - spacing.xs;
+  const columnWidth = getColumnWidth(availableWidth, columns.length, minColumnWidth);
+  const maxScrollX = Math.max(0, columns.length * columnWidth - availableWidth);
+  const isTodayShown = columns.some(({ date }) => date === today);
+
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
+    scrollX.set(contentOffset.x),
+  );
+  const headerStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: -Math.min(scrollX.get(), maxScrollX) }],
+  }));
+
+  function scrollToInitialOffsets(): void {
+    if (hasScrolledRef.current) return;
+    hasScrolledRef.current = true;
+    horizontalRef.current?.scrollToOffset({ offset: scrollX.get(), animated: false });
+    if (!isTodayShown) return;
+    const now = getWallClockNow(timeZone);
+    const minute = now.hour() * MINUTES_PER_HOUR + now.minute() - MINUTES_SHOWN_BEFORE_NOW;
+    verticalRef.current?.scrollTo({ y: Math.max(0, getOffsetY(minute, scale)), animated: false });
+  }
+
+  return (
+    <>
+      <View style={styles.header}>
+        <Animated.View style={[styles.headerRow, headerStyle]}>
+          {columns.map((column) => (
+            <View key={column.key} style={{ width: columnWidth }}>
+              {renderHeader(column)}
+            </View>
+          ))}
+        </Animated.View>
+      </View>
+      <ScrollView
+        ref={verticalRef}
+        refreshControl={refreshControl}
+        onContentSizeChange={scrollToInitialOffsets}
+        style={styles.body}
+        contentContainerStyle={styles.content}
+      >
+        <View>
+          <HourAxis scale={scale} />
+          <Animated.FlatList
+            ref={horizontalRef}
+            horizontal
+            data={columns}
+            keyExtractor={({ key }) => key}
+            renderItem={({ item }) => (
+              <GridColumn
+                column={item}
+                width={columnWidth}
+                scale={scale}
+                selectedMinute={
+                  selectedCell?.column.key === item.key ? selectedCell.minute : undefined
+                }
+                {...actions}
+              />
+            )}
+            getItemLayout={(_data, index) => ({
+              index,
+              length: columnWidth,
+              offset: index * columnWidth,
+            })}
+            initialNumToRender={Math.ceil(availableWidth / columnWidth)}
+            windowSize={7}
+            onScroll={handleScroll}
+            snapToInterval={columnWidth}
+            decelerationRate="fast"
+            bounces={false}
+            showsHorizontalScrollIndicator={false}
+            style={styles.columns}
+          />
+          {isTodayShown && <NowLine date={today} scale={scale} />}
+        </View>
+      </ScrollView>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  header: { marginLeft: AXIS_WIDTH, overflow: 'hidden' },
+  headerRow: { flexDirection: 'row', alignSelf: 'flex-start' },
+  body: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+  content: { paddingTop: spacing.md },
+  columns: { marginLeft: AXIS_WIDTH, marginRight: spacing.xs },
+}));

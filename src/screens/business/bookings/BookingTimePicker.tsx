@@ -1,0 +1,130 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { type ReactElement, useState } from 'react';
+import { hasErrorCode } from '@/api/apiError';
+import {
+  type Booking,
+  useGetAvailabilityQuery,
+  useGetBusinessProfileQuery,
+  useListSlotsQuery,
+} from '@/api/generated';
+import { SlotGrid, SlotGridSkeleton } from '@/components/calendar/SlotGrid';
+import { PickerField } from '@/components/form/PickerField';
+import { ErrorNotice, Notice } from '@/components/shared/Notice';
+import { QueryView } from '@/components/shared/QueryView';
+import { Section } from '@/components/shared/Section';
+import { useDevice } from '@/config/dependencies';
+import { useMembership } from '@/hooks/useAccount';
+import { useQueryContent } from '@/hooks/useQueryContent';
+import { DayPicker } from '@/screens/customer/slot-picker/DayPicker';
+import { MemberRow } from '@/screens/customer/slot-picker/MemberRow';
+import { formatTime, formatWeekdayDate } from '@/utils/dates';
+import {
+  type BookingTime,
+  changeDate,
+  findSlot,
+  getTimeOfDay,
+  toWallClockStart,
+} from './bookingTime';
+
+const DEFAULT_TIME = '12:00';
+
+interface BookingTimePickerProps {
+  /** The services of a new booking. Days and times appear once there is one. */
+  serviceIds?: string[];
+  movedBooking?: Booking;
+  value: BookingTime;
+  onChange: (value: BookingTime) => void;
+}
+
+/** Offers the free slots, and lets staff enter any other time. */
+export function BookingTimePicker({
+  serviceIds,
+  movedBooking,
+  value,
+  onChange,
+}: BookingTimePickerProps): ReactElement {
+  const { businessId } = useMembership();
+  const { DateTimePicker } = useDevice();
+  const [isTimePickerOpen, setIsTimePickerOpen] = useState(false);
+  const { staffId, date, start } = value;
+  const hasServices = Boolean(movedBooking ?? serviceIds?.length);
+  const criteria = { businessId, staffId, serviceIds, bookingId: movedBooking?.id };
+  // `data` outlasts a change of member, so the days stay in view while they reload.
+  const availability = useGetAvailabilityQuery(hasServices ? criteria : skipToken).data;
+  const slotsQuery = useListSlotsQuery(hasServices ? { ...criteria, date } : skipToken);
+  const members = (useQueryContent(useGetBusinessProfileQuery({ businessId })).data?.staff ?? [])
+    .filter(({ id, acceptsBookings }) => acceptsBookings || id === movedBooking?.staffId)
+    .map(({ id, displayName, photoUrl }) => ({ id, name: displayName, photoUrl }));
+
+  function renderSlots(): ReactElement {
+    if (hasErrorCode(slotsQuery.error, 'staff_not_bookable', 'staff_inactive', 'service_inactive'))
+      return <ErrorNotice error={slotsQuery.error} />;
+    return (
+      <QueryView query={slotsQuery} skeleton={<SlotGridSkeleton />}>
+        {({ items, nextAvailableDate }) =>
+          items.length > 0 ? (
+            <SlotGrid
+              slots={items}
+              selectedStart={findSlot(items, start)?.start}
+              onSelect={(slotStart) => onChange({ ...value, start: slotStart })}
+            />
+          ) : (
+            <Notice
+              tone="neutral"
+              icon="calendar-remove-outline"
+              message={`No free times on ${formatWeekdayDate(date)}.`}
+              action={
+                nextAvailableDate
+                  ? {
+                      label: 'Next free day',
+                      onPress: () => onChange({ staffId, date: nextAvailableDate }),
+                    }
+                  : undefined
+              }
+            />
+          )
+        }
+      </QueryView>
+    );
+  }
+
+  return (
+    <>
+      <Section title="With">
+        <MemberRow
+          members={members}
+          selectedId={staffId}
+          onSelect={(id) => onChange({ ...value, staffId: id })}
+        />
+      </Section>
+      {hasServices && availability && (
+        <DayPicker
+          availability={availability}
+          date={date}
+          onSelect={(nextDate) => onChange(changeDate(value, nextDate))}
+        />
+      )}
+      {hasServices && (
+        <>
+          <PickerField
+            label="Time"
+            value={start && formatTime(start)}
+            placeholder="Pick one below, or set any other"
+            icon="clock-edit-outline"
+            onPress={() => setIsTimePickerOpen(true)}
+          />
+          {renderSlots()}
+        </>
+      )}
+      {isTimePickerOpen && (
+        <DateTimePicker
+          title="Start time"
+          mode="time"
+          value={start ? getTimeOfDay(start) : DEFAULT_TIME}
+          onConfirm={(time) => onChange({ ...value, start: toWallClockStart(date, time) })}
+          onClose={() => setIsTimePickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,162 @@
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
+import {
+  type ClientKind,
+  type ClientName,
+  useCreateBookingMutation,
+  useGetBusinessProfileQuery,
+} from '@/api/generated';
+import { ClientPickerSheet } from '@/components/clients/ClientPickerSheet';
+import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { goBack } from '@/components/navigation/goBack';
+import { Screen } from '@/components/navigation/Screen';
+import { Avatar } from '@/components/shared/Avatar';
+import type { ButtonProps } from '@/components/shared/Button';
+import { ListItem } from '@/components/shared/ListItem';
+import { PanelList } from '@/components/shared/Panel';
+import { QueryView } from '@/components/shared/QueryView';
+import { TintedIcon } from '@/components/shared/TintedIcon';
+import { useHasPermission, useMembership } from '@/hooks/useAccount';
+import { useQueryContent } from '@/hooks/useQueryContent';
+import { useToast } from '@/hooks/useToast';
+import { formatBookingStart } from '@/screens/customer/bookings/bookingText';
+import { ServiceSheet } from '@/screens/customer/slot-picker/ServiceChoice';
+import { SummaryBar } from '@/screens/customer/slot-picker/SummaryBar';
+import { getToday, LOCAL_DATE_FORMAT, toWallClock } from '@/utils/dates';
+import { createId } from '@/utils/ids';
+import { joinNames } from '@/utils/text';
+import { type BookingTimeParams, describeBookingTime, readBookingTime } from './bookingTime';
+import { BookingTimePicker } from './BookingTimePicker';
+import { useBookingSubmit } from './useBookingSubmit';
+
+type NewBookingParams = BookingTimeParams & {
+  clientId?: string;
+  clientKind?: ClientKind;
+  clientName?: string;
+};
+
+function readClient({
+  clientId,
+  clientKind,
+  clientName,
+}: NewBookingParams): ClientName | undefined {
+  if (!clientId || !clientKind || !clientName) return undefined;
+  return { id: clientId, kind: clientKind, name: clientName, photoUrl: null };
+}
+
+function NewBookingForm(): ReactElement {
+  const params = useLocalSearchParams<NewBookingParams>();
+  const { businessId, timeZone } = useMembership();
+  const { showSuccess } = useToast();
+  const profileQuery = useGetBusinessProfileQuery({ businessId });
+  const profile = useQueryContent(profileQuery).data;
+  const [createBooking, { data: booking, isLoading }] = useCreateBookingMutation();
+  const [id] = useState(createId);
+  const [client, setClient] = useState(() => readClient(params));
+  const [serviceIds, setServiceIds] = useState<string[]>([]);
+  const [time, setTime] = useState(() => readBookingTime(params, getToday(timeZone)));
+  const [openSheet, setOpenSheet] = useState<'client' | 'services'>();
+  const services = profile?.services.filter((service) => serviceIds.includes(service.id)) ?? [];
+
+  const { start, staffId } = time;
+  const clientField = client?.kind === 'contact' ? 'contactId' : 'customerId';
+  const request =
+    client && start
+      ? { id, businessId, serviceIds, start, staffId, [clientField]: client.id }
+      : undefined;
+  const { submit, feedback } = useBookingSubmit(request, 'Book anyway', async (body) => {
+    const result = await createBooking({ body });
+    if (result.data) showSuccess(`Booked for ${formatBookingStart(result.data)}`);
+    return result;
+  });
+
+  const isFromClientPage = params.clientId !== undefined;
+  useEffect(() => {
+    if (!booking) return;
+    const date = toWallClock(booking.start).format(LOCAL_DATE_FORMAT);
+    if (isFromClientPage) goBack();
+    else router.dismissTo({ pathname: '/business/agenda', params: { date } });
+  }, [booking, isFromClientPage]);
+
+  function getNextAction(): ButtonProps {
+    if (!client) return { label: 'Pick client', onPress: () => setOpenSheet('client') };
+    if (services.length === 0)
+      return { label: 'Pick services', onPress: () => setOpenSheet('services') };
+    return {
+      label: 'Book',
+      isDisabled: !start,
+      isLoading: isLoading || booking !== undefined,
+      onPress: submit,
+    };
+  }
+
+  function confirmServices(ids: string[]): void {
+    setServiceIds(ids);
+    setOpenSheet(undefined);
+  }
+
+  return (
+    <Screen
+      title="New booking"
+      isFooterBar
+      footer={
+        profile && (
+          <>
+            {feedback}
+            <SummaryBar
+              title={describeBookingTime(time)}
+              services={services}
+              action={getNextAction()}
+            />
+          </>
+        )
+      }
+    >
+      <QueryView query={profileQuery}>
+        {(business) => (
+          <>
+            <PanelList>
+              <ListItem
+                title={client?.name ?? 'Client'}
+                subtitle={client ? 'Client' : 'Search, or add someone new'}
+                leading={
+                  client ? (
+                    <Avatar name={client.name} photoUrl={client.photoUrl} />
+                  ) : (
+                    <TintedIcon name="account-search-outline" />
+                  )
+                }
+                onPress={() => setOpenSheet('client')}
+              />
+              <ListItem
+                title={joinNames(services) || 'Services'}
+                subtitle={services.length > 0 ? 'Services' : 'Pick them to see the free times'}
+                leading={<TintedIcon name="format-list-checks" />}
+                onPress={() => setOpenSheet('services')}
+              />
+            </PanelList>
+            <BookingTimePicker serviceIds={serviceIds} value={time} onChange={setTime} />
+            {openSheet === 'services' && (
+              <ServiceSheet
+                business={business}
+                initialServices={services}
+                onConfirm={confirmServices}
+                onClose={() => setOpenSheet(undefined)}
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+      {openSheet === 'client' && (
+        <ClientPickerSheet onSelect={setClient} onClose={() => setOpenSheet(undefined)} />
+      )}
+      <DiscardGuard
+        hasUnsavedChanges={!booking && (services.length > 0 || client?.id !== params.clientId)}
+      />
+    </Screen>
+  );
+}
+
+export function NewBookingScreen(): ReactElement {
+  return useHasPermission('agenda') ? <NewBookingForm /> : <Redirect href="/business/agenda" />;
+}

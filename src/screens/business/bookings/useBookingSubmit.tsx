@@ -1,0 +1,63 @@
+import { type ReactElement, useState } from 'react';
+import { hasErrorCode } from '@/api/apiError';
+import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
+import { ErrorNotice, Notice } from '@/components/shared/Notice';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+const OVERLAP_MESSAGE = 'That time overlaps another booking. Pick another.';
+
+interface Attempt {
+  requestKey: string;
+  allowOutsideHours: boolean;
+  error: unknown;
+}
+
+interface BookingSubmit {
+  submit: () => void;
+  /** The last refusal of the current request: a notice, or the outside-hours confirmation. */
+  feedback: ReactElement;
+}
+
+/**
+ * Sends `request`, and repeats it with `allowOutsideHours` once staff confirm. The confirmation
+ * lasts while `request` is unchanged, so a retry after a lost response sends the same body.
+ */
+export function useBookingSubmit<Request extends object>(
+  request: Request | undefined,
+  confirmLabel: string,
+  sendRequest: (body: Request & { allowOutsideHours: boolean }) => Promise<{ error?: unknown }>,
+): BookingSubmit {
+  const [lastAttempt, setLastAttempt] = useState<Attempt>();
+  const requestKey = JSON.stringify(request ?? null);
+  const attempt = lastAttempt?.requestKey === requestKey ? lastAttempt : undefined;
+  const isOverlap = hasErrorCode(attempt?.error, 'slot_taken');
+  useAnnouncement(isOverlap ? OVERLAP_MESSAGE : undefined);
+
+  async function send(allowOutsideHours: boolean): Promise<void> {
+    if (!request) return;
+    setLastAttempt(undefined);
+    const { error } = await sendRequest({ ...request, allowOutsideHours });
+    setLastAttempt({ requestKey, allowOutsideHours, error });
+  }
+
+  function renderFeedback(): ReactElement {
+    if (isOverlap) return <Notice tone="danger" icon="calendar-alert" message={OVERLAP_MESSAGE} />;
+    if (!hasErrorCode(attempt?.error, 'outside_hours'))
+      return <ErrorNotice error={attempt?.error} />;
+    return (
+      <ConfirmSheet
+        title="Outside working hours"
+        message="Some of this booking falls outside working hours, or in time off."
+        confirmLabel={confirmLabel}
+        cancelLabel="Pick another time"
+        onConfirm={() => void send(true)}
+        onClose={() => setLastAttempt(undefined)}
+      />
+    );
+  }
+
+  return {
+    submit: () => void send(attempt?.allowOutsideHours ?? false),
+    feedback: renderFeedback(),
+  };
+}
