@@ -21,5 +21,11 @@ export const nativeLocation: Location = {
     toPermissionState(await ExpoLocation.requestForegroundPermissionsAsync()),
   getLastKnownCoordinates: () => toCoordinates(ExpoLocation.getLastKnownPositionAsync()),
   getCurrentCoordinates: (accuracy) =>
-    toCoordinates(ExpoLocation.getCurrentPositionAsync({ accuracy: ACCURACIES[accuracy] })),
+    toCoordinates(
+      ExpoLocation.getCurrentPositionAsync({
+        accuracy: ACCURACIES[accuracy],
+        // An approximate fix is requested on every foreground, which closing Android's dialog triggers.
+        mayShowUserSettingsDialog: accuracy === 'precise',
+      }),
+    ),
 };

@@ -4,6 +4,7 @@ import {
   createListenerMiddleware,
   type Middleware,
   type Store,
+  type ThunkAction,
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
@@ -11,6 +12,8 @@ import { REMEMBER_REHYDRATED, rememberEnhancer, rememberReducer } from 'redux-re
 import { api } from '@/api/generated';
 import type { AppDependencies } from '@/config/dependencies';
 import { accountCacheMiddleware } from './accountCacheMiddleware';
+import { favouritesSlice } from './favouritesSlice';
+import { locationSlice } from './locationSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionEnded, sessionSlice, sessionStarted } from './sessionSlice';
 import { snapshotsSlice } from './snapshotsSlice';
@@ -22,10 +25,19 @@ export const TOKEN_STORAGE_KEY = 'sessionToken';
 const CACHE_VERSION = 1;
 const PERSIST_THROTTLE_MS = 500;
 
-const rootReducer = combineSlices(api, sessionSlice, preferencesSlice, snapshotsSlice, toastSlice);
+const rootReducer = combineSlices(
+  api,
+  sessionSlice,
+  preferencesSlice,
+  favouritesSlice,
+  locationSlice,
+  snapshotsSlice,
+  toastSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, AppDependencies, UnknownAction>;
+export type AppThunk = ThunkAction<Promise<void>, RootState, AppDependencies, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 function serializeSlice(state: unknown): string {

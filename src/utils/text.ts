@@ -12,3 +12,18 @@ export function joinNames(items: { name: string }[]): string {
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+function normalizeForSearch(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .toLowerCase();
+}
+
+/** Whether `text` contains every word of `searchText`, ignoring case, accents and apostrophes. */
+export function matchesSearchText(text: string, searchText: string): boolean {
+  const normalizedText = normalizeForSearch(text);
+  return normalizeForSearch(searchText)
+    .split(/\s+/)
+    .every((word) => normalizedText.includes(word));
+}

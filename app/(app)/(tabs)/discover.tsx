@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/navigation/Screen';
-
-export default function DiscoverRoute(): ReactElement {
-  return <Screen title="Discover">{null}</Screen>;
-}
+export { DiscoverScreen as default } from '@/screens/customer/discover/DiscoverScreen';

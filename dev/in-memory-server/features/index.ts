@@ -4,6 +4,7 @@ import { BookingsFeature } from './BookingsFeature';
 import { BusinessFeature } from './BusinessFeature';
 import { ChargeFeature } from './ChargeFeature';
 import { ClientNamesFeature } from './ClientNamesFeature';
+import { DiscoveryFeature } from './DiscoveryFeature';
 import { LoyaltyFeature } from './LoyaltyFeature';
 import { NotificationsFeature } from './NotificationsFeature';
 import { SalesFeature } from './SalesFeature';
@@ -16,6 +17,7 @@ export class Features {
   readonly bookings = new BookingsFeature();
   readonly business = new BusinessFeature();
   readonly clientNames = new ClientNamesFeature();
+  readonly discovery = new DiscoveryFeature();
   readonly loyalty = new LoyaltyFeature();
   readonly charge = new ChargeFeature(this.loyalty, this.clientNames);
   readonly notifications = new NotificationsFeature();

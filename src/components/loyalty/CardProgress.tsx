@@ -7,6 +7,20 @@ import { describeCardProgress, formatCardCount, STAMP_COUNT } from './cardText';
 
 const NEW_CARD = { count: 0, status: 'active', rewards: [] } satisfies Partial<Card>;
 
+export function CardCountPill({
+  card: { count, rewards },
+}: {
+  card: Pick<Card, 'count' | 'rewards'>;
+}): ReactElement {
+  return (
+    <Pill
+      label={formatCardCount(count)}
+      tone={rewards.length > 0 ? 'reward' : 'accent'}
+      icon={rewards.length > 0 ? 'gift' : undefined}
+    />
+  );
+}
+
 /** A card as one line and a segmented bar. Null stands for a customer without a visit. */
 export function CardProgress({
   card,
@@ -14,7 +28,7 @@ export function CardProgress({
   card: Pick<Card, 'count' | 'status' | 'rewards'> | null;
 }): ReactElement {
   const styles = useStyles();
-  const { count, rewards } = card ?? NEW_CARD;
+  const { count } = card ?? NEW_CARD;
   return (
     <Panel accessible gap="md" padding="lg">
       <Row gap="md" justify="space-between">
@@ -23,11 +37,7 @@ export function CardProgress({
             {card ? describeCardProgress(card) : 'Ten visits earn a Treat'}
           </Text>
         </Column>
-        <Pill
-          label={formatCardCount(count)}
-          tone={rewards.length > 0 ? 'reward' : 'accent'}
-          icon={rewards.length > 0 ? 'gift' : undefined}
-        />
+        <CardCountPill card={card ?? NEW_CARD} />
       </Row>
       <Row gap="xs">
         {Array.from({ length: STAMP_COUNT }, (_, index) => (

@@ -12,6 +12,8 @@ interface ScreenProps extends TitleBarProps {
   toolbar?: ReactNode;
   /** Replaces the title bar. It scrolls with the content and draws under the status bar. */
   hero?: ReactNode;
+  /** False when the child draws its own bar under the status bar. */
+  hasTitleBar?: boolean;
   /** The primary action. It stays above the keyboard. */
   footer?: ReactNode;
   /** Sets the footer apart as a bar, for one that summarizes a selection or sits under a list. */
@@ -26,6 +28,7 @@ interface ScreenProps extends TitleBarProps {
 export function Screen({
   toolbar,
   hero,
+  hasTitleBar = !hero,
   footer,
   isFooterBar,
   isScrollable = true,
@@ -42,7 +45,7 @@ export function Screen({
 
   return (
     <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-      {!hero && (
+      {hasTitleBar && (
         <Column gap="md" style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
           <TitleBar leadingButton={isInTabs ? 'none' : 'back'} {...titleBarProps} />
           {toolbar}

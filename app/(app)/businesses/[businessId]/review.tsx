@@ -1,0 +1,1 @@
+export { ReviewFormScreen as default } from '@/screens/customer/reviews/ReviewFormScreen';

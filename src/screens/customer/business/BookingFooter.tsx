@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { LIMITS, type Service } from '@/api/generated';
+import { Button } from '@/components/shared/Button';
+import { Notice } from '@/components/shared/Notice';
+import { Column, Row, Text } from '@/design-system';
+import { formatMinutes } from '@/utils/dates';
+import { formatCents } from '@/utils/money';
+import { formatCount, joinDetails } from '@/utils/text';
+import type { ServiceSelection } from './useServiceSelection';
+
+function summarizeServices(services: Service[]): { title: string; subtitle: string } {
+  if (services.length === 0) return { title: 'Pick a service', subtitle: 'Then choose a time' };
+  const totalCents = services.reduce((sum, { priceCents }) => sum + priceCents, 0);
+  const totalMinutes = services.reduce((sum, { minutes }) => sum + minutes, 0);
+  return {
+    title: formatCents(totalCents),
+    subtitle: joinDetails(formatCount(services.length, 'service'), formatMinutes(totalMinutes)),
+  };
+}
+
+interface BookingFooterProps {
+  selection: ServiceSelection;
+  onBook: () => void;
+  isDisabled?: boolean;
+}
+
+export function BookingFooter({ selection, onBook, isDisabled }: BookingFooterProps): ReactElement {
+  const { title, subtitle } = summarizeServices(selection.selectedServices);
+  return (
+    <>
+      {selection.isAtLimit && (
+        <Notice
+          icon="information-outline"
+          message={`One booking holds up to ${LIMITS.servicesPerBooking} services.`}
+        />
+      )}
+      <Row gap="md">
+        <Column accessible aria-live="polite" flex={1.2}>
+          <Text variant="heading" isTabular>
+            {title}
+          </Text>
+          <Text variant="label" color="textSecondary">
+            {subtitle}
+          </Text>
+        </Column>
+        <Column flex={1}>
+          <Button label="Book" isDisabled={isDisabled} onPress={onBook} />
+        </Column>
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import { type ReactElement, useRef, useState } from 'react';
+import type { BusinessDetail } from '@/api/generated';
+import { Screen } from '@/components/navigation/Screen';
+import { OfflineNotice } from '@/components/shared/QueryView';
+import { SegmentedControl } from '@/components/shared/SegmentedControl';
+import type { QueryResult } from '@/hooks/useQueryContent';
+import { useAppDispatch } from '@/store/hooks';
+import { toastShown } from '@/store/toastSlice';
+import { AboutSection } from './AboutSection';
+import { BookingFooter } from './BookingFooter';
+import { BusinessOverview } from './BusinessOverview';
+import { type GalleryScrollHandle, GalleryScrollView } from './GalleryScrollView';
+import { ReviewsSection } from './ReviewsSection';
+import { ServicesSection } from './ServicesSection';
+import { TeamSection } from './TeamSection';
+import { useServiceSelection } from './useServiceSelection';
+
+const SECTIONS = [
+  { value: 'services', label: 'Services' },
+  { value: 'team', label: 'Team' },
+  { value: 'reviews', label: 'Reviews' },
+  { value: 'about', label: 'About' },
+] as const;
+
+interface BusinessPageProps {
+  business: BusinessDetail;
+  query: QueryResult<BusinessDetail>;
+}
+
+export function BusinessPage({ business, query }: BusinessPageProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const scrollRef = useRef<GalleryScrollHandle>(null);
+  const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('services');
+  const selection = useServiceSelection(business);
+
+  function showServices(): void {
+    setSection('services');
+    void scrollRef.current?.scrollPastGallery();
+  }
+
+  function selectStaffMember(staffId: string): void {
+    selection.setStaffId(staffId);
+    showServices();
+  }
+
+  function startBooking(): void {
+    const { selectedServices, staffMember } = selection;
+    if (selectedServices.length === 0) {
+      showServices();
+      dispatch(toastShown({ kind: 'info', message: 'Pick at least one service to book.' }));
+      return;
+    }
+    router.push({
+      pathname: `/businesses/${business.id}/book`,
+      params: {
+        serviceIds: selectedServices.map(({ id }) => id).join(','),
+        ...(staffMember && { staffId: staffMember.id }),
+      },
+    });
+  }
+
+  return (
+    <Screen
+      hasTitleBar={false}
+      isScrollable={false}
+      isFooterBar
+      footer={
+        <BookingFooter
+          selection={selection}
+          onBook={startBooking}
+          isDisabled={business.services.length === 0}
+        />
+      }
+    >
+      <GalleryScrollView ref={scrollRef} business={business} onRefresh={query.refetch}>
+        <OfflineNotice query={query} />
+        <BusinessOverview business={business} />
+        <SegmentedControl options={SECTIONS} value={section} onChange={setSection} />
+        {section === 'services' && <ServicesSection selection={selection} onBook={startBooking} />}
+        {section === 'team' && <TeamSection business={business} onSelect={selectStaffMember} />}
+        {section === 'reviews' && <ReviewsSection business={business} />}
+        {section === 'about' && <AboutSection business={business} />}
+      </GalleryScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { type ReactElement, useState } from 'react';
+import { Button } from '@/components/shared/Button';
+import { MessageView } from '@/components/shared/MessageView';
+import { Notice } from '@/components/shared/Notice';
+import { PanelList } from '@/components/shared/Panel';
+import { ServiceItem } from './ServiceItem';
+import { ServiceMenuSheet } from './ServiceMenuSheet';
+import type { ServiceSelection } from './useServiceSelection';
+
+const INLINE_SERVICE_COUNT = 12;
+
+interface ServicesSectionProps {
+  selection: ServiceSelection;
+  onBook: () => void;
+}
+
+export function ServicesSection({ selection, onBook }: ServicesSectionProps): ReactElement {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { offeredServices, selectedServices, staffMember } = selection;
+  const inlineServices = offeredServices.filter(
+    (service, index) => index < INLINE_SERVICE_COUNT || selectedServices.includes(service),
+  );
+
+  return (
+    <>
+      {staffMember && (
+        <Notice
+          icon="account-check-outline"
+          message={`Booking with ${staffMember.displayName}`}
+          action={{ label: 'Clear', onPress: () => selection.setStaffId(undefined) }}
+        />
+      )}
+      {offeredServices.length === 0 ? (
+        <MessageView
+          icon="calendar-blank-outline"
+          tone="neutral"
+          title="Nothing to book yet"
+          message="You can still walk in, and scan to collect your visit."
+        />
+      ) : (
+        <PanelList>
+          {inlineServices.map((service) => (
+            <ServiceItem key={service.id} service={service} selection={selection} />
+          ))}
+        </PanelList>
+      )}
+      {offeredServices.length > INLINE_SERVICE_COUNT && (
+        <Button
+          label={`See all ${offeredServices.length} services`}
+          icon="magnify"
+          variant="secondary"
+          onPress={() => setIsMenuOpen(true)}
+        />
+      )}
+      {isMenuOpen && (
+        <ServiceMenuSheet
+          selection={selection}
+          onBook={onBook}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { memo, type ReactElement } from 'react';
+import { useListBusinessesPagesInfiniteQuery } from '@/api/generated';
+import { useAppSelector } from '@/store/hooks';
+import { selectCoordinates } from '@/store/locationSlice';
+import { BusinessList } from './BusinessList';
+import { type DiscoverFilters, NoResultsView } from './NoResultsView';
+
+interface DiscoverResultsProps extends DiscoverFilters {
+  banner?: ReactElement;
+}
+
+export const DiscoverResults = memo(function DiscoverResults({
+  banner,
+  ...filters
+}: DiscoverResultsProps): ReactElement {
+  const coordinates = useAppSelector(selectCoordinates);
+  const query = useListBusinessesPagesInfiniteQuery({
+    ...coordinates,
+    category: filters.category,
+    searchText: filters.searchText || undefined,
+  });
+  // While the results of a new search text or location load, the previous rows replace the skeleton.
+  const keepsPreviousRows = query.isFetching && !query.error && query.data?.pages[0]?.items.length;
+
+  return (
+    <BusinessList
+      // Resets the scroll position.
+      key={filters.searchText}
+      query={keepsPreviousRows ? { ...query, currentData: query.data } : query}
+      header={banner}
+      empty={<NoResultsView {...filters} />}
+    />
+  );
+});

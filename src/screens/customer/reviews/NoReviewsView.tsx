@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { MessageView } from '@/components/shared/MessageView';
+
+export function NoReviewsView(): ReactElement {
+  return (
+    <MessageView
+      icon="star-outline"
+      title="No reviews yet"
+      message="Only customers who have visited can leave one."
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { goBack } from '@/components/navigation/goBack';
+import { Screen } from '@/components/navigation/Screen';
+import { MessageView } from '@/components/shared/MessageView';
+import { QueryView } from '@/components/shared/QueryView';
+import { Skeleton } from '@/components/shared/Skeleton';
+import { useQueryContent } from '@/hooks/useQueryContent';
+import { useBusinessQuery } from '../business/useBusinessQuery';
+import { ReviewForm } from './ReviewForm';
+import { canOpenReviewForm } from './WriteReviewButton';
+
+export function ReviewFormScreen(): ReactElement {
+  const query = useBusinessQuery();
+  const { data: business } = useQueryContent(query);
+
+  if (business && canOpenReviewForm(business)) return <ReviewForm business={business} />;
+  return (
+    <Screen title="Your review" subtitle={business?.name}>
+      <QueryView
+        query={query}
+        skeleton={[0, 1].map((index) => (
+          <Skeleton key={index} height={160} />
+        ))}
+      >
+        {() => (
+          <MessageView
+            icon="star-outline"
+            title="Reviews come after a visit"
+            message="Scan the code at the counter when you pay, then tell others how it went."
+            action={{ label: 'Go back', variant: 'tinted', onPress: goBack }}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
