@@ -1,31 +1,12 @@
 import {
   API_URL,
-  createBusiness,
-  createCharge,
   createCustomer,
-  setServerTime,
   signInAs,
 } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
-import { START_TIME } from '../support/createConfig';
+import { createRegular } from '../support/createRegular';
 import { expect, openTab, pressButton, test } from '../support/test';
 
-/** A business far from the demo ones, and a customer with `visitCount` visits there. */
-async function createRegular(visitCount: number) {
-  const [business, customer] = [
-    await createBusiness({ lat: 42.9, lng: -78.9 }),
-    await createCustomer(),
-  ];
-  for (let day = 1; day <= visitCount; day++) {
-    await setServerTime(`2027-01-0${day}T12:00:00-05:00`);
-    await customer.call('POST', `/charges/${(await createCharge(business, 4200)).id}/pay`);
-  }
-  await setServerTime(START_TIME);
-  const charge = await createCharge(business, 4200, {
-    serviceIds: business.services.map(({ id }) => id),
-  });
-  return { business, customer, charge };
-}
 
 test('cards', async ({ openPhone }) => {
   const page = await openPhone({

@@ -5,6 +5,7 @@ import { BusinessFeature } from './BusinessFeature';
 import { ChargeFeature } from './ChargeFeature';
 import { ClientNamesFeature } from './ClientNamesFeature';
 import { DiscoveryFeature } from './DiscoveryFeature';
+import { ClientsFeature } from './ClientsFeature';
 import { LoyaltyFeature } from './LoyaltyFeature';
 import { NotificationsFeature } from './NotificationsFeature';
 import { SalesFeature } from './SalesFeature';
@@ -13,6 +14,7 @@ import { TeamFeature } from './TeamFeature';
 export class Features {
   readonly account = new AccountFeature();
   readonly agenda = new AgendaFeature();
+  readonly clients = new ClientsFeature();
   readonly sales = new SalesFeature();
   readonly bookings = new BookingsFeature();
   readonly business = new BusinessFeature();

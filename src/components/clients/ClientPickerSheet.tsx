@@ -16,8 +16,9 @@ import { Column } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { NewContactForm } from './NewContactForm';
+import { CLIENT_KIND_LABELS } from "./clientText";
 
-const KIND_LABELS: Record<ClientKind, string> = { customer: 'Uses Tenora', contact: 'Contact' };
+
 
 interface ClientPickerSheetProps {
   title?: string;
@@ -95,7 +96,7 @@ export function ClientPickerSheet({
         renderItem={(client) => (
           <ListItem
             title={client.name}
-            subtitle={kind ? undefined : KIND_LABELS[client.kind]}
+            subtitle={kind ? undefined : CLIENT_KIND_LABELS[client.kind]}
             leading={<Avatar name={client.name} photoUrl={client.photoUrl} />}
             onPress={() => selectClient(client)}
           />

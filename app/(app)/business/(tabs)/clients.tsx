@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/navigation/Screen';
-
-export default function ClientsRoute(): ReactElement {
-  return <Screen title="Clients">{null}</Screen>;
-}
+export { ClientsScreen as default } from '@/screens/business/clients/ClientsScreen';

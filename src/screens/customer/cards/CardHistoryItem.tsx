@@ -1,20 +1,14 @@
 import type { ReactElement } from 'react';
-import type { CardHistoryEntry, PayOutcome } from '@/api/generated';
+import type { CardHistoryEntry } from '@/api/generated';
 import { OUTCOME_LABELS } from '@/components/loyalty/cardText';
+import { OUTCOME_ICONS } from '@/components/loyalty/outcomeIcons';
 import { ListItem } from '@/components/shared/ListItem';
 import { TintedIcon } from '@/components/shared/TintedIcon';
-import { type IconName, Text, type Tone } from '@/design-system';
+import { Text } from '@/design-system';
 import { formatDate } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
 import { joinDetails, joinNames } from '@/utils/text';
 
-const OUTCOME_ICONS: Record<PayOutcome, { name: IconName; tone: Tone }> = {
-  visit_added: { name: 'check-bold', tone: 'success' },
-  reward_earned: { name: 'gift', tone: 'rewardSolid' },
-  reward_redeemed: { name: 'gift-open', tone: 'reward' },
-  already_counted_today: { name: 'repeat', tone: 'neutral' },
-  below_minimum: { name: 'minus', tone: 'neutral' },
-};
 
 export function CardHistoryItem({ entry }: { entry: CardHistoryEntry }): ReactElement {
   const { outcome, services, paidAt, amountCents, discountCents } = entry;

@@ -1,0 +1,1 @@
+export { ImportContactsScreen as default } from '@/screens/business/contacts/ImportContactsScreen';

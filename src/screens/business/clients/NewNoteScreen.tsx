@@ -1,0 +1,25 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { hasErrorCode } from '@/api/apiError';
+import { useCreateClientNoteMutation, useUpdateClientNoteMutation } from '@/api/generated';
+import { useMembership } from '@/hooks/useAccount';
+import { createId } from '@/utils/ids';
+import { NoteEditor } from './NoteEditor';
+
+export function NewNoteScreen(): ReactElement {
+  const { businessId } = useMembership();
+  const { clientId } = useLocalSearchParams<{ clientId: string }>();
+  const [id] = useState(createId);
+  const [createNote] = useCreateClientNoteMutation();
+  const [updateNote] = useUpdateClientNoteMutation();
+
+  async function saveNote(text: string): Promise<{ error?: unknown }> {
+    const result = await createNote({ businessId, clientId, body: { id, text } });
+    // An attempt whose response was lost has stored the note, and the text has changed since.
+    if (hasErrorCode(result.error, 'id_conflict'))
+      return updateNote({ businessId, noteId: id, body: { text } });
+    return result;
+  }
+
+  return <NoteEditor title="New note" initialText="" onSave={saveNote} />;
+}

@@ -1,0 +1,31 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useCreateContactMutation } from '@/api/generated';
+import { useContactForm } from '@/components/clients/useContactForm';
+import { Notice } from '@/components/shared/Notice';
+import { useMembership } from '@/hooks/useAccount';
+import { createId } from '@/utils/ids';
+import { ContactEditor } from './ContactEditor';
+
+export function NewContactScreen(): ReactElement {
+  const { businessId } = useMembership();
+  const { name = '' } = useLocalSearchParams<{ name?: string }>();
+  const [id] = useState(createId);
+  const [createContact, { isSuccess }] = useCreateContactMutation();
+  const form = useContactForm({ name, phone: '' }, (fields) =>
+    createContact({ businessId, body: { id, ...fields } }),
+  );
+
+  useEffect(() => {
+    if (isSuccess) router.replace(`/business/clients/${id}`);
+  }, [id, isSuccess]);
+
+  return (
+    <ContactEditor title="New contact" form={form} isSaved={isSuccess}>
+      <Notice
+        icon="information-outline"
+        message="A contact is a client without the app. You can book them, charge them and keep notes, but they have no loyalty card."
+      />
+    </ContactEditor>
+  );
+}
