@@ -1,10 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  createBusiness,
-  createCharge,
-  createUniqueEmail,
-  signInAs,
-} from '../support/api';
+import { createBusiness, createCharge, createUniqueEmail, signInAs } from '../support/api';
 import { pickCsvFile, receiveSharedFile, uploadAccountPhoto } from '../support/files';
 import { expect, pressButton, test } from '../support/test';
 
@@ -45,7 +40,10 @@ test('importing a file twice adds its contacts once', async ({ openPhone }) => {
 
 test('exported contacts keep the byte order mark and their accents', async ({ openPhone }) => {
   const { id, owner } = await createBusiness();
-  await owner.call('POST', `/businesses/${id}/contacts`, { id: randomUUID(), name: 'Núñez, "Pepa"' });
+  await owner.call('POST', `/businesses/${id}/contacts`, {
+    id: randomUUID(),
+    name: 'Núñez, "Pepa"',
+  });
   const page = await openPhone({ user: owner, path: '/business/clients' });
 
   await pressButton(page, 'Import or export');

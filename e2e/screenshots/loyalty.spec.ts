@@ -1,12 +1,7 @@
-import {
-  API_URL,
-  createCustomer,
-  signInAs,
-} from '../support/api';
+import { API_URL, createCustomer, signInAs } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
 import { createRegular } from '../support/createRegular';
 import { expect, openTab, pressButton, test } from '../support/test';
-
 
 test('cards', async ({ openPhone }) => {
   const page = await openPhone({

@@ -21,7 +21,9 @@ test('sales', async ({ openPhone }) => {
   await expect(page.getByText('December 2026')).toBeVisible();
   await captureScreen(page, 'sales/month');
 
-  await page.getByText('All sales').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await page
+    .getByText('All sales')
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'sales/list');
 
   await pressButton(page, 'Export sales');

@@ -16,9 +16,7 @@ import { Column } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { NewContactForm } from './NewContactForm';
-import { CLIENT_KIND_LABELS } from "./clientText";
-
-
+import { CLIENT_KIND_LABELS } from './clientText';
 
 interface ClientPickerSheetProps {
   title?: string;

@@ -102,7 +102,11 @@ export function ClientsScreen(): ReactElement {
         label="Import or export"
         onPress={() => setIsFilesSheetOpen(true)}
       />
-      <IconButton icon="account-plus-outline" label="New contact" onPress={() => openNewContact()} />
+      <IconButton
+        icon="account-plus-outline"
+        label="New contact"
+        onPress={() => openNewContact()}
+      />
     </>
   );
 

@@ -29,7 +29,12 @@ interface NoteEditorProps {
 }
 
 /** A whole screen, which goes back once the note is saved or deleted. */
-export function NoteEditor({ title, initialText, onSave, onDelete }: NoteEditorProps): ReactElement {
+export function NoteEditor({
+  title,
+  initialText,
+  onSave,
+  onDelete,
+}: NoteEditorProps): ReactElement {
   const toast = useToast();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),

@@ -13,7 +13,12 @@ interface ContactEditorProps {
   children?: ReactNode;
 }
 
-export function ContactEditor({ title, form, isSaved, children }: ContactEditorProps): ReactElement {
+export function ContactEditor({
+  title,
+  form,
+  isSaved,
+  children,
+}: ContactEditorProps): ReactElement {
   return (
     <Screen
       title={title}

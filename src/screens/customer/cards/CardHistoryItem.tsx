@@ -9,7 +9,6 @@ import { formatDate } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
 import { joinDetails, joinNames } from '@/utils/text';
 
-
 export function CardHistoryItem({ entry }: { entry: CardHistoryEntry }): ReactElement {
   const { outcome, services, paidAt, amountCents, discountCents } = entry;
   const hasPaidRemainder = discountCents > 0 && outcome !== 'reward_redeemed';
