@@ -16,6 +16,7 @@ import { favouritesSlice } from './favouritesSlice';
 import { locationSlice } from './locationSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionEnded, sessionSlice, sessionStarted } from './sessionSlice';
+import { settingsCacheMiddleware } from './settingsCacheMiddleware';
 import { snapshotsSlice } from './snapshotsSlice';
 import { teamCacheMiddleware } from './teamCacheMiddleware';
 import { toastSlice } from './toastSlice';
@@ -94,7 +95,12 @@ export async function createStore(dependencies: AppDependencies): Promise<AppSto
           immutableCheck: false,
         })
           .prepend(createSessionMiddleware(dependencies, finishStartup))
-          .concat(api.middleware, accountCacheMiddleware, teamCacheMiddleware),
+          .concat(
+            api.middleware,
+            accountCacheMiddleware,
+            teamCacheMiddleware,
+            settingsCacheMiddleware,
+          ),
       enhancers: (getDefaultEnhancers) =>
         getDefaultEnhancers().prepend(
           rememberEnhancer(cacheStorage, [preferencesSlice.name, snapshotsSlice.name], {

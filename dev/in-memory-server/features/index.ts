@@ -3,6 +3,7 @@ import { AgendaFeature } from './AgendaFeature';
 import { BookingsFeature } from './BookingsFeature';
 import { BusinessFeature } from './BusinessFeature';
 import { ChargeFeature } from './ChargeFeature';
+import { BusinessSettingsFeature } from './BusinessSettingsFeature';
 import { ClientNamesFeature } from './ClientNamesFeature';
 import { DiscoveryFeature } from './DiscoveryFeature';
 import { ClientsFeature } from './ClientsFeature';
@@ -18,6 +19,7 @@ export class Features {
   readonly sales = new SalesFeature();
   readonly bookings = new BookingsFeature();
   readonly business = new BusinessFeature();
+  readonly businessSettings = new BusinessSettingsFeature(this.account, this.business);
   readonly clientNames = new ClientNamesFeature();
   readonly discovery = new DiscoveryFeature();
   readonly loyalty = new LoyaltyFeature();

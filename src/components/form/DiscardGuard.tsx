@@ -1,9 +1,27 @@
 import { useNavigation } from 'expo-router';
-import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import type { NavigationAction } from 'expo-router/react-navigation';
 import { type ReactElement, useState } from 'react';
+import { useBackInterception } from '@/components/navigation/useBackInterception';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 
-const BACK_ACTION_TYPES = new Set(['GO_BACK', 'POP']);
+interface DiscardSheetProps {
+  onDiscard: () => void;
+  onClose: () => void;
+}
+
+export function DiscardSheet({ onDiscard, onClose }: DiscardSheetProps): ReactElement {
+  return (
+    <ConfirmSheet
+      title="Discard your changes?"
+      message="What you entered here hasn't been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      isDestructive
+      onConfirm={onDiscard}
+      onClose={onClose}
+    />
+  );
+}
 
 /**
  * Asks before Back, the hardware button or a swipe discards typed input. To go back after saving,
@@ -16,21 +34,12 @@ export function DiscardGuard({
 }): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-
-  usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.has(action.type)) setBlockedAction(action);
-    else navigation.dispatch(action);
-  });
+  useBackInterception(hasUnsavedChanges, setBlockedAction);
 
   if (!blockedAction) return null;
   return (
-    <ConfirmSheet
-      title="Discard your changes?"
-      message="What you entered here hasn't been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      isDestructive
-      onConfirm={() => navigation.dispatch(blockedAction)}
+    <DiscardSheet
+      onDiscard={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(undefined)}
     />
   );

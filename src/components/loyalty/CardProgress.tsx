@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import type { Card } from '@/api/generated';
 import { Panel } from '@/components/shared/Panel';
 import { Pill } from '@/components/shared/Pill';
-import { Column, createStyles, radius, Row, Text } from '@/design-system';
+import { SegmentedBar } from '@/components/shared/SegmentedBar';
+import { Column, Row, Text } from '@/design-system';
 import { describeCardProgress, formatCardCount, STAMP_COUNT } from './cardText';
 
 const NEW_CARD = { count: 0, status: 'active', rewards: [] } satisfies Partial<Card>;
@@ -27,7 +28,6 @@ export function CardProgress({
 }: {
   card: Pick<Card, 'count' | 'status' | 'rewards'> | null;
 }): ReactElement {
-  const styles = useStyles();
   const { count } = card ?? NEW_CARD;
   return (
     <Panel accessible gap="md" padding="lg">
@@ -39,20 +39,7 @@ export function CardProgress({
         </Column>
         <CardCountPill card={card ?? NEW_CARD} />
       </Row>
-      <Row gap="xs">
-        {Array.from({ length: STAMP_COUNT }, (_, index) => (
-          <Column
-            key={index}
-            flex={1}
-            style={[styles.segment, index < count && styles.filledSegment]}
-          />
-        ))}
-      </Row>
+      <SegmentedBar filledCount={count} segmentCount={STAMP_COUNT} />
     </Panel>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  segment: { height: 6, borderRadius: radius.full, backgroundColor: colors.border },
-  filledSegment: { backgroundColor: colors.accent },
-}));

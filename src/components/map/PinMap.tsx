@@ -8,7 +8,7 @@ import { locatePin, TILE_BUFFER } from './tileGrid';
 import { TileShapes } from './TileShapes';
 import { useMapTile } from './useMapTile';
 
-export const MAP_HEIGHT = 180;
+const MAP_HEIGHT = 180;
 const MAX_VIEW_SIZE = 2 * TILE_BUFFER;
 const HALO_SIZE = 28;
 const PIN_PATH = 'M16 41C12 34 2 26 2 16a14 14 0 0 1 28 0c0 10-10 18-14 25z';

@@ -1,0 +1,63 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { detailsSchema, type DetailsValues } from '@/components/business-form/detailsSchema';
+import { IdentityFields } from '@/components/business-form/IdentityFields';
+import { LocationFields } from '@/components/business-form/LocationFields';
+import { Screen } from '@/components/navigation/Screen';
+import { OfflineNotice } from '@/components/shared/QueryView';
+import { Skeleton } from '@/components/shared/Skeleton';
+import { formatCoordinates } from '@/utils/coordinates';
+import { type SettingsEditorProps, SettingsLoader } from './SettingsLoader';
+import { SaveFooter, useBusinessUpdate } from './useBusinessUpdate';
+
+function DetailsEditor({ title, settings, query }: SettingsEditorProps): ReactElement {
+  const update = useBusinessUpdate('Details saved');
+  const savedValues: DetailsValues = {
+    name: settings.name,
+    category: settings.category,
+    address: settings.address,
+    pin: formatCoordinates(settings),
+    chosenTimeZone: null,
+  };
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(detailsSchema),
+    values: savedValues,
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  });
+  const { isDirty, dirtyFields } = formState;
+
+  // The field shows a rounded pin. Sent back unedited, it would count as a move.
+  const submit = handleSubmit(({ name, address, category, pin, chosenTimeZone }) =>
+    update.saveChanges({
+      name,
+      address,
+      ...(!settings.isCategoryLocked && { category }),
+      ...(dirtyFields.pin && pin),
+      timeZone: chosenTimeZone ?? undefined,
+    }),
+  );
+
+  return (
+    <Screen
+      title={title}
+      footer={<SaveFooter update={update} hasChanges={isDirty} onSave={() => submit()} />}
+    >
+      <OfflineNotice query={query} />
+      <IdentityFields control={control} isCategoryLocked={settings.isCategoryLocked} />
+      <LocationFields control={control} savedTimeZone={settings.timeZone} />
+    </Screen>
+  );
+}
+
+export function DetailsScreen(): ReactElement {
+  return (
+    <SettingsLoader
+      title="Business details"
+      skeleton={[78, 90, 78, 190, 78].map((height, index) => (
+        <Skeleton key={index} height={height} />
+      ))}
+      Editor={DetailsEditor}
+    />
+  );
+}

@@ -1,0 +1,128 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { type BusinessPhoto, LIMITS, useAddBusinessPhotoMutation } from '@/api/generated';
+import { Screen } from '@/components/navigation/Screen';
+import { Button } from '@/components/shared/Button';
+import { MessageView } from '@/components/shared/MessageView';
+import { ErrorNotice, Notice } from '@/components/shared/Notice';
+import { Photo } from '@/components/shared/Photo';
+import { Pill } from '@/components/shared/Pill';
+import { OfflineNotice } from '@/components/shared/QueryView';
+import { Skeleton } from '@/components/shared/Skeleton';
+import { useDevice } from '@/config/dependencies';
+import { Column, createStyles, radius, Row, spacing, Text, Touchable } from '@/design-system';
+import { useToast } from '@/hooks/useToast';
+import { PhotoSheet } from './PhotoSheet';
+import { type SettingsEditorProps, SettingsLoader } from './SettingsLoader';
+
+interface PhotoGridProps {
+  photos: BusinessPhoto[];
+  onSelect: (photoId: string) => void;
+}
+
+function PhotoGrid({ photos, onSelect }: PhotoGridProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row wrap style={styles.grid}>
+      {photos.map(({ id, thumbnailUrl }, index) => (
+        <Column key={id} padding="xs" style={index === 0 ? styles.coverCell : styles.cell}>
+          <Touchable
+            role="button"
+            aria-label={index === 0 ? 'Cover photo' : `Photo ${index + 1}`}
+            onPress={() => onSelect(id)}
+            style={[styles.tile, index === 0 && styles.coverTile]}
+          >
+            <Photo url={thumbnailUrl} style={StyleSheet.absoluteFill} />
+            {index === 0 && <Pill label="Cover" icon="star" />}
+          </Touchable>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+function PhotosEditor({ title, settings, query }: SettingsEditorProps): ReactElement {
+  const toast = useToast();
+  const { pickPhoto } = useDevice();
+  const [addPhoto, upload] = useAddBusinessPhotoMutation();
+  const [selectedPhotoId, setSelectedPhotoId] = useState<string>();
+  const { photos } = settings;
+  const selectedPhoto = photos.find(({ id }) => id === selectedPhotoId);
+
+  async function choosePhoto(): Promise<void> {
+    const photo = await pickPhoto('original');
+    if (!photo) return;
+    const { data } = await addPhoto({ businessId: settings.id, body: { file: photo.file } });
+    if (data) toast.showSuccess('Photo added');
+  }
+
+  const footer =
+    photos.length < LIMITS.photosPerBusiness ? (
+      <>
+        <ErrorNotice error={upload.error} />
+        <Button
+          label={upload.isLoading ? 'Uploading…' : 'Add a photo'}
+          icon="image-plus"
+          isLoading={upload.isLoading}
+          onPress={() => choosePhoto().catch(toast.showError)}
+        />
+      </>
+    ) : (
+      <Notice
+        icon="information-outline"
+        message="Your gallery is full. Delete a photo to add another."
+      />
+    );
+
+  return (
+    <Screen
+      title={title}
+      subtitle={`${photos.length} of ${LIMITS.photosPerBusiness}`}
+      footer={footer}
+      onRefresh={query.refetch}
+    >
+      <OfflineNotice query={query} />
+      {photos.length > 0 ? (
+        <>
+          <PhotoGrid photos={photos} onSelect={setSelectedPhotoId} />
+          <Text variant="label" color="textSecondary">
+            Customers see your cover first. Tap a photo to move or delete it.
+          </Text>
+        </>
+      ) : (
+        <MessageView
+          icon="image-multiple-outline"
+          title="Show your place"
+          message="Add your space and your best work. The first photo becomes your cover."
+        />
+      )}
+      {selectedPhoto && (
+        <PhotoSheet
+          settings={settings}
+          photo={selectedPhoto}
+          onClose={() => setSelectedPhotoId(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function PhotosScreen(): ReactElement {
+  return (
+    <SettingsLoader title="Photos" skeleton={<Skeleton height={220} />} Editor={PhotosEditor} />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  grid: { margin: -spacing.xs },
+  coverCell: { width: '100%' },
+  cell: { width: '33.33%' },
+  tile: {
+    aspectRatio: 1,
+    alignItems: 'flex-start',
+    overflow: 'hidden',
+    borderRadius: radius.md,
+    backgroundColor: colors.surfaceMuted,
+  },
+  coverTile: { aspectRatio: 16 / 10, padding: spacing.md, borderRadius: radius.lg },
+}));
