@@ -1,0 +1,287 @@
+import { fireEvent } from '@testing-library/react-native';
+import type { Permission, TeamMember } from '@/api/generated';
+import { buildBooking } from '@dev/in-memory-server/features/BookingsFeature';
+import { TEAM_INVITE } from '@dev/in-memory-server/features/TeamFeature';
+import { ProblemResponse } from '@dev/in-memory-server/operations';
+import { advanceTime, createBusinessApp, enterText, launchApp, press, screen } from '@test/renderApp';
+
+const DANA_URL = '/business/team/staff-dana';
+const WITHOUT_APP = { hasApp: false, canInvite: true };
+
+function createTeamApp(danaFields: Partial<TeamMember> = {}, editorPermissions?: Permission[]) {
+  const app = createBusinessApp(editorPermissions);
+  app.server.records.team.updateMember('staff-dana', danaFields);
+  return app;
+}
+
+async function setSwitch(name: string, value: boolean) {
+  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+  await advanceTime(0);
+}
+
+describe('the team list', () => {
+  it.each([
+    [WITHOUT_APP, /Dana.*No app/],
+    [{ ...WITHOUT_APP, pendingInvite: TEAM_INVITE }, /Dana.*Invited/],
+    [{ permissions: ['charge' as const] }, /Dana.*Charge.*Has app/],
+    [{ active: false }, /Dana.*Inactive/],
+  ])('shows a member with %j as %s', async (danaFields, expectedText) => {
+    await launchApp(createTeamApp(danaFields), '/business/team');
+
+    expect(await screen.findByRole('button', { name: 'Dana' })).toHaveTextContent(expectedText);
+  });
+
+  it('loads after a retry', async () => {
+    const app = createTeamApp();
+    app.server.loseNextResponse('listTeam');
+    await launchApp(app, '/business/team');
+
+    await press('Try again');
+
+    expect(await screen.findByText('Dana')).toBeOnTheScreen();
+  });
+
+  it('saves a new order', async () => {
+    const app = createTeamApp();
+    await launchApp(app, '/business/team/order');
+
+    await press('Move Dana up');
+    await press('Save order');
+
+    expect(app.server.listRequests('orderTeam')).toMatchObject([{ body: { staffIds: ['staff-dana', 'staff-marco'] } }]);
+  });
+});
+
+describe('adding a member', () => {
+  it('requires a name', async () => {
+    await launchApp(createTeamApp(), '/business/team/new');
+
+    await press('Add to team');
+
+    expect(await screen.findByText('Enter their name.')).toBeOnTheScreen();
+  });
+
+  it('shows the team code and its expiry for a member with the app', async () => {
+    await launchApp(createTeamApp(), '/business/team/new');
+    await enterText('Name', 'Nina');
+
+    await press(/With the app/, 'radio');
+    await press('Add and get a code');
+
+    expect(await screen.findByText('TEAM-2345')).toBeOnTheScreen();
+    expect(screen.getByText('Works once, until Thu, Jan 21 at 10:30 AM.')).toBeOnTheScreen();
+  });
+
+  it('creates one member when the request is retried after a lost response', async () => {
+    const app = createTeamApp();
+    await launchApp(app, '/business/team/new');
+    await enterText('Name', 'Nina');
+    app.server.loseNextResponse('addTeamMember');
+    await press('Add to team');
+
+    await press('Add to team');
+
+    expect(await screen.findByRole('heading', { name: 'Nina' })).toBeOnTheScreen();
+    expect(app.server.records.team.members).toHaveLength(3);
+  });
+});
+
+describe('a team code', () => {
+  it('is issued and shared for a member without the app', async () => {
+    const app = createTeamApp(WITHOUT_APP);
+    await launchApp(app, DANA_URL);
+
+    await press('Invite to the app');
+    await press('Share TEAM-2345');
+
+    expect(app.device.sharedMessages).toEqual([expect.stringMatching(/Northside Barbers team.*TEAM-2345/)]);
+  });
+
+  it('is replaced after a confirmation', async () => {
+    await launchApp(createTeamApp({ ...WITHOUT_APP, pendingInvite: { ...TEAM_INVITE, code: 'PAST2345' } }), DANA_URL);
+
+    await press('New code');
+    await press('Make a new code');
+
+    expect(await screen.findByText('TEAM-2345')).toBeOnTheScreen();
+  });
+
+  it('is revoked after a confirmation', async () => {
+    await launchApp(createTeamApp({ ...WITHOUT_APP, pendingInvite: TEAM_INVITE }), DANA_URL);
+
+    await press('Revoke');
+    await press('Revoke code');
+
+    expect(await screen.findByRole('button', { name: 'Invite to the app' })).toBeOnTheScreen();
+  });
+
+  it('is not offered without canInvite', async () => {
+    await launchApp(createTeamApp({ hasApp: false, canInvite: false }), DANA_URL);
+
+    expect(await screen.findByText(/ask the owner to invite them/)).toBeOnTheScreen();
+  });
+});
+
+describe('editing a member', () => {
+  it('saves the changed switches together', async () => {
+    const app = createTeamApp({ permissions: ['notes'] });
+    await launchApp(app, DANA_URL);
+
+    await setSwitch('Charge', true);
+    await setSwitch('Takes bookings', false);
+    await press('Save changes');
+
+    expect(app.server.listRequests('updateTeamMember')).toMatchObject([
+      { body: { permissions: ['notes', 'charge'], acceptsBookings: false } },
+    ]);
+  });
+
+  it('keeps the switches when saving fails', async () => {
+    const app = createTeamApp();
+    await launchApp(app, DANA_URL);
+    await setSwitch('Charge', true);
+    app.server.isReachable = false;
+
+    await press('Save changes');
+
+    expect(await screen.findByText('No connection, try again')).toBeOnTheScreen();
+    expect(screen.getByRole('switch', { name: 'Charge' })).toBeChecked();
+  });
+
+  it('locks only the permissions that the editor would have to grant without holding them', async () => {
+    await launchApp(createTeamApp({ permissions: ['notes'] }, ['team', 'charge']), DANA_URL);
+
+    const switches = await screen.findAllByRole('switch');
+
+    const lockedLabels = switches.filter(({ props }) => props.disabled || props.enabled === false).map(({ props }) => props['aria-label']);
+    expect(lockedLabels).toEqual(['Agenda', 'Clients', 'Sales']);
+  });
+
+  it('offers no action without canEdit', async () => {
+    await launchApp(createTeamApp({ canEdit: false }, ['team']), DANA_URL);
+
+    expect(await screen.findByText('Only the owner can change these settings.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Deactivate|Change name/ })).toBeNull();
+  });
+
+  it('shows a new name', async () => {
+    await launchApp(createTeamApp(), DANA_URL);
+
+    await press('Change name');
+    await enterText('Name', 'Dana R.');
+    await press('Save name');
+
+    expect(await screen.findByRole('heading', { name: 'Dana R.' })).toBeOnTheScreen();
+  });
+
+  it('explains an unknown staffId', async () => {
+    await launchApp(createTeamApp(), '/business/team/staff-unknown');
+
+    expect(await screen.findByText('Not on this team')).toBeOnTheScreen();
+  });
+});
+
+describe("a member's schedule", () => {
+  it("starts their own hours from the business's", async () => {
+    const app = createTeamApp();
+    await launchApp(app, `${DANA_URL}/hours`);
+
+    await setSwitch('Same as the business', false);
+    await setSwitch('Monday', false);
+    await press('Save');
+
+    expect(app.server.records.team.schedule.hours).toEqual([{ weekday: 2, open: '09:00', close: '18:00' }]);
+  });
+
+  it('shows the chosen services after saving', async () => {
+    await launchApp(createTeamApp(), DANA_URL);
+    await press(/^Services/);
+
+    await press(/Beard trim/, 'checkbox');
+    await press('Save');
+
+    expect(await screen.findByText('1 of 2 services')).toBeOnTheScreen();
+  });
+
+  it('lists the bookings that a change affects', async () => {
+    const app = createTeamApp();
+    app.server.records.team.affectedBookings = [buildBooking()];
+    await launchApp(app, `${DANA_URL}/services`);
+
+    await press(/Classic cut/, 'checkbox');
+    await press('Save');
+
+    expect(await screen.findByText(/1 booking no longer fits/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Sat, Jan 16/ })).toBeOnTheScreen();
+  });
+});
+
+describe('deactivation', () => {
+  async function openWalkthrough(editorPermissions?: Permission[]) {
+    const app = createTeamApp({ upcomingBookingCount: 2 }, editorPermissions);
+    const { bookings } = app.server.records;
+    bookings.bookings = ['booking-1', 'booking-2'].map((id) => buildBooking({ id, staffId: 'staff-dana' }));
+    await launchApp(app, DANA_URL);
+    await press('Deactivate');
+    return app;
+  }
+
+  it('returns to the list, where the member is inactive', async () => {
+    await launchApp(createTeamApp(), '/business/team');
+    await press(/Dana/);
+
+    await press('Deactivate');
+    await press('Yes, deactivate');
+
+    expect(await screen.findByRole('button', { name: 'Dana' })).toHaveTextContent(/Inactive/);
+  });
+
+  it('is offered once the upcoming bookings are cancelled', async () => {
+    await openWalkthrough();
+
+    await press('Cancel all');
+    await press('Yes, cancel them');
+
+    expect(await screen.findByRole('button', { name: 'Deactivate now' })).toBeOnTheScreen();
+  });
+
+  it('moves the bookings that a colleague can take and reports the rest', async () => {
+    const { server } = await openWalkthrough();
+    server.setHandler('moveBooking', ({ bookingId }) => {
+      if (bookingId === 'booking-1') throw new ProblemResponse('slot_taken');
+      return server.records.bookings.updateBooking(bookingId, { staffId: 'staff-marco' });
+    });
+
+    await press('Move all');
+    await press('Marco', 'radio');
+    await press('Move 2 bookings');
+
+    expect(await screen.findByText(/^Moved 1 of 2\. Marco can't take the rest/)).toBeOnTheScreen();
+  });
+
+  it('stops cancelling at a lost connection', async () => {
+    const { server } = await openWalkthrough();
+    server.loseNextResponse('cancelBooking');
+
+    await press('Cancel all');
+    await press('Yes, cancel them');
+
+    expect(await screen.findByText('No connection, try again')).toBeOnTheScreen();
+    expect(server.listRequests('cancelBooking')).toHaveLength(1);
+  });
+
+  it('offers no booking changes without the agenda permission', async () => {
+    await openWalkthrough(['team']);
+
+    expect(await screen.findByText(/Ask someone with the Agenda permission/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Move all|Cancel all/ })).toBeNull();
+  });
+
+  it('is undone by reactivating', async () => {
+    await launchApp(createTeamApp({ active: false }), DANA_URL);
+
+    await press('Reactivate');
+
+    expect(await screen.findByRole('switch', { name: 'Takes bookings' })).toBeOnTheScreen();
+  });
+});
