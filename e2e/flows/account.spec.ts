@@ -20,7 +20,9 @@ test('a user switches between two businesses and the customer side', async ({ op
   await expect(page.getByRole('heading', { name: 'Discover' })).toBeVisible();
 });
 
-test('a notification arrives while the list is open, and opens its booking', async ({ openPhone }) => {
+test('a notification arrives while the list is open, and opens its booking', async ({
+  openPhone,
+}) => {
   const business = await createBusiness();
   const customer = await createCustomer('Ivy Chen');
   const page = await openPhone({ user: business.owner, path: '/business/more' });
@@ -39,7 +41,9 @@ test('a notification arrives while the list is open, and opens its booking', asy
   await expect(page.getByRole('heading', { name: 'Ivy Chen' })).toBeVisible();
 });
 
-test('an owner deletes their account after a warning that names the business', async ({ openPhone }) => {
+test('an owner deletes their account after a warning that names the business', async ({
+  openPhone,
+}) => {
   const { owner } = await createBusiness({ name: 'Last Call Barbers' });
   const page = await openPhone({ user: owner, path: '/profile' });
 

@@ -5,7 +5,9 @@ import { inviteMember, joinTeam } from '../support/joinTeam';
 import { signUp } from '../support/signUp';
 import { expect, pressButton, test } from '../support/test';
 
-test('a new user joins with a team code, and gains Charge while the app is open', async ({ openPhone }) => {
+test('a new user joins with a team code, and gains Charge while the app is open', async ({
+  openPhone,
+}) => {
   const business = await createBusiness();
   const ownerPage = await openPhone({ user: business.owner, path: '/business/team/new' });
   await ownerPage.getByRole('textbox', { name: 'Name' }).fill('Nina');
@@ -68,7 +70,9 @@ test("a member's day off removes a customer's slots", async ({ openPhone }) => {
   await expect(earliestSlot).toHaveText('9:00 AM');
 });
 
-test("deactivation hands a member's booking over and ends their access at once", async ({ openPhone }) => {
+test("deactivation hands a member's booking over and ends their access at once", async ({
+  openPhone,
+}) => {
   const business = await createBusiness();
   const member = await joinTeam(business);
   const customer = await createCustomer();
@@ -91,7 +95,9 @@ test("deactivation hands a member's booking over and ends their access at once",
   await pressButton(ownerPage, 'Deactivate now');
   await pressButton(ownerPage, 'Yes, deactivate');
 
-  await expect(memberPage.getByText("You're no longer on the Northside Barbers team.")).toBeVisible();
+  await expect(
+    memberPage.getByText("You're no longer on the Northside Barbers team."),
+  ).toBeVisible();
   await expect(memberPage).toHaveURL(/\/discover/);
   await expect(ownerPage.getByRole('heading', { name: 'Deactivated' })).toBeVisible();
   expect((await customer.call('GET', `/bookings/${booking.id}`)).staff.name).toBe('Marco Bellini');

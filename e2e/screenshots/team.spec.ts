@@ -3,7 +3,8 @@ import { captureScreen } from '../support/captureScreen';
 import { inviteMember, joinTeam } from '../support/joinTeam';
 import { expect, pressButton, test } from '../support/test';
 
-const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen de la Santísima Trinidad Montgomery-Featherstonehaugh the Third';
+const LONG_NAME =
+  'Maximiliana Wolfeschlegelsteinhausen de la Santísima Trinidad Montgomery-Featherstonehaugh the Third';
 
 const signInAsOwner = () => signInAs({ target: 'marco@tenora.example' });
 
@@ -106,7 +107,12 @@ test('a new team with long names', async ({ openPhone }) => {
 });
 
 test('a member without permissions', async ({ openPhone }) => {
-  const business = await createBusiness({ name: LONG_NAME, category: 'spa', lat: 42.65, lng: -73.75 });
+  const business = await createBusiness({
+    name: LONG_NAME,
+    category: 'spa',
+    lat: 42.65,
+    lng: -73.75,
+  });
   const page = await openPhone({ user: await joinTeam(business), path: '/business/more' });
   await expect(page.getByText('Leave team')).toBeVisible();
   await captureScreen(page, 'team/more-member');
@@ -117,7 +123,10 @@ test('a member without permissions', async ({ openPhone }) => {
 });
 
 test('joining and deleting', async ({ openPhone }) => {
-  const page = await openPhone({ user: await signInAs({ target: 'sam@tenora.example' }), path: '/profile' });
+  const page = await openPhone({
+    user: await signInAs({ target: 'sam@tenora.example' }),
+    path: '/profile',
+  });
   await expect(page.getByText('Reminders')).toBeVisible();
   await captureScreen(page, 'team/profile');
 

@@ -1,11 +1,24 @@
 import { fireEvent } from '@testing-library/react-native';
 import { buildMembership, BUSINESS } from '@dev/in-memory-server/features/BusinessFeature';
-import { advanceTime, createBusinessApp, createCustomerApp, createSignedOutApp, enterText, launchApp, press, screen } from '@test/renderApp';
+import {
+  advanceTime,
+  createBusinessApp,
+  createCustomerApp,
+  createSignedOutApp,
+  enterText,
+  launchApp,
+  press,
+  screen,
+} from '@test/renderApp';
 
 describe('joining a team', () => {
   async function enterTeamCodeOnWelcome() {
     const app = createSignedOutApp();
-    app.server.setHandler('redeemInvite', ({ body: { code } }) => ({ code, isTeamInvite: true, businessName: BUSINESS.name }));
+    app.server.setHandler('redeemInvite', ({ body: { code } }) => ({
+      code,
+      isTeamInvite: true,
+      businessName: BUSINESS.name,
+    }));
     await launchApp(app, '/welcome');
     await enterText('Invite code', 'TEAM2345');
     await press('Continue');
@@ -15,7 +28,9 @@ describe('joining a team', () => {
   it('names the team before sign-in', async () => {
     await enterTeamCodeOnWelcome();
 
-    expect(await screen.findByText(/This is a team invite from Northside Barbers/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/This is a team invite from Northside Barbers/),
+    ).toBeOnTheScreen();
   });
 
   it('opens the agenda for a customer who signs in with a team code', async () => {
@@ -66,7 +81,9 @@ describe('the reminders switch', () => {
     fireEvent(remindersSwitch, 'valueChange', false);
     await advanceTime(100);
 
-    expect(screen.getByRole('switch', { name: 'Reminders', checked: expectedValue })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('switch', { name: 'Reminders', checked: expectedValue }),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -90,7 +107,9 @@ describe('deleting the account', () => {
 
     await launchApp(app, '/delete-account');
 
-    expect(await screen.findByText(/^Northside Barbers will close.*3 upcoming bookings/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^Northside Barbers will close.*3 upcoming bookings/),
+    ).toBeOnTheScreen();
     expect(screen.getByText(/^Willow Spa will close/)).toBeOnTheScreen();
   });
 

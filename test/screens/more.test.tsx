@@ -3,10 +3,22 @@ import { router } from 'expo-router';
 import type { Membership, Permission } from '@/api/generated';
 import { buildMembership } from '@dev/in-memory-server/features/BusinessFeature';
 import { buildNotification } from '@dev/in-memory-server/features/NotificationsFeature';
-import { advanceTime, createBusinessApp, createCustomerApp, launchApp, press, screen, type TestApp } from '@test/renderApp';
+import {
+  advanceTime,
+  createBusinessApp,
+  createCustomerApp,
+  launchApp,
+  press,
+  screen,
+  type TestApp,
+} from '@test/renderApp';
 
 const TILE_NAME = /^(Notifications|Team|Invites|Services|Details|Photos|Hours|Time off|Closures)$/;
-const SPA_MEMBERSHIP = { ...buildMembership([]), businessId: 'business-spa', businessName: 'Willow Spa' };
+const SPA_MEMBERSHIP = {
+  ...buildMembership([]),
+  businessId: 'business-spa',
+  businessName: 'Willow Spa',
+};
 
 async function changeMemberships({ server }: TestApp, memberships: Membership[]) {
   server.records.account.updateUser({ memberships });
@@ -22,8 +34,24 @@ function createTwoBusinessApp() {
 
 describe('the menu', () => {
   it.each<[Permission[] | undefined, string[]]>([
-    [undefined, ['Notifications', 'Team', 'Invites', 'Services', 'Details', 'Photos', 'Hours', 'Time off', 'Closures']],
-    [['team', 'agenda'], ['Notifications', 'Team', 'Invites', 'Time off']],
+    [
+      undefined,
+      [
+        'Notifications',
+        'Team',
+        'Invites',
+        'Services',
+        'Details',
+        'Photos',
+        'Hours',
+        'Time off',
+        'Closures',
+      ],
+    ],
+    [
+      ['team', 'agenda'],
+      ['Notifications', 'Team', 'Invites', 'Time off'],
+    ],
     [[], ['Notifications', 'Invites']],
   ])('shows the tiles for permissions %j', async (permissions, expectedLabels) => {
     await launchApp(createBusinessApp(permissions), '/business/more');
@@ -40,7 +68,9 @@ describe('the menu', () => {
     await press('Create a code');
     await press('Share SHXP-2345');
 
-    expect(app.device.sharedMessages).toEqual([expect.stringMatching(/^Northside Barbers.*SHXP-2345/)]);
+    expect(app.device.sharedMessages).toEqual([
+      expect.stringMatching(/^Northside Barbers.*SHXP-2345/),
+    ]);
   });
 
   it('counts the used codes', async () => {
@@ -161,7 +191,9 @@ describe('notifications', () => {
 
   it('marks all as read', async () => {
     const app = createBusinessApp();
-    app.server.records.notifications.businessInbox = ['first', 'second'].map((id) => buildNotification({ id }));
+    app.server.records.notifications.businessInbox = ['first', 'second'].map((id) =>
+      buildNotification({ id }),
+    );
     await launchApp(app, '/business/notifications');
 
     await press('Mark all as read');

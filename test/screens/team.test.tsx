@@ -3,7 +3,14 @@ import type { Permission, TeamMember } from '@/api/generated';
 import { buildBooking } from '@dev/in-memory-server/features/BookingsFeature';
 import { TEAM_INVITE } from '@dev/in-memory-server/features/TeamFeature';
 import { ProblemResponse } from '@dev/in-memory-server/operations';
-import { advanceTime, createBusinessApp, enterText, launchApp, press, screen } from '@test/renderApp';
+import {
+  advanceTime,
+  createBusinessApp,
+  enterText,
+  launchApp,
+  press,
+  screen,
+} from '@test/renderApp';
 
 const DANA_URL = '/business/team/staff-dana';
 const WITHOUT_APP = { hasApp: false, canInvite: true };
@@ -48,7 +55,9 @@ describe('the team list', () => {
     await press('Move Dana up');
     await press('Save order');
 
-    expect(app.server.listRequests('orderTeam')).toMatchObject([{ body: { staffIds: ['staff-dana', 'staff-marco'] } }]);
+    expect(app.server.listRequests('orderTeam')).toMatchObject([
+      { body: { staffIds: ['staff-dana', 'staff-marco'] } },
+    ]);
   });
 });
 
@@ -94,11 +103,16 @@ describe('a team code', () => {
     await press('Invite to the app');
     await press('Share TEAM-2345');
 
-    expect(app.device.sharedMessages).toEqual([expect.stringMatching(/Northside Barbers team.*TEAM-2345/)]);
+    expect(app.device.sharedMessages).toEqual([
+      expect.stringMatching(/Northside Barbers team.*TEAM-2345/),
+    ]);
   });
 
   it('is replaced after a confirmation', async () => {
-    await launchApp(createTeamApp({ ...WITHOUT_APP, pendingInvite: { ...TEAM_INVITE, code: 'PAST2345' } }), DANA_URL);
+    await launchApp(
+      createTeamApp({ ...WITHOUT_APP, pendingInvite: { ...TEAM_INVITE, code: 'PAST2345' } }),
+      DANA_URL,
+    );
 
     await press('New code');
     await press('Make a new code');
@@ -153,7 +167,9 @@ describe('editing a member', () => {
 
     const switches = await screen.findAllByRole('switch');
 
-    const lockedLabels = switches.filter(({ props }) => props.disabled || props.enabled === false).map(({ props }) => props['aria-label']);
+    const lockedLabels = switches
+      .filter(({ props }) => props.disabled || props.enabled === false)
+      .map(({ props }) => props['aria-label']);
     expect(lockedLabels).toEqual(['Agenda', 'Clients', 'Sales']);
   });
 
@@ -190,7 +206,9 @@ describe("a member's schedule", () => {
     await setSwitch('Monday', false);
     await press('Save');
 
-    expect(app.server.records.team.schedule.hours).toEqual([{ weekday: 2, open: '09:00', close: '18:00' }]);
+    expect(app.server.records.team.schedule.hours).toEqual([
+      { weekday: 2, open: '09:00', close: '18:00' },
+    ]);
   });
 
   it('shows the chosen services after saving', async () => {
@@ -220,7 +238,9 @@ describe('deactivation', () => {
   async function openWalkthrough(editorPermissions?: Permission[]) {
     const app = createTeamApp({ upcomingBookingCount: 2 }, editorPermissions);
     const { bookings } = app.server.records;
-    bookings.bookings = ['booking-1', 'booking-2'].map((id) => buildBooking({ id, staffId: 'staff-dana' }));
+    bookings.bookings = ['booking-1', 'booking-2'].map((id) =>
+      buildBooking({ id, staffId: 'staff-dana' }),
+    );
     await launchApp(app, DANA_URL);
     await press('Deactivate');
     return app;
@@ -267,6 +287,19 @@ describe('deactivation', () => {
     await press('Yes, cancel them');
 
     expect(await screen.findByText('No connection, try again')).toBeOnTheScreen();
+    expect(server.listRequests('cancelBooking')).toHaveLength(1);
+  });
+
+  it('stops cancelling when the sheet is closed', async () => {
+    const { server } = await openWalkthrough();
+    const releaseResponses = server.delayResponses('cancelBooking');
+    await press('Cancel all');
+    await press('Yes, cancel them');
+
+    await press('Keep them');
+    releaseResponses();
+    await advanceTime(100);
+
     expect(server.listRequests('cancelBooking')).toHaveLength(1);
   });
 

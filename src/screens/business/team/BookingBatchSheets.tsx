@@ -5,7 +5,6 @@ import {
   useCancelBookingMutation,
   useMoveBookingMutation,
 } from '@/api/generated';
-import { Avatar } from '@/components/shared/Avatar';
 import { Button } from '@/components/shared/Button';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { ListItem } from '@/components/shared/ListItem';
@@ -16,6 +15,7 @@ import { Text } from '@/design-system';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useToast } from '@/hooks/useToast';
 import { formatCount } from '@/utils/text';
+import { MemberAvatar } from './MemberAvatar';
 import { useBookingBatch } from './useBookingBatch';
 
 interface BatchSheetProps {
@@ -26,8 +26,9 @@ interface BatchSheetProps {
 export function MoveBookingsSheet({
   bookings,
   colleagues,
+  team,
   onClose,
-}: BatchSheetProps & { colleagues: TeamMember[] }): ReactElement {
+}: BatchSheetProps & Record<'colleagues' | 'team', TeamMember[]>): ReactElement {
   const toast = useToast();
   const [moveBooking] = useMoveBookingMutation();
   const { isRunning, error, runBatch } = useBookingBatch();
@@ -76,7 +77,7 @@ export function MoveBookingsSheet({
             key={option.id}
             role="radio"
             title={option.displayName}
-            leading={<Avatar name={option.displayName} photoUrl={option.photoUrl} />}
+            leading={<MemberAvatar member={option} team={team} />}
             isChecked={option.id === colleague?.id}
             onPress={() => setColleague(option)}
           />

@@ -90,7 +90,12 @@ function DeactivationSteps({ member, team }: LoadedMember): ReactElement {
         }
       />
       {openSheet === 'move' && (
-        <MoveBookingsSheet bookings={bookings} colleagues={colleagues} onClose={closeSheet} />
+        <MoveBookingsSheet
+          bookings={bookings}
+          colleagues={colleagues}
+          team={team}
+          onClose={closeSheet}
+        />
       )}
       {openSheet === 'cancel' && <CancelBookingsSheet bookings={bookings} onClose={closeSheet} />}
       {openSheet === 'deactivate' && <DeactivationSheet member={member} onClose={closeSheet} />}

@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import type { TeamMember } from '@/api/generated';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { Screen } from '@/components/navigation/Screen';
-import { Avatar } from '@/components/shared/Avatar';
 import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
 import { ErrorNotice, Notice } from '@/components/shared/Notice';
@@ -13,6 +11,7 @@ import { Column, Row, Text } from '@/design-system';
 import { formatCount } from '@/utils/text';
 import { AppInviteSection } from './AppInviteSection';
 import { DeactivationSheet } from './DeactivationSheet';
+import { MemberAvatar } from './MemberAvatar';
 import { type LoadedMember, MemberLoader } from './MemberLoader';
 import { PermissionsSection } from './PermissionsSection';
 import { ReactivationView } from './ReactivationView';
@@ -21,21 +20,10 @@ import { ScheduleSection } from './ScheduleSection';
 import { getAppStatus } from './teamText';
 import { useMemberDraft } from './useMemberDraft';
 
-function MemberHeader({
-  member,
-  colorIndex,
-}: {
-  member: TeamMember;
-  colorIndex: number;
-}): ReactElement {
+function MemberHeader({ member, team }: Pick<LoadedMember, 'member' | 'team'>): ReactElement {
   return (
     <Row gap="lg">
-      <Avatar
-        name={member.displayName}
-        photoUrl={member.photoUrl}
-        size={72}
-        colorIndex={colorIndex}
-      />
+      <MemberAvatar member={member} team={team} size={72} />
       <Column flex={1} gap="sm">
         <Text role="heading" variant="title" numberOfLines={3}>
           {member.displayName}
@@ -74,6 +62,7 @@ function MemberDetail({ member, team, teamQuery }: LoadedMember): ReactElement {
 
   return (
     <Screen
+      title="Team member"
       actions={
         member.canEdit && (
           <IconButton
@@ -88,7 +77,7 @@ function MemberDetail({ member, team, teamQuery }: LoadedMember): ReactElement {
       onRefresh={teamQuery.refetch}
     >
       <OfflineNotice query={teamQuery} />
-      <MemberHeader member={member} colorIndex={team.indexOf(member)} />
+      <MemberHeader member={member} team={team} />
       {!member.canEdit && (
         <Notice
           tone="neutral"

@@ -30,7 +30,7 @@ export function PermissionsSection({
       title="Permissions"
       description={
         member.hasApp
-          ? 'Every member sees the agenda. Choose what else they can do.'
+          ? `What ${member.displayName} can do besides seeing the agenda.`
           : 'These apply once they join with the app.'
       }
     >

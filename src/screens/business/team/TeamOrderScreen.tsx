@@ -4,7 +4,6 @@ import { type TeamMember, useListTeamQuery, useOrderTeamMutation } from '@/api/g
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { goBack } from '@/components/navigation/goBack';
 import { Screen } from '@/components/navigation/Screen';
-import { Avatar } from '@/components/shared/Avatar';
 import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
 import { ListItem } from '@/components/shared/ListItem';
@@ -13,6 +12,7 @@ import { PanelList } from '@/components/shared/Panel';
 import { QueryView } from '@/components/shared/QueryView';
 import { Row, Text } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
+import { MemberAvatar } from './MemberAvatar';
 
 export function TeamOrderScreen(): ReactElement {
   const { businessId } = useMembership();
@@ -61,9 +61,7 @@ export function TeamOrderScreen(): ReactElement {
               <ListItem
                 key={member.id}
                 title={member.displayName}
-                leading={
-                  <Avatar name={member.displayName} photoUrl={member.photoUrl} colorIndex={index} />
-                }
+                leading={<MemberAvatar member={member} team={savedOrder} />}
                 trailing={
                   <Row gap="xs">
                     <IconButton

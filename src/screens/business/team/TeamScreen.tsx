@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { type TeamMember, useListTeamQuery } from '@/api/generated';
 import { Screen } from '@/components/navigation/Screen';
-import { Avatar } from '@/components/shared/Avatar';
 import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
 import { ListItem } from '@/components/shared/ListItem';
@@ -14,19 +13,18 @@ import { Section } from '@/components/shared/Section';
 import { useMembership } from '@/hooks/useAccount';
 import { useQueryContent } from '@/hooks/useQueryContent';
 import { formatCount } from '@/utils/text';
+import { MemberAvatar } from './MemberAvatar';
 import { describeMember, getAppStatus } from './teamText';
 
-function MemberList({ members }: { members: TeamMember[] }): ReactElement {
+function MemberList({ members, team }: Record<'members' | 'team', TeamMember[]>): ReactElement {
   return (
     <PanelList>
-      {members.map((member, index) => (
+      {members.map((member) => (
         <ListItem
           key={member.id}
           title={member.displayName}
           subtitle={describeMember(member)}
-          leading={
-            <Avatar name={member.displayName} photoUrl={member.photoUrl} colorIndex={index} />
-          }
+          leading={<MemberAvatar member={member} team={team} />}
           trailing={<Pill {...getAppStatus(member)} />}
           onPress={() => router.push(`/business/team/${member.id}`)}
         />
@@ -69,7 +67,7 @@ export function TeamScreen(): ReactElement {
       <QueryView query={teamQuery}>
         {({ items }) => (
           <>
-            <MemberList members={activeMembers} />
+            <MemberList members={activeMembers} team={items} />
             {items.length === 1 && (
               <MessageView
                 icon="account-group-outline"
@@ -79,7 +77,7 @@ export function TeamScreen(): ReactElement {
             )}
             {inactiveMembers.length > 0 && (
               <Section title="Deactivated" description="Their past bookings and sales are kept.">
-                <MemberList members={inactiveMembers} />
+                <MemberList members={inactiveMembers} team={items} />
               </Section>
             )}
           </>

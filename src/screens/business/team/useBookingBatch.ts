@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type ErrorCode, hasErrorCode } from '@/api/apiError';
 import type { Booking } from '@/api/generated';
 
@@ -16,12 +16,20 @@ type ChangeBooking = (booking: Booking) => Promise<{ error?: unknown }>;
 interface BookingBatch {
   isRunning: boolean;
   error: unknown;
-  /** Resolves to the number of changed bookings, or to undefined when `error` stopped the batch. */
+  /** Resolves to the number of changed bookings, or to undefined when the batch was stopped. */
   runBatch: (bookings: Booking[], changeBooking: ChangeBooking) => Promise<number | undefined>;
 }
 
+/** Changes bookings one at a time. `error`, or closing the calling sheet, stops the batch. */
 export function useBookingBatch(): BookingBatch {
   const [state, setState] = useState<{ isRunning: boolean; error?: unknown }>({ isRunning: false });
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   async function runBatch(
     bookings: Booking[],
@@ -31,6 +39,7 @@ export function useBookingBatch(): BookingBatch {
     let changedCount = 0;
     for (const booking of bookings) {
       const { error } = await changeBooking(booking);
+      if (!isMounted.current) return undefined;
       if (error && !hasErrorCode(error, ...SKIPPED_CODES)) {
         setState({ isRunning: false, error });
         return undefined;

@@ -3,6 +3,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useCreateClosureMutation, useCreateTimeOffMutation } from '@/api/generated';
+import { AffectedBookingsView } from '@/components/bookings/AffectedBookingsView';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { FormTextField } from '@/components/form/TextField';
 import { goBack } from '@/components/navigation/goBack';
@@ -14,10 +15,11 @@ import { useHasPermission, useMembership } from '@/hooks/useAccount';
 import { useToast } from '@/hooks/useToast';
 import { getToday, parseLocalDate, parseTimeOfDay } from '@/utils/dates';
 import { createId } from '@/utils/ids';
+import { formatCount } from '@/utils/text';
 import { MemberField } from '../agenda/MemberField';
-import { AffectedBookingsView } from './AffectedBookingsView';
 import { PeriodFields } from './PeriodFields';
 import { createPeriod, timeOffFormSchema, type TimeOffValues, toRequestBody } from './timeOffForm';
+import { formatTimeOffPeriod } from './timeOffText';
 
 const TEXTS = {
   timeOff: {
@@ -66,7 +68,16 @@ function TimeOffForm({ kind }: { kind: keyof typeof TEXTS }): ReactElement {
     if (data?.affectedBookings.length === 0) showSuccess(savedTitle);
   }
 
-  if (result && !isFinished) return <AffectedBookingsView title={savedTitle} result={result} />;
+  if (result && !isFinished) {
+    return (
+      <AffectedBookingsView
+        title={savedTitle}
+        subtitle={formatTimeOffPeriod(result)}
+        summary={`${formatCount(result.affectedBookings.length, 'booking was', 'bookings were')} already made for this time.`}
+        bookings={result.affectedBookings}
+      />
+    );
+  }
   return (
     <Screen
       title={title}
