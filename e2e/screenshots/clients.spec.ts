@@ -30,7 +30,7 @@ test('a contact with a long name', async ({ openPhone }) => {
   const contact = { id: randomUUID(), name: LONG_NAME, phone: '+12125550142' };
   await owner.call('POST', `/businesses/${id}/contacts`, contact);
   const page = await openPhone({ user: owner, path: `/business/clients/${contact.id}` });
-  await expect(page.getByText('+1 212 555 0142')).toBeVisible();
+  await expect(page.getByText('+1 (212) 555-0142')).toBeVisible();
   await captureScreen(page, 'clients/contact');
 
   await pressButton(page, 'Edit contact');
@@ -62,7 +62,7 @@ test('importing 20,000 rows', async ({ openPhone }) => {
     'Leo Park,212 555 0142,',
     'L. Park,(212) 555-0142,',
     ',718 555 0199,',
-    'Ivy Chen,ask Dana,',
+    'Ivy Chen,555-01,',
     `${LONG_NAME},2.13E+09,`,
     ...Array.from({ length: 19_995 }, (_, index) => `Client ${index},,`),
   ];

@@ -112,7 +112,7 @@ describe('Client detail', () => {
       contactNotes: 'Sentinel general note',
     });
     await openClient(app);
-    await screen.findByText('+1 212 555 0142');
+    await screen.findByText('+1 (212) 555-0142');
     await screen.findByText('Sentinel general note');
 
     await advanceTime(1000);
@@ -145,9 +145,8 @@ describe('Notes', () => {
 
     await press('Save note');
 
-    expect(
-      await screen.findByRole('button', { name: /Allergic to latex.*Marco · Jan 4/ }),
-    ).toBeOnTheScreen();
+    const note = await screen.findByRole('button', { name: /Allergic to latex/ });
+    expect(note).toHaveTextContent(/Marco · Jan 4/);
   });
 
   it('stores one note, with the latest text, when a response was lost', async () => {
@@ -236,6 +235,7 @@ describe('Contacts', () => {
 
     await press('Delete contact');
     await press('Delete');
+    await screen.findByText('No connection, try again');
     await press('Delete');
 
     expect(await screen.findByText('No clients yet')).toBeOnTheScreen();

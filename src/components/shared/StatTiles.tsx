@@ -27,4 +27,4 @@ export function StatTiles({ stats }: { stats: Stat[] }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, minWidth: '26%' } });
+const styles = StyleSheet.create({ tile: { flexGrow: 1, minWidth: '28%' } });

@@ -31,7 +31,7 @@ export function ClientOverview({ client }: { client: ClientDetail }): ReactEleme
       <Row gap="lg">
         <Avatar name={name} photoUrl={photoUrl} size={AVATAR_SIZE} />
         <Column flex={1} gap="xxs">
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="title" numberOfLines={3}>
             {name}
           </Text>
           <Text variant="label" color="textSecondary">

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { hasErrorCode } from '@/api/apiError';
 import {
   useDeleteClientNoteMutation,
   useListClientNotesPagesInfiniteQuery,
@@ -14,7 +15,7 @@ import { QueryView } from '@/components/shared/QueryView';
 import { Skeleton } from '@/components/shared/Skeleton';
 import { useMembership } from '@/hooks/useAccount';
 import { GENERAL_NOTE_ID } from './ClientNotes';
-import { NoteEditor } from './NoteEditor';
+import { type MutationResult, NoteEditor } from './NoteEditor';
 
 export function EditNoteScreen(): ReactElement {
   const { businessId } = useMembership();
@@ -27,28 +28,33 @@ export function EditNoteScreen(): ReactElement {
   const [deleteNote] = useDeleteClientNoteMutation();
   const [setContactNotes] = useSetContactNotesMutation();
 
-  const generalText = notesQuery.currentData?.pages[0]?.contactNotes;
-  if (noteId === GENERAL_NOTE_ID && generalText) {
-    const saveText = (text: string): Promise<{ error?: unknown }> =>
-      setContactNotes({ businessId, contactId: clientId, body: { text } });
-    return (
-      <NoteEditor
-        title="General notes"
-        initialText={generalText}
-        onSave={saveText}
-        onDelete={() => saveText('')}
-      />
-    );
+  const isGeneralNote = noteId === GENERAL_NOTE_ID;
+  const storedText = isGeneralNote
+    ? notesQuery.currentData?.pages[0]?.contactNotes
+    : getListItems(notesQuery.currentData).find(({ id }) => id === noteId)?.text;
+  // Kept once loaded: a refetch after a deletion must not unmount the editor before it goes back.
+  const [initialText, setInitialText] = useState(storedText);
+  if (storedText && !initialText) setInitialText(storedText);
+
+  function saveNote(text: string): MutationResult {
+    return isGeneralNote
+      ? setContactNotes({ businessId, contactId: clientId, body: { text } })
+      : updateNote({ businessId, noteId, body: { text } });
   }
 
-  const note = getListItems(notesQuery.currentData).find(({ id }) => id === noteId);
-  if (note) {
+  async function removeNote(): MutationResult {
+    const result = await (isGeneralNote ? saveNote('') : deleteNote({ businessId, noteId }));
+    // `not_found` follows an attempt that succeeded but whose response was lost.
+    return hasErrorCode(result.error, 'not_found') ? {} : result;
+  }
+
+  if (initialText) {
     return (
       <NoteEditor
-        title="Edit note"
-        initialText={note.text}
-        onSave={(text) => updateNote({ businessId, noteId, body: { text } })}
-        onDelete={() => deleteNote({ businessId, noteId })}
+        title={isGeneralNote ? 'General notes' : 'Edit note'}
+        initialText={initialText}
+        onSave={saveNote}
+        onDelete={removeNote}
       />
     );
   }

@@ -4,7 +4,7 @@ import { hasErrorCode } from '@/api/apiError';
 import { useCreateClientNoteMutation, useUpdateClientNoteMutation } from '@/api/generated';
 import { useMembership } from '@/hooks/useAccount';
 import { createId } from '@/utils/ids';
-import { NoteEditor } from './NoteEditor';
+import { type MutationResult, NoteEditor } from './NoteEditor';
 
 export function NewNoteScreen(): ReactElement {
   const { businessId } = useMembership();
@@ -13,7 +13,7 @@ export function NewNoteScreen(): ReactElement {
   const [createNote] = useCreateClientNoteMutation();
   const [updateNote] = useUpdateClientNoteMutation();
 
-  async function saveNote(text: string): Promise<{ error?: unknown }> {
+  async function saveNote(text: string): MutationResult {
     const result = await createNote({ businessId, clientId, body: { id, text } });
     // An attempt whose response was lost has stored the note, and the text has changed since.
     if (hasErrorCode(result.error, 'id_conflict'))

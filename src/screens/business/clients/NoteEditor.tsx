@@ -18,7 +18,7 @@ const formSchema = z.object({
   text: createTextSchema(LIMITS.noteLength).min(1, 'Write your note first.'),
 });
 
-type MutationResult = Promise<{ error?: unknown }>;
+export type MutationResult = Promise<{ error?: unknown }>;
 
 interface NoteEditorProps {
   title: string;

@@ -105,7 +105,7 @@ const useStyles = createStyles(({ colors }) => ({
   header: { paddingBottom: spacing.lg },
   tab: {
     flexGrow: 1,
-    minWidth: '26%',
+    minWidth: '28%',
     gap: spacing.xxs,
     padding: spacing.md,
     borderRadius: radius.lg,
