@@ -110,7 +110,7 @@ describe('amount', () => {
 
     await pressKeys('5', '00');
 
-    expect(screen.getByText("Services didn't load")).toBeOnTheScreen();
+    expect(await screen.findByText("Services didn't load")).toBeOnTheScreen();
     expect(screen.getByText('$5.00')).toBeOnTheScreen();
   });
 });
@@ -236,6 +236,7 @@ describe('attempts', () => {
     app.server.loseNextResponse('createCharge');
     await pressKeys('5', '00');
     await press('Show QR code');
+    await screen.findByText('No connection, try again');
     return app;
   }
 

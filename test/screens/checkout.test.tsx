@@ -1,0 +1,95 @@
+import type { Booking } from '@/api/generated';
+import { buildBooking } from '@dev/in-memory-server/features/BookingsFeature';
+import { CUT } from '@dev/in-memory-server/features/BusinessFeature';
+import { createBusinessApp, launchApp, press, screen, type TestApp } from '@test/renderApp';
+
+const BOOKING_ID = buildBooking().id;
+const SAM = { id: 'customer-sam', name: 'Sam Ortiz', photoUrl: null };
+
+/** Sam booked the $28 cut while it cost $25, and holds a $10 reward. */
+async function openCheckout(detailOverrides: Partial<NonNullable<Booking['details']>> = {}) {
+  const app = createBusinessApp();
+  const details = {
+    client: { ...SAM, kind: 'customer' as const },
+    charge: null,
+    canCharge: true,
+    settableStatuses: [],
+    ...detailOverrides,
+  };
+  app.server.records.charge.rewards = [{ id: 'reward-1', capCents: 1000, customer: SAM }];
+  app.server.setHandler('getBooking', () =>
+    buildBooking({
+      services: [{ ...CUT, priceCents: 2500 }],
+      totalCents: 2500,
+      customerId: details.client.kind === 'customer' ? details.client.id : null,
+      details,
+    }),
+  );
+  await launchApp(app, `/business/checkout?bookingId=${BOOKING_ID}`);
+  return app;
+}
+
+function getSentCharge({ server }: TestApp) {
+  return server.listRequests('createCharge')[0]?.body;
+}
+
+it('charges the booked services at their booked prices', async () => {
+  const app = await openCheckout();
+
+  await press('Show QR code');
+
+  expect(await screen.findByLabelText('Payment QR code')).toBeOnTheScreen();
+  expect(getSentCharge(app)).toMatchObject({
+    bookingId: BOOKING_ID,
+    serviceIds: ['service-cut'],
+    subtotalCents: 2500,
+  });
+});
+
+it('adds a service that was not booked', async () => {
+  await openCheckout();
+
+  await press('Beard trim', 'checkbox');
+
+  expect(screen.getByText('$39.00')).toBeOnTheScreen();
+});
+
+it("offers the customer's reward without selecting it", async () => {
+  const app = await openCheckout();
+  await screen.findByRole('button', { name: /Redeem their Treat/ });
+
+  await press('Show QR code');
+
+  expect(getSentCharge(app)).not.toHaveProperty('rewardId');
+});
+
+it('redeems the offered reward', async () => {
+  const app = await openCheckout();
+
+  await press(/Redeem their Treat/);
+  await press('Show QR code');
+
+  expect(getSentCharge(app)).toMatchObject({ rewardId: 'reward-1' });
+});
+
+it("records a contact's booking as paid at once", async () => {
+  await openCheckout({
+    client: { id: 'contact-ivy', name: 'Ivy Chen', photoUrl: null, kind: 'contact' },
+  });
+
+  await press('Record sale');
+
+  expect(await screen.findByRole('heading', { name: 'Paid' })).toBeOnTheScreen();
+});
+
+it('says that a paid booking needs no charge', async () => {
+  await openCheckout({ canCharge: false, charge: { id: 'charge-1', status: 'paid' } });
+
+  expect(await screen.findByText('Already paid')).toBeOnTheScreen();
+});
+
+it('explains why a cancelled booking cannot be charged', async () => {
+  await openCheckout({ canCharge: false });
+
+  expect(await screen.findByText(/cancelled or no-show booking/)).toBeOnTheScreen();
+});
