@@ -38,6 +38,22 @@ describe('amount', () => {
     expect(listSentCharges(app)).toMatchObject([{ subtotalCents: 4200, serviceIds: [] }]);
   });
 
+  it('re-renders no control on a key press', async () => {
+    await openCharge();
+    await screen.findByRole('checkbox', { name: 'Classic cut' });
+    await advanceTime(100);
+    const controls = [
+      screen.getByRole('checkbox', { name: 'Classic cut' }),
+      ...['7', 'Show QR code', /Redeem a Treat/].map((name) => screen.getByRole('button', { name })),
+    ];
+    const propsBefore = controls.map(({ props }) => props);
+
+    await pressKeys('4');
+
+    expect(screen.getByText('$0.04')).toBeOnTheScreen();
+    expect(controls.map(({ props }) => propsBefore.includes(props))).not.toContain(false);
+  });
+
   it('sums the selected services', async () => {
     await openCharge();
 
@@ -249,6 +265,14 @@ describe('attempts', () => {
 
     expect(await screen.findByText('No connection, try again')).toBeOnTheScreen();
     expect(screen.getByText('$28.00')).toBeOnTheScreen();
+  });
+
+  it('removes the error at the next edit', async () => {
+    await loseFirstAttempt();
+
+    await press('Delete');
+
+    expect(screen.queryByText('No connection, try again')).toBeNull();
   });
 
   it('creates one charge when a lost response is retried', async () => {

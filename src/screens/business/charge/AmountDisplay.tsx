@@ -6,6 +6,8 @@ import { formatCents } from '@/utils/money';
 import type { ChargeDraftForm } from './chargeDraft';
 
 const DENSE_AMOUNT_STYLE = { fontSize: 36, lineHeight: 42, letterSpacing: -1 };
+/** Leaves room for the error within the same height, so that the keypad does not move. */
+const DENSE_INVALID_AMOUNT_STYLE = { fontSize: 22, lineHeight: 24, letterSpacing: -0.4 };
 
 export function AmountDisplay({
   form: { control },
@@ -25,7 +27,7 @@ export function AmountDisplay({
         color={cents === 0 ? 'textSecondary' : 'text'}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={isDense && DENSE_AMOUNT_STYLE}
+        style={isDense && (errorMessage ? DENSE_INVALID_AMOUNT_STYLE : DENSE_AMOUNT_STYLE)}
       >
         {amountText}
       </Text>

@@ -33,7 +33,7 @@ export function ChargeResultLayout({
   useAnnouncement(`${title}. ${message}`);
   return (
     <Screen leadingButton="close" footer={footer}>
-      <Column align="center" gap="lg">
+      <Column align="center" justify="center" gap="lg" style={{ flexGrow: 1 }}>
         <TintedIcon name={icon} tone={tone} size="large" />
         <Column gap="xs">
           <Text role="heading" variant="display" align="center">

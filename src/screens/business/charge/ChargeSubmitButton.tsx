@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { Charge } from '@/api/generated';
 import { Button } from '@/components/shared/Button';
@@ -24,9 +24,15 @@ export function ChargeSubmitButton({
   onCreated,
 }: ChargeSubmitButtonProps): ReactElement {
   const payer = useWatch({ control: form.control, name: 'payer' });
-  const { createCharge, isCreating, error } = useChargeCreation();
+  const { createCharge, isCreating, error, clearError } = useChargeCreation();
   const [unconfirmedCents, setUnconfirmedCents] = useState<number>();
   const isPaidAtOnce = payer.kind === 'contact' || payer.kind === 'walkIn';
+
+  // An error describes the draft that was sent, so the next edit removes it.
+  useEffect(() => {
+    if (!error || isCreating) return;
+    return form.subscribe({ formState: { values: true }, callback: clearError });
+  }, [clearError, error, form, isCreating]);
 
   async function submitDraft(): Promise<void> {
     setUnconfirmedCents(undefined);

@@ -75,7 +75,7 @@ export function ExpiredChargeView({ charge, details }: ClosedChargeViewProps): R
   return (
     <ChargeResultLayout
       title="Code expired"
-      message="Nobody scanned it in time. Show a new one, or record the sale if they already paid."
+      message="Show a new one, or record the sale if they have already paid."
       icon="timer-sand-complete"
       tone="accent"
       charge={charge}

@@ -21,7 +21,7 @@ export interface ChargeOption {
   /** Replaces `title` when the options share one row. */
   shortTitle: string;
   subtitle?: string;
-  /** Highlights the option. */
+  /** Highlights an option that is applied to the charge. */
   tint?: 'rewardTint' | 'accentTint';
   onPress: () => void;
   /** Present on an option that is applied to the charge. */

@@ -85,7 +85,6 @@ export function listCheckoutOptions(
     {
       icon: 'gift-outline',
       iconColor: 'rewardText',
-      tint: 'rewardTint',
       title: 'Redeem their Treat',
       shortTitle: isOnlyReward ? `Use ${formatPrice(reward.capCents)} Treat` : 'Use a Treat',
       subtitle: isOnlyReward

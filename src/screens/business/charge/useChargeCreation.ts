@@ -13,6 +13,7 @@ interface ChargeCreation {
   createCharge: (fields: ChargeFields) => Promise<Charge | undefined>;
   isCreating: boolean;
   error: unknown;
+  clearError: () => void;
 }
 
 /** Creates charges under an id that changes only once the server is known to hold it. */
@@ -43,5 +44,5 @@ export function useChargeCreation(): ChargeCreation {
     return result.data;
   }
 
-  return { createCharge, isCreating: isLoading, error };
+  return { createCharge, isCreating: isLoading, error, clearError: reset };
 }
