@@ -29,7 +29,10 @@ test('the charge form', async ({ openPhone }) => {
   await pressButton(page, /Redeem a Treat/);
   await expect(page.getByText(/Free service up to/).first()).toBeVisible();
   await captureScreen(page, 'charge/reward-picker');
-  await page.getByText(/Free service up to/).first().click();
+  await page
+    .getByText(/Free service up to/)
+    .first()
+    .click();
   await captureScreen(page, 'charge/form-reward');
 
   await pressButton(page, 'Remove the Treat');

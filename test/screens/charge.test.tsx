@@ -44,7 +44,9 @@ describe('amount', () => {
     await advanceTime(100);
     const controls = [
       screen.getByRole('checkbox', { name: 'Classic cut' }),
-      ...['7', 'Show QR code', /Redeem a Treat/].map((name) => screen.getByRole('button', { name })),
+      ...['7', 'Show QR code', /Redeem a Treat/].map((name) =>
+        screen.getByRole('button', { name }),
+      ),
     ];
     const propsBefore = controls.map(({ props }) => props);
 
