@@ -27,13 +27,13 @@ export async function bookContact(
   });
 }
 
-function getColumnBackground(page: Page, staffId: string) {
-  return page.getByTestId(`free-time:${staffId}:2027-01-14`);
+function getColumnBackground(page: Page, staffId: string, date = '2027-01-14') {
+  return page.getByTestId(`free-time:${staffId}:${date}`);
 }
 
-/** Today's column of `staffId`. */
-export function getColumn(page: Page, staffId: string) {
-  return getColumnBackground(page, staffId).locator('..');
+/** `date` defaults to today. */
+export function getColumn(page: Page, staffId: string, date?: string) {
+  return getColumnBackground(page, staffId, date).locator('..');
 }
 
 export async function pressFreeTime(page: Page, staffId: string, time: string) {

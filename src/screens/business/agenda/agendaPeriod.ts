@@ -48,7 +48,7 @@ export function listStripDays(
   selectedDate: string,
   today: string,
   hours: HoursInterval[] | undefined,
-  closures: TimeOff[],
+  closures: Pick<TimeOff, 'isAllDay' | 'startDate' | 'endDate'>[],
 ): StripDay[] {
   const dayOffset = toWallClock(selectedDate).diff(toWallClock(today), 'day');
   const isNearToday = -STRIP_PAST_DAY_COUNT <= dayOffset && dayOffset <= STRIP_FUTURE_DAY_COUNT;

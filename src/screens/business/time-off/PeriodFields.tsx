@@ -6,7 +6,7 @@ import { Panel } from '@/components/shared/Panel';
 import { useDevice } from '@/config/dependencies';
 import { Column, Row } from '@/design-system';
 import { formatTimeOfDay, formatWeekdayDate } from '@/utils/dates';
-import { movePeriodStart, type PeriodValues } from './timeOffForm';
+import { movePeriodStart, type PeriodValues, setAllDay } from './timeOffForm';
 
 const FIELDS = {
   startDate: { label: 'First day', mode: 'date' },
@@ -52,7 +52,7 @@ export function PeriodFields({ period, errorMessage, onChange }: PeriodFieldsPro
         <SwitchItem
           title="All day"
           value={period.isAllDay}
-          onChange={(isAllDay) => onChange({ ...period, isAllDay })}
+          onChange={(isAllDay) => onChange(setAllDay(period, isAllDay))}
         />
       </Panel>
       <Row gap="sm" align="flex-start">

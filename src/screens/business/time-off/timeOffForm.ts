@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { type CreateClosureApiArg, LIMITS } from '@/api/generated';
 import { LOCAL_DATE_FORMAT, toWallClock } from '@/utils/dates';
 import { createTextSchema } from '@/utils/formSchemas';
+import { MINUTES_PER_DAY } from '../agenda/gridLayout';
 
 const DEFAULT_START_TIME = '12:00';
 const DEFAULT_MINUTES = 60;
@@ -36,6 +37,10 @@ function getEnd(
   return { endDate: end.format(LOCAL_DATE_FORMAT), endTime: end.format('HH:mm') };
 }
 
+function getMinutes({ startDate, startTime, endDate, endTime }: PeriodValues): number {
+  return toWallClock(`${endDate}T${endTime}`).diff(toWallClock(`${startDate}T${startTime}`), 'minute');
+}
+
 /** An hour from `time` or, without it, the whole of `date`. */
 export function createPeriod(date: string, time?: string): PeriodValues {
   const startTime = time ?? DEFAULT_START_TIME;
@@ -52,12 +57,14 @@ export function movePeriodStart(
   period: PeriodValues,
   start: Partial<Pick<PeriodValues, 'startDate' | 'startTime'>>,
 ): PeriodValues {
-  const minutes = toWallClock(`${period.endDate}T${period.endTime}`).diff(
-    toWallClock(`${period.startDate}T${period.startTime}`),
-    'minute',
-  );
   const { startDate, startTime } = { ...period, ...start };
-  return { ...period, startDate, startTime, ...getEnd(startDate, startTime, minutes) };
+  return { ...period, startDate, startTime, ...getEnd(startDate, startTime, getMinutes(period)) };
+}
+
+/** A period shorter than a day becomes one whole day, also when it runs past midnight. */
+export function setAllDay(period: PeriodValues, isAllDay: boolean): PeriodValues {
+  const isOvernight = period.endDate > period.startDate && getMinutes(period) < MINUTES_PER_DAY;
+  return isAllDay && isOvernight ? createPeriod(period.startDate) : { ...period, isAllDay };
 }
 
 export function toRequestBody(
