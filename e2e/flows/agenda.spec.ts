@@ -51,7 +51,7 @@ test('acceptance 12: a contact booked with a member without the app appears in t
   const page = await openPhone({ user: business.owner, path: '/business/agenda' });
   await openTab(page, 'More');
   await pressButton(page, /^Team/);
-  await pressButton(page, /^Add/);
+  await pressButton(page, 'Add team member');
   await page.getByRole('textbox').fill('Luis');
   await pressButton(page, 'Add to team');
   await page.waitForURL(/team\/[\da-f-]{36}/);
@@ -81,7 +81,9 @@ test("a moved booking appears in the other member's column, on a phone in anothe
 }) => {
   const business = await createBusiness();
   const { owner } = business;
-  const dana = await owner.call('POST', `/businesses/${business.id}/staff`, { displayName: 'Dana' });
+  const dana = await owner.call('POST', `/businesses/${business.id}/staff`, {
+    displayName: 'Dana',
+  });
   await bookContact(business, 'Ivy Chen', { start: '2027-01-14T11:00:00' });
   const page = await openPhone({ user: owner, path: '/business/agenda', timeZone: 'Asia/Tokyo' });
 
@@ -117,4 +119,21 @@ test("blocked time lists the booking it covers and removes customers' slots", as
   expect(slotStarts).not.toContain('2027-01-14T12:00:00-05:00');
   await pressButton(page, /Ben Cole/);
   await expect(page.getByText('Cancel booking')).toBeVisible();
+});
+
+test('an overnight agenda opens at the current time, and shows a booking on both of its days', async ({
+  openPhone,
+}) => {
+  const hours = [4, 5].map((weekday) => ({ weekday, open: '09:00', close: '02:00' }));
+  const business = await createBusiness({ hours });
+  await bookContact(business, 'Noah Kim', { start: '2027-01-14T23:45:00' });
+  const page = await openPhone({ user: business.owner, path: '/business/agenda?date=2027-01-15' });
+  const block = page.getByRole('button', { name: /^Noah Kim.*11:45 PM to 12:15 AM/ });
+  await expect(block).toBeInViewport();
+
+  await page.clock.setSystemTime('2027-01-14T22:00:00-05:00');
+  await pressButton(page, 'Back to today');
+
+  await expect(page.getByTestId('now-line')).toBeInViewport();
+  await expect(block).toBeInViewport();
 });

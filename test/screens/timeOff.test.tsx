@@ -96,7 +96,8 @@ describe('Time off', () => {
     await press('Yes, cancel it');
     await press('Back');
 
-    expect(await screen.findByRole('button', { name: /Ava Brooks.*Cancelled/s })).toBeOnTheScreen();
+    const row = await screen.findByRole('button', { name: /Ava Brooks/ });
+    expect(row).toHaveTextContent(/Classic cut with Marco.*Cancelled/);
   });
 
   it('reports a removal whose first response was lost', async () => {

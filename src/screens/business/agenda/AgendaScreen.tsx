@@ -23,7 +23,6 @@ const MODE_OPTIONS = [
   { value: 'day', label: 'Day' },
   { value: 'week', label: 'Week' },
 ] as const;
-const MIN_COLUMN_WIDTHS = { day: 100, week: 44 };
 
 export function AgendaScreen(): ReactElement {
   const canEdit = useHasPermission('agenda');
@@ -36,6 +35,13 @@ export function AgendaScreen(): ReactElement {
   const weekStaffId = mode === 'week' ? staffId : undefined;
   const { today, date, period, query, agenda, columns, setDate } = useAgenda(weekStaffId);
   const { title, detail } = getPeriodHeading(period, today);
+
+  // A member without a column, such as a receptionist, starts on the first colleague's week.
+  function changeMode(nextMode: AgendaMode): void {
+    const column = columns.find(({ member }) => member.id === staffId) ?? columns[0];
+    if (column) setStaffId(column.member.id);
+    setMode(nextMode);
+  }
 
   function showWeek({ member }: AgendaColumn): void {
     setStaffId(member.id);
@@ -77,7 +83,7 @@ export function AgendaScreen(): ReactElement {
         <TimeGrid
           key={`${mode}:${period.startDate}`}
           columns={columns}
-          minColumnWidth={MIN_COLUMN_WIDTHS[mode]}
+          mode={mode}
           today={today}
           selectedCell={selectedCell}
           scrollX={scrollOffsets[mode]}
@@ -86,7 +92,7 @@ export function AgendaScreen(): ReactElement {
           onSelectCell={setSelectedCell}
           onSelectTimeOff={setSelectedTimeOff}
         />
-        {isEmpty && <EmptyHint canEdit={canEdit} />}
+        {isEmpty && !selectedCell && <EmptyHint canEdit={canEdit} />}
       </>
     );
   }
@@ -101,7 +107,7 @@ export function AgendaScreen(): ReactElement {
           onChangeDate={setDate}
         />
       }
-      actions={<SegmentedControl options={MODE_OPTIONS} value={mode} onChange={setMode} />}
+      actions={<SegmentedControl options={MODE_OPTIONS} value={mode} onChange={changeMode} />}
       toolbar={
         <>
           {mode === 'day' ? (

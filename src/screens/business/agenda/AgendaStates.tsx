@@ -17,6 +17,8 @@ import {
 import { formatWeekdayDate } from '@/utils/dates';
 import { formatTimeOffPeriod, getTimeOffTitle } from '../time-off/timeOffText';
 
+/** Clears the floating buttons. */
+const HINT_BOTTOM_OFFSET = 88;
 const SKELETON_BLOCK_HEIGHTS = [
   [80, 54, 108],
   [54, 108, 80, 54],
@@ -70,15 +72,15 @@ export function ClosedDayView({ agenda, date, onShowNextDay }: ClosedDayProps): 
 export function EmptyHint({ canEdit }: { canEdit: boolean }): ReactElement {
   const styles = useStyles();
   return (
-    <Column gap="xs" align="center" padding="lg" style={styles.hint}>
-      <Icon name="calendar-blank-outline" size={26} color="accent" />
-      <Text variant="bodyStrong" align="center">
-        No bookings yet
-      </Text>
-      <Text variant="label" color="textSecondary" align="center">
-        {canEdit ? 'Tap a free time to add one.' : 'New ones appear here right away.'}
-      </Text>
-    </Column>
+    <Row gap="md" paddingX="lg" paddingY="md" style={styles.hint}>
+      <Icon name="calendar-blank-outline" size={24} color="accent" />
+      <Column style={styles.hintText}>
+        <Text variant="bodyStrong">No bookings yet</Text>
+        <Text variant="label" color="textSecondary">
+          {canEdit ? 'Tap a free time to add one.' : 'New ones appear here right away.'}
+        </Text>
+      </Column>
+    </Row>
   );
 }
 
@@ -105,13 +107,14 @@ const useStyles = createStyles(({ colors, shadows }) => {
   return {
     hint: {
       ...floatingSurface,
-      top: '38%',
+      bottom: HINT_BOTTOM_OFFSET,
       alignSelf: 'center',
-      maxWidth: '75%',
+      maxWidth: '90%',
       borderRadius: radius.lg,
       backgroundColor: colors.surface,
       pointerEvents: 'none',
     },
+    hintText: { flexShrink: 1 },
     today: {
       ...floatingSurface,
       left: spacing.gutter,

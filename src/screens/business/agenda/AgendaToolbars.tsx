@@ -33,7 +33,7 @@ export function DateButton({
         onPress={() => setIsPickerOpen(true)}
       >
         <Row gap="xxs">
-          <Text variant="label" color="textSecondary" numberOfLines={1}>
+          <Text variant="label" color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {text}
           </Text>
           <Icon name="chevron-down" size={18} color="accent" />

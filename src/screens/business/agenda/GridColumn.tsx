@@ -6,6 +6,7 @@ import { useHasPermission, useMembership } from '@/hooks/useAccount';
 import type { AgendaColumn } from './agendaColumns';
 import { BookingBlock } from './BookingBlock';
 import { getFrame, getMinuteAtOffset, type GridScale, listGaps, STEP_MINUTES } from './gridLayout';
+import { NowLine } from './HourAxis';
 import { TimeOffBlock } from './TimeOffBlock';
 
 export interface GridCell {
@@ -22,13 +23,24 @@ interface GridColumnProps extends GridActions {
   column: AgendaColumn;
   width: number;
   scale: GridScale;
+  hasNowLine: boolean;
   selectedMinute?: number;
+}
+
+/** A refetch rebuilds every column, so columns are compared by value and only changed ones render. */
+function arePropsEqual(previous: GridColumnProps, next: GridColumnProps): boolean {
+  return (
+    previous.onSelectCell === next.onSelectCell &&
+    previous.onSelectTimeOff === next.onSelectTimeOff &&
+    JSON.stringify(previous) === JSON.stringify(next)
+  );
 }
 
 export const GridColumn = memo(function GridColumn({
   column,
   width,
   scale,
+  hasNowLine,
   selectedMinute,
   onSelectCell,
   onSelectTimeOff,
@@ -41,6 +53,7 @@ export const GridColumn = memo(function GridColumn({
 
   return (
     <View style={[styles.column, { width, height: getFrame(scale, scale).height }]}>
+      <View style={styles.divider} />
       {listGaps(column.workingRanges, scale).map((range) => (
         <View key={range.startMinute} style={[styles.offHours, getFrame(range, scale)]} />
       ))}
@@ -73,6 +86,7 @@ export const GridColumn = memo(function GridColumn({
       {column.bookings.map((entry) => (
         <BookingBlock key={entry.booking.id} entry={entry} {...blockProps} />
       ))}
+      {hasNowLine && <NowLine date={column.date} scale={scale} left={0} />}
       {selectedMinute !== undefined && (
         <View
           style={[
@@ -86,10 +100,11 @@ export const GridColumn = memo(function GridColumn({
       )}
     </View>
   );
-});
+}, arePropsEqual);
 
 const useStyles = createStyles(({ colors }) => ({
   column: { overflow: 'hidden' },
+  divider: { width: 1, height: '100%', backgroundColor: colors.border, opacity: 0.5 },
   offHours: {
     position: 'absolute',
     left: 0,

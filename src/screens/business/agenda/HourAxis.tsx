@@ -43,13 +43,19 @@ export function HourAxis({ scale }: { scale: GridScale }): ReactElement {
   );
 }
 
-export function NowLine({ date, scale }: { date: string; scale: GridScale }): ReactElement | null {
+interface NowLineProps {
+  date: string;
+  scale: GridScale;
+  left: number;
+}
+
+export function NowLine({ date, scale, left }: NowLineProps): ReactElement | null {
   const styles = useStyles();
   const now = useWallClock(useMembership().timeZone, 'YYYY-MM-DDTHH:mm');
   const minute = getMinuteOfDay(now, date);
   if (minute < scale.startMinute || minute > scale.endMinute) return null;
   return (
-    <View testID="now-line" style={[styles.nowLine, { top: getOffsetY(minute, scale) - 1 }]}>
+    <View testID="now-line" style={[styles.nowLine, { left, top: getOffsetY(minute, scale) - 1 }]}>
       <View style={styles.nowDot} />
     </View>
   );
@@ -69,8 +75,8 @@ const useStyles = createStyles(({ colors }) => ({
   halfHourLine: { top: '50%', opacity: 0.4 },
   nowLine: {
     position: 'absolute',
-    left: AXIS_WIDTH - NOW_DOT_SIZE / 2,
     right: 0,
+    zIndex: 2,
     height: 2,
     justifyContent: 'center',
     pointerEvents: 'none',

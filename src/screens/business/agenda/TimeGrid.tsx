@@ -10,25 +10,30 @@ import { useMembership } from '@/hooks/useAccount';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { getWallClockNow } from '@/utils/dates';
 import { type AgendaColumn, getColumnsRange } from './agendaColumns';
+import type { AgendaMode } from './agendaPeriod';
 import { MAX_GRID_FONT_SCALE } from './BookingBlock';
 import { type GridActions, type GridCell, GridColumn } from './GridColumn';
 import { getOffsetY, MINUTES_PER_HOUR } from './gridLayout';
 import { AXIS_WIDTH, HourAxis, NowLine } from './HourAxis';
 
-const MINUTE_HEIGHT = 1.8;
+/** A week has narrower columns and shorter hours, to show more of it at once. */
+const MODE_SIZES = {
+  day: { minColumnWidth: 100, minuteHeight: 1.8 },
+  week: { minColumnWidth: 44, minuteHeight: 1.3 },
+};
 const MINUTES_SHOWN_BEFORE_NOW = 90;
 /** How much of the next column shows when not all of them fit, as a hint to scroll. */
 const NEXT_COLUMN_FRACTION = 0.3;
 
 function getColumnWidth(availableWidth: number, columnCount: number, minWidth: number): number {
-  if (columnCount * minWidth <= availableWidth) return availableWidth / columnCount;
+  if (columnCount * minWidth <= availableWidth) return availableWidth / Math.max(columnCount, 1);
   const fullColumnCount = Math.max(1, Math.floor(availableWidth / minWidth - NEXT_COLUMN_FRACTION));
   return availableWidth / (fullColumnCount + NEXT_COLUMN_FRACTION);
 }
 
 interface TimeGridProps extends GridActions {
   columns: AgendaColumn[];
-  minColumnWidth: number;
+  mode: AgendaMode;
   today: string;
   selectedCell?: GridCell;
   /** The horizontal offset. It outlives the grid, so that another day opens on the same members. */
@@ -40,7 +45,7 @@ interface TimeGridProps extends GridActions {
 /** Columns that scroll both ways, under a header and beside an hour axis that stay in view. */
 export function TimeGrid({
   columns,
-  minColumnWidth,
+  mode,
   today,
   selectedCell,
   scrollX,
@@ -56,13 +61,18 @@ export function TimeGrid({
   const horizontalRef = useRef<FlatList<AgendaColumn>>(null);
   const hasScrolledRef = useRef(false);
 
-  const minuteHeight = MINUTE_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_GRID_FONT_SCALE);
+  const minuteHeight =
+    MODE_SIZES[mode].minuteHeight * Math.min(Math.max(fontScale, 1), MAX_GRID_FONT_SCALE);
   const scale = useMemo(
     () => ({ ...getColumnsRange(columns), minuteHeight }),
     [columns, minuteHeight],
   );
   const availableWidth = windowWidth - AXIS_WIDTH - spacing.xs;
-  const columnWidth = getColumnWidth(availableWidth, columns.length, minColumnWidth);
+  const columnWidth = getColumnWidth(
+    availableWidth,
+    columns.length,
+    MODE_SIZES[mode].minColumnWidth,
+  );
   const maxScrollX = Math.max(0, columns.length * columnWidth - availableWidth);
   const isTodayShown = columns.some(({ date }) => date === today);
 
@@ -113,6 +123,7 @@ export function TimeGrid({
                 column={item}
                 width={columnWidth}
                 scale={scale}
+                hasNowLine={mode === 'week' && item.date === today}
                 selectedMinute={
                   selectedCell?.column.key === item.key ? selectedCell.minute : undefined
                 }
@@ -125,7 +136,7 @@ export function TimeGrid({
               offset: index * columnWidth,
             })}
             initialNumToRender={Math.ceil(availableWidth / columnWidth)}
-            windowSize={7}
+            windowSize={5}
             onScroll={handleScroll}
             snapToInterval={columnWidth}
             decelerationRate="fast"
@@ -133,7 +144,9 @@ export function TimeGrid({
             showsHorizontalScrollIndicator={false}
             style={styles.columns}
           />
-          {isTodayShown && <NowLine date={today} scale={scale} />}
+          {mode === 'day' && isTodayShown && (
+            <NowLine date={today} scale={scale} left={AXIS_WIDTH - spacing.xs} />
+          )}
         </View>
       </ScrollView>
     </>

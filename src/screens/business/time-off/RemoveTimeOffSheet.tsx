@@ -1,11 +1,17 @@
 import type { ReactElement } from 'react';
 import { hasErrorCode } from '@/api/apiError';
-import { type TimeOff, useDeleteClosureMutation, useDeleteTimeOffMutation } from '@/api/generated';
+import {
+  type TimeOff,
+  useDeleteClosureMutation,
+  useDeleteTimeOffMutation,
+  useGetBusinessProfileQuery,
+} from '@/api/generated';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { ListItem } from '@/components/shared/ListItem';
 import { Panel } from '@/components/shared/Panel';
 import { useMembership } from '@/hooks/useAccount';
 import { useToast } from '@/hooks/useToast';
+import { joinDetails } from '@/utils/text';
 import { formatTimeOffPeriod, getTimeOffTitle } from './timeOffText';
 
 interface RemoveTimeOffSheetProps {
@@ -19,6 +25,9 @@ export function RemoveTimeOffSheet({ timeOff, onClose }: RemoveTimeOffSheetProps
   const { showSuccess } = useToast();
   const [deleteTimeOff, timeOffDeletion] = useDeleteTimeOffMutation();
   const [deleteClosure, closureDeletion] = useDeleteClosureMutation();
+  const member = useGetBusinessProfileQuery({ businessId }).data?.staff.find(
+    ({ id }) => id === timeOff.staffId,
+  );
   const isClosure = timeOff.staffId === null;
   const deletion = isClosure ? closureDeletion : timeOffDeletion;
 
@@ -45,7 +54,10 @@ export function RemoveTimeOffSheet({ timeOff, onClose }: RemoveTimeOffSheetProps
       onClose={onClose}
     >
       <Panel>
-        <ListItem title={getTimeOffTitle(timeOff)} subtitle={formatTimeOffPeriod(timeOff)} />
+        <ListItem
+          title={joinDetails(member?.displayName, getTimeOffTitle(timeOff))}
+          subtitle={formatTimeOffPeriod(timeOff)}
+        />
       </Panel>
     </ConfirmSheet>
   );

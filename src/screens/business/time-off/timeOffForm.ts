@@ -38,7 +38,10 @@ function getEnd(
 }
 
 function getMinutes({ startDate, startTime, endDate, endTime }: PeriodValues): number {
-  return toWallClock(`${endDate}T${endTime}`).diff(toWallClock(`${startDate}T${startTime}`), 'minute');
+  return toWallClock(`${endDate}T${endTime}`).diff(
+    toWallClock(`${startDate}T${startTime}`),
+    'minute',
+  );
 }
 
 /** An hour from `time` or, without it, the whole of `date`. */
