@@ -13,6 +13,7 @@ import { api } from '@/api/generated';
 import type { AppDependencies } from '@/config/dependencies';
 import { accountCacheMiddleware } from './accountCacheMiddleware';
 import { favouritesSlice } from './favouritesSlice';
+import { favouritesSyncMiddleware } from './favouritesSyncMiddleware';
 import { locationSlice } from './locationSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionEnded, sessionSlice, sessionStarted } from './sessionSlice';
@@ -25,6 +26,7 @@ export const TOKEN_STORAGE_KEY = 'sessionToken';
 /** Increase the version when a cached response changes shape, so that older caches are ignored. */
 const CACHE_VERSION = 1;
 const PERSIST_THROTTLE_MS = 500;
+const PERSISTED_SLICES = [preferencesSlice, favouritesSlice, snapshotsSlice];
 
 const rootReducer = combineSlices(
   api,
@@ -48,7 +50,7 @@ function serializeSlice(state: unknown): string {
 function deserializeSlice(json: string, sliceName: string): unknown {
   const { version, state } = JSON.parse(json) as { version: number; state: unknown };
   if (version === CACHE_VERSION) return state;
-  return (sliceName === snapshotsSlice.name ? snapshotsSlice : preferencesSlice).getInitialState();
+  return PERSISTED_SLICES.find(({ name }) => name === sliceName)?.getInitialState();
 }
 
 function createSessionMiddleware(
@@ -100,15 +102,20 @@ export async function createStore(dependencies: AppDependencies): Promise<AppSto
             accountCacheMiddleware,
             teamCacheMiddleware,
             settingsCacheMiddleware,
+            favouritesSyncMiddleware,
           ),
       enhancers: (getDefaultEnhancers) =>
         getDefaultEnhancers().prepend(
-          rememberEnhancer(cacheStorage, [preferencesSlice.name, snapshotsSlice.name], {
-            prefix: 'tenora.',
-            persistThrottle: PERSIST_THROTTLE_MS,
-            serialize: serializeSlice,
-            unserialize: deserializeSlice,
-          }),
+          rememberEnhancer(
+            cacheStorage,
+            PERSISTED_SLICES.map(({ name }) => name),
+            {
+              prefix: 'tenora.',
+              persistThrottle: PERSIST_THROTTLE_MS,
+              serialize: serializeSlice,
+              unserialize: deserializeSlice,
+            },
+          ),
         ),
     });
 

@@ -8,14 +8,13 @@ import { toastShown } from './toastSlice';
 export type FavouriteTarget = Pick<BusinessSummary, 'id' | 'isFavourite'>;
 
 interface FavouriteOverride {
-  businessId: string;
   isFavourite: boolean;
-  isSaving: boolean;
+  changedAtMs: number;
 }
 
 /**
- * The changes made since launch, by business id. They override `isFavourite` in every response, so
- * a toggle refetches no list, and a response that was already in flight cannot undo it.
+ * The toggles made on this phone, by business id. They override `isFavourite` in cached responses
+ * and snapshots, so a toggle refetches no list and a response already in flight cannot undo it.
  */
 const initialState: Record<string, FavouriteOverride> = {};
 
@@ -23,17 +22,31 @@ export const favouritesSlice = createSlice({
   name: 'favourites',
   initialState,
   reducers: {
-    favouriteChanged: (overrides, { payload }: PayloadAction<FavouriteOverride>) => {
-      overrides[payload.businessId] = payload;
+    favouriteChanged: {
+      prepare: (businessId: string, isFavourite: boolean) => ({
+        payload: { businessId, isFavourite, changedAtMs: Date.now() },
+      }),
+      reducer: (overrides, action: PayloadAction<FavouriteOverride & { businessId: string }>) => {
+        const { businessId, ...override } = action.payload;
+        overrides[businessId] = override;
+      },
     },
   },
   extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
 });
 
-const { favouriteChanged } = favouritesSlice.actions;
+export const { favouriteChanged } = favouritesSlice.actions;
+
+function getMutationKey(businessId: string): string {
+  return `favourite:${businessId}`;
+}
 
 export function selectIsFavourite(state: RootState, business: FavouriteTarget): boolean {
   return state.favourites[business.id]?.isFavourite ?? business.isFavourite;
+}
+
+export function selectIsSavingFavourite(state: RootState, businessId: string): boolean {
+  return api.endpoints.addFavourite.select(getMutationKey(businessId))(state).isLoading;
 }
 
 /** Repeats with the opposite value if the user toggled again while the request was in flight. */
@@ -41,11 +54,13 @@ function saveFavourite(businessId: string, isFavourite: boolean): AppThunk {
   return async (dispatch, getState) => {
     const token = selectToken(getState());
     const endpoint = isFavourite ? api.endpoints.addFavourite : api.endpoints.removeFavourite;
-    const { error } = await dispatch(endpoint.initiate({ businessId }, { track: false }));
+    const { error } = await dispatch(
+      endpoint.initiate({ businessId }, { fixedCacheKey: getMutationKey(businessId) }),
+    );
     if (selectToken(getState()) !== token) return;
 
     if (error) {
-      dispatch(favouriteChanged({ businessId, isFavourite: !isFavourite, isSaving: false }));
+      dispatch(favouriteChanged(businessId, !isFavourite));
       dispatch(
         toastShown({
           kind: 'error',
@@ -54,7 +69,8 @@ function saveFavourite(businessId: string, isFavourite: boolean): AppThunk {
         }),
       );
     } else if (getState().favourites[businessId]?.isFavourite === isFavourite) {
-      dispatch(favouriteChanged({ businessId, isFavourite, isSaving: false }));
+      // Advances `changedAtMs` past the start of any query that overlapped the request.
+      dispatch(favouriteChanged(businessId, isFavourite));
     } else {
       await dispatch(saveFavourite(businessId, !isFavourite));
     }
@@ -64,9 +80,9 @@ function saveFavourite(businessId: string, isFavourite: boolean): AppThunk {
 /** Optimistic. A business has one request in flight at most, so its requests cannot be reordered. */
 export function toggleFavourite(business: FavouriteTarget): AppThunk {
   return async (dispatch, getState) => {
-    const wasSaving = getState().favourites[business.id]?.isSaving;
     const isFavourite = !selectIsFavourite(getState(), business);
-    dispatch(favouriteChanged({ businessId: business.id, isFavourite, isSaving: true }));
-    if (!wasSaving) await dispatch(saveFavourite(business.id, isFavourite));
+    dispatch(favouriteChanged(business.id, isFavourite));
+    if (!selectIsSavingFavourite(getState(), business.id))
+      await dispatch(saveFavourite(business.id, isFavourite));
   };
 }

@@ -1,5 +1,6 @@
 import { fireEvent } from '@testing-library/react-native';
 import type { BusinessDetail } from '@/api/generated';
+import * as businessText from '@/components/businesses/businessText';
 import type { Coordinates } from '@/device/device';
 import { buildBusinessDetail } from '@dev/in-memory-server/features/DiscoveryFeature';
 import { buildCard } from '@dev/in-memory-server/features/LoyaltyFeature';
@@ -242,6 +243,54 @@ describe('Favourites', () => {
 
     expect(screen.getByRole('button', { name: REMOVE_FAVOURITE })).toBeOnTheScreen();
     expect(app.server.listRequests('listBusinesses')).toHaveLength(1);
+  });
+
+  it('re-renders no card when a heart is toggled', async () => {
+    const describeRating = jest.spyOn(businessText, 'describeRating');
+    await openDiscover(createCustomerApp());
+    expect(describeRating).toHaveBeenCalled();
+    describeRating.mockClear();
+
+    await press(ADD_FAVOURITE);
+
+    expect(describeRating).not.toHaveBeenCalled();
+  });
+
+  it('keeps the heart after a cold start without a connection', async () => {
+    const app = createCustomerApp();
+    await openDiscover(app);
+    await press(ADD_FAVOURITE);
+    app.server.isReachable = false;
+
+    await relaunchApp(app, '/discover');
+
+    expect(await screen.findByRole('button', { name: REMOVE_FAVOURITE })).toBeOnTheScreen();
+  });
+
+  it('keeps the heart when an older response arrives after the toggle', async () => {
+    const app = createCustomerApp();
+    await openDiscover(app);
+    const releaseResponses = app.server.delayResponses('listBusinesses');
+    await enterText('Business or service', 'North');
+    await advanceTime(500);
+    await press(ADD_FAVOURITE);
+
+    releaseResponses();
+    await advanceTime(0);
+
+    expect(screen.getByRole('button', { name: REMOVE_FAVOURITE })).toBeOnTheScreen();
+  });
+
+  it("shows the server's state at the next fetch after a lost response", async () => {
+    const app = createCustomerApp();
+    app.server.loseNextResponse('addFavourite');
+    await openDiscover(app);
+    await press(ADD_FAVOURITE);
+    await advanceTime(1000);
+
+    await press('Favourites');
+
+    expect(await screen.findByRole('button', { name: REMOVE_FAVOURITE })).toBeOnTheScreen();
   });
 
   it('drops a removed business from the Favourites screen', async () => {
