@@ -72,6 +72,11 @@ test('business page', async ({ openPhone }) => {
     await captureScreen(page, `business-page/${section.toLowerCase()}`);
   }
 
+  await openTab(page, 'Team');
+  await pressButton(page, /Dana/);
+  await captureScreen(page, 'business-page/with-member');
+
+  await openTab(page, 'Reviews');
   await pressButton(page, /See all \d+ reviews/);
   await expect(page.getByRole('progressbar')).toBeHidden();
   await captureScreen(page, 'reviews/list');

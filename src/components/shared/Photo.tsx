@@ -18,7 +18,7 @@ export function Photo({ url, alt = '', ...props }: PhotoProps): ReactElement {
       recyclingKey={url}
       cachePolicy="memory"
       transition={FADE_DURATION_MS}
-      alt={alt}
+      accessibilityLabel={alt}
       {...props}
     />
   );

@@ -5,13 +5,13 @@ import { Notice } from '@/components/shared/Notice';
 import { Column, Row, Text } from '@/design-system';
 import { formatMinutes } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
+import { sumServices } from '@/utils/serviceTotals';
 import { formatCount, joinDetails } from '@/utils/text';
 import type { ServiceSelection } from './useServiceSelection';
 
 function summarizeServices(services: Service[]): { title: string; subtitle: string } {
   if (services.length === 0) return { title: 'Pick a service', subtitle: 'Then choose a time' };
-  const totalCents = services.reduce((sum, { priceCents }) => sum + priceCents, 0);
-  const totalMinutes = services.reduce((sum, { minutes }) => sum + minutes, 0);
+  const { totalCents, totalMinutes } = sumServices(services);
   return {
     title: formatCents(totalCents),
     subtitle: joinDetails(formatCount(services.length, 'service'), formatMinutes(totalMinutes)),

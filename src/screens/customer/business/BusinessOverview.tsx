@@ -4,7 +4,8 @@ import type { BusinessDetail } from '@/api/generated';
 import { BusinessFacts } from '@/components/businesses/BusinessFacts';
 import { RatingLabel } from '@/components/businesses/RatingLabel';
 import { CardProgress } from '@/components/loyalty/CardProgress';
-import { Column, Row, spacing, Text, Touchable } from '@/design-system';
+import { Button } from '@/components/shared/Button';
+import { Column, Row, Text, Touchable } from '@/design-system';
 
 export function BusinessOverview({ business }: { business: BusinessDetail }): ReactElement {
   const { id, name, card, canReview, ownReview } = business;
@@ -14,19 +15,18 @@ export function BusinessOverview({ business }: { business: BusinessDetail }): Re
         <Text role="heading" variant="title">
           {name}
         </Text>
-        <BusinessFacts business={business} />
-        <Row gap="md" wrap>
-          <RatingLabel rating={business} />
+        <Row gap="md">
+          <Column flex={1} gap="xs">
+            <BusinessFacts business={business} />
+            <RatingLabel rating={business} />
+          </Column>
           {canReview && (
-            <Touchable
-              role="button"
-              hitSlop={spacing.lg}
+            <Button
+              label={ownReview ? 'Edit review' : 'Review'}
+              variant="tinted"
+              isCompact
               onPress={() => router.push(`/businesses/${id}/review`)}
-            >
-              <Text variant="labelStrong" color="accent">
-                {ownReview ? 'Edit review' : 'Review'}
-              </Text>
-            </Touchable>
+            />
           )}
         </Row>
       </Column>

@@ -49,7 +49,7 @@ export function GalleryScrollView({
 
   async function scrollPastGallery(): Promise<void> {
     const animated = !(await AccessibilityInfo.isReduceMotionEnabled());
-    scrollViewRef.current?.scrollTo({ y: galleryEndOffset + spacing.sm, animated });
+    scrollViewRef.current?.scrollTo({ y: galleryEndOffset + spacing.md, animated });
   }
   useImperativeHandle(ref, () => ({ scrollPastGallery }));
 

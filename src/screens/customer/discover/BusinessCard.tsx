@@ -55,8 +55,10 @@ export const BusinessCard = memo(function BusinessCard({
             </Text>
             <RatingLabel rating={business} />
           </Row>
-          <Row gap="sm" justify="space-between" style={styles.facts}>
-            <BusinessFacts business={business} />
+          <Row gap="sm" style={styles.facts}>
+            <Column flex={1}>
+              <BusinessFacts business={business} />
+            </Column>
             {business.card && (
               <Column>
                 <CardCountPill card={business.card} />

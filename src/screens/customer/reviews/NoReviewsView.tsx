@@ -6,7 +6,7 @@ export function NoReviewsView(): ReactElement {
     <MessageView
       icon="star-outline"
       title="No reviews yet"
-      message="Only customers who have visited can leave one."
+      message="Every review here comes from a customer with a real visit."
     />
   );
 }

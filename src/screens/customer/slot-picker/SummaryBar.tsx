@@ -4,13 +4,12 @@ import { Button, type ButtonProps } from '@/components/shared/Button';
 import { Column, Row, Text } from '@/design-system';
 import { formatMinutes } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
+import { sumServices } from '@/utils/serviceTotals';
 import { joinDetails } from '@/utils/text';
 
 function formatTotals(services: Service[]): string {
-  return joinDetails(
-    formatMinutes(services.reduce((sum, { minutes }) => sum + minutes, 0)),
-    formatCents(services.reduce((sum, { priceCents }) => sum + priceCents, 0)),
-  );
+  const { totalCents, totalMinutes } = sumServices(services);
+  return joinDetails(formatMinutes(totalMinutes), formatCents(totalCents));
 }
 
 interface SummaryBarProps {
