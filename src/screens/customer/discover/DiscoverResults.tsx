@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useListBusinessesPagesInfiniteQuery } from '@/api/generated';
 import { useAppSelector } from '@/store/hooks';
 import { selectCoordinates } from '@/store/locationSlice';
@@ -21,11 +21,14 @@ export const DiscoverResults = memo(function DiscoverResults({
   });
   // While the results of a new search text or location load, the previous rows replace the skeleton.
   const keepsPreviousRows = query.isFetching && !query.error && query.data?.pages[0]?.items.length;
+  const [displayedSearchText, setDisplayedSearchText] = useState(filters.searchText);
+  if (!keepsPreviousRows && displayedSearchText !== filters.searchText)
+    setDisplayedSearchText(filters.searchText);
 
   return (
     <BusinessList
-      // Resets the scroll position.
-      key={filters.searchText}
+      // New results start at the top, in unrecycled cells whose tree order is the reading order.
+      key={displayedSearchText}
       query={keepsPreviousRows ? { ...query, currentData: query.data } : query}
       header={banner}
       empty={<NoResultsView {...filters} />}
