@@ -16,7 +16,16 @@ const rawControlImports = {
 };
 
 module.exports = defineConfig([
-  { ignores: ['server', '**/dist', '**/.expo', 'src/api/generated', 'src/device/mapAssets.ts', 'test-results'] },
+  {
+    ignores: [
+      'server',
+      '**/dist',
+      '**/.expo',
+      'src/api/generated',
+      'src/device/mapAssets.ts',
+      'test-results',
+    ],
+  },
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: { project: 'test/tsconfig.json' } } },

@@ -33,7 +33,7 @@ const lightColors = {
   star: '#C98A00',
   mapLand: '#F3F4EC',
   mapTown: '#E2DEEE',
-  mapWater: '#C3DDF4',
+  mapWater: '#B9D8F3',
   mapLabel: '#4C4F6B',
   scrim: 'rgba(15, 16, 32, 0.5)',
 };
@@ -61,10 +61,10 @@ const darkColors: Record<ColorName, string> = {
   dangerTint: '#43201F',
   highlight: '#FF7AA8',
   star: '#F7C548',
-  mapLand: '#272A40',
-  mapTown: '#3B3C5F',
-  mapWater: '#121C38',
-  mapLabel: '#B9BCD6',
+  mapLand: '#2F3349',
+  mapTown: '#424268',
+  mapWater: '#14234A',
+  mapLabel: '#C6C9E0',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 

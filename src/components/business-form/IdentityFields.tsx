@@ -55,7 +55,6 @@ function CategoryOption({ category, isSelected, onPress }: CategoryOptionProps):
       <Text variant="bodyStrong" color={isSelected ? 'onGradient' : 'text'} style={styles.label}>
         {label}
       </Text>
-      {isSelected && <Icon name="check" size={18} color="onGradient" />}
     </Touchable>
   );
 }
@@ -97,11 +96,9 @@ export function IdentityFields({ control, isCategoryLocked }: IdentityFieldsProp
           </Panel>
         </Field>
       ) : (
-        <Field
-          label="Category"
-          hint={(category && CATEGORY_HINTS[category]) ?? LOCK_HINT}
-          errorMessage={fieldState.error?.message}
-        >
+        <Field label="Category" hint={(category && CATEGORY_HINTS[category]) ?? LOCK_HINT}>
+          {/* Above the options, because their end is off the screen on a small phone. */}
+          {fieldState.error && <Field errorMessage={fieldState.error.message}>{null}</Field>}
           <Row role="radiogroup" aria-label="Category" wrap gap="sm" align="stretch">
             {CATEGORIES.map((option) => (
               <CategoryOption

@@ -40,6 +40,17 @@ export function LocationFields({ control, savedTimeZone }: LocationFieldsProps):
   const positionMessage = POSITION_MESSAGES[status];
   useAnnouncement(positionMessage);
 
+  const locateButton = (
+    <Button
+      label="Use my location"
+      icon="crosshairs-gps"
+      variant="tinted"
+      isCompact
+      isLoading={status === 'locating'}
+      onPress={locate}
+    />
+  );
+
   return (
     <>
       <FormTextField
@@ -56,20 +67,14 @@ export function LocationFields({ control, savedTimeZone }: LocationFieldsProps):
           <PinMap {...pin} height={MAP_HEIGHT} />
         ) : (
           <Column align="center" justify="center" gap="sm" padding="lg" style={styles.emptyMap}>
-            <Icon name="map-marker-radius" size={40} color="accent" />
+            <Icon name="map-marker-radius" size={32} color="accent" />
             <Text variant="label" color="textSecondary" align="center">
-              Your pin decides how near you are{'\n'}when customers look for a business.
+              Your pin tells customers how near you are.
             </Text>
+            {locateButton}
           </Column>
         )}
-        <Button
-          label="Use my location"
-          icon="crosshairs-gps"
-          variant="tinted"
-          isCompact
-          isLoading={status === 'locating'}
-          onPress={locate}
-        />
+        {pin && locateButton}
         {positionMessage ? (
           <Notice
             tone="neutral"

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Switch } from 'react-native';
 import { ListItem } from '@/components/shared/ListItem';
-import { useTheme } from '@/design-system';
+import { Toggle } from './Toggle';
 
 interface SwitchItemProps {
   title: string;
@@ -18,19 +17,11 @@ export function SwitchItem({
   onChange,
   ...itemProps
 }: SwitchItemProps): ReactElement {
-  const { colors } = useTheme();
   return (
     <ListItem
       {...itemProps}
       trailing={
-        <Switch
-          aria-label={itemProps.title}
-          value={value}
-          disabled={isDisabled}
-          onValueChange={onChange}
-          trackColor={{ true: colors.accent, false: colors.borderStrong }}
-          thumbColor={colors.paper}
-        />
+        <Toggle label={itemProps.title} value={value} isDisabled={isDisabled} onChange={onChange} />
       }
     />
   );

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { Switch } from 'react-native';
 import { LIMITS } from '@/api/generated';
+import { Toggle } from '@/components/form/Toggle';
 import { IconButton } from '@/components/shared/IconButton';
 import { useDevice } from '@/config/dependencies';
 import {
@@ -12,7 +12,6 @@ import {
   spacing,
   Text,
   Touchable,
-  useTheme,
 } from '@/design-system';
 import { formatTimeOfDay } from '@/utils/dates';
 import { addRange, DEFAULT_RANGE, isPastMidnight, type TimeRange } from './weeklyHours';
@@ -76,7 +75,6 @@ export function DayHoursEditor({
   onCopy,
 }: DayHoursEditorProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   const [rangesBeforeClosing, setRangesBeforeClosing] = useState([DEFAULT_RANGE]);
   const isOpen = ranges.length > 0;
 
@@ -94,13 +92,7 @@ export function DayHoursEditor({
   return (
     <Column gap="xs" style={[styles.day, isOpen && styles.openDay]}>
       <Row gap="md" style={styles.header}>
-        <Switch
-          aria-label={dayName}
-          value={isOpen}
-          onValueChange={toggleDay}
-          trackColor={{ true: colors.accent, false: colors.borderStrong }}
-          thumbColor={colors.paper}
-        />
+        <Toggle label={dayName} value={isOpen} onChange={toggleDay} />
         <Column flex={1}>
           <Text variant="bodyStrong" color={isOpen ? 'text' : 'textSecondary'}>
             {dayName}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { createStyles, radius, spacing, Text, useTheme } from '@/design-system';
 import type { Coordinates } from '@/device/device';
+import { formatCoordinates } from '@/utils/coordinates';
 import { layOutLabels, PIN_SIZE } from './mapLabels';
 import { locatePin, TILE_BUFFER } from './tileGrid';
 import { TileShapes } from './TileShapes';
@@ -73,6 +74,11 @@ export const PinMap = memo(function PinMap({
           </Svg>
         </View>
       </View>
+      {tile && labels.length === 0 && (
+        <Text variant="caption" color="mapLabel" allowFontScaling={false} style={styles.position}>
+          {formatCoordinates({ lat, lng })}
+        </Text>
+      )}
       <Text variant="caption" color="mapLabel" allowFontScaling={false} style={styles.credit}>
         Natural Earth · © GeoNames, CC BY
       </Text>
@@ -105,5 +111,6 @@ const useStyles = createStyles(({ colors }) => ({
     transform: [{ scaleY: 0.5 }],
   },
   pin: { position: 'absolute', left: -PIN_SIZE.width / 2, top: -PIN_SIZE.height },
+  position: { position: 'absolute', left: spacing.md, top: spacing.sm },
   credit: { position: 'absolute', right: spacing.md, bottom: spacing.xs, fontSize: 10 },
 }));

@@ -8,7 +8,7 @@ const [TILE_MIN, TILE_MAX] = [-2 * TILE_BUFFER, TILE_SIZE + 2 * TILE_BUFFER];
 /** With the even-odd rule, this outline and the land's together enclose the sea. */
 const TILE_OUTLINE = `M${TILE_MIN} ${TILE_MIN}H${TILE_MAX}V${TILE_MAX}H${TILE_MIN}z`;
 /** A built-up area fades out over this multiple of its radius. */
-const TOWN_FADE_RATIO = 1.7;
+const TOWN_FADE_RATIO = 1.4;
 
 interface TileShapesProps {
   tile: MapTile;
@@ -30,7 +30,7 @@ export function TileShapes({ tile, center, view }: TileShapesProps): ReactElemen
     <Svg {...view} viewBox={viewBox.join(' ')}>
       <Defs>
         <RadialGradient id="town">
-          <Stop offset={0.35} stopColor={colors.mapTown} stopOpacity={0.9} />
+          <Stop offset={0.55} stopColor={colors.mapTown} stopOpacity={0.9} />
           <Stop offset={1} stopColor={colors.mapTown} stopOpacity={0} />
         </RadialGradient>
       </Defs>
@@ -45,13 +45,7 @@ export function TileShapes({ tile, center, view }: TileShapesProps): ReactElemen
         strokeLinejoin="round"
         strokeLinecap="round"
       />
-      <Path
-        d={TILE_OUTLINE + tile.land}
-        fillRule="evenodd"
-        fill={colors.mapWater}
-        stroke={colors.mapWater}
-        strokeLinejoin="round"
-      />
+      <Path d={TILE_OUTLINE + tile.land} fillRule="evenodd" fill={colors.mapWater} />
       <Path d={tile.lakes} fillRule="evenodd" fill={colors.mapWater} />
     </Svg>
   );

@@ -1,9 +1,9 @@
 import type { Point, Town } from './tileGrid';
 
 export const PIN_SIZE = { width: 32, height: 42 };
-export const LABEL_HEIGHT = 18;
+const LABEL_HEIGHT = 18;
 const CHARACTER_WIDTH = 7.5;
-const LABEL_GAP = 8;
+const LABEL_GAP = 5;
 /** Keeps labels clear of the data credit. */
 const BOTTOM_MARGIN = 20;
 const MAX_LABEL_COUNT = 9;
@@ -21,7 +21,7 @@ export interface MapLabel extends Box {
 }
 
 const PIN_BOX: Box = { x: 0, y: -PIN_SIZE.height / 2, ...PIN_SIZE };
-const BELOW_PIN_Y = LABEL_HEIGHT / 2 + LABEL_GAP;
+const BELOW_PIN_Y = 17;
 
 function isOverlapping(first: Box, second: Box): boolean {
   return (

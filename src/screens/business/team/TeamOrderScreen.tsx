@@ -1,16 +1,15 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { type TeamMember, useListTeamQuery, useOrderTeamMutation } from '@/api/generated';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { MoveButtons } from '@/components/form/MoveButtons';
 import { goBack } from '@/components/navigation/goBack';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/shared/Button';
-import { IconButton } from '@/components/shared/IconButton';
 import { ListItem } from '@/components/shared/ListItem';
 import { ErrorNotice } from '@/components/shared/Notice';
 import { PanelList } from '@/components/shared/Panel';
 import { QueryView } from '@/components/shared/QueryView';
-import { Row, Text } from '@/design-system';
+import { Text } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
 import { MemberAvatar } from './MemberAvatar';
 
@@ -26,15 +25,6 @@ export function TeamOrderScreen(): ReactElement {
   useEffect(() => {
     if (isSuccess) goBack();
   }, [isSuccess]);
-
-  function moveMember(member: TeamMember, newIndex: number): void {
-    const newOrder = members.filter(({ id }) => id !== member.id);
-    newOrder.splice(newIndex, 0, member);
-    setDraftOrder(newOrder);
-    AccessibilityInfo.announceForAccessibility(
-      `${member.displayName} is now number ${newIndex + 1}`,
-    );
-  }
 
   const footer = (
     <>
@@ -63,20 +53,12 @@ export function TeamOrderScreen(): ReactElement {
                 title={member.displayName}
                 leading={<MemberAvatar member={member} team={savedOrder} />}
                 trailing={
-                  <Row gap="xs">
-                    <IconButton
-                      icon="arrow-up"
-                      label={`Move ${member.displayName} up`}
-                      isDisabled={index === 0}
-                      onPress={() => moveMember(member, index - 1)}
-                    />
-                    <IconButton
-                      icon="arrow-down"
-                      label={`Move ${member.displayName} down`}
-                      isDisabled={index === members.length - 1}
-                      onPress={() => moveMember(member, index + 1)}
-                    />
-                  </Row>
+                  <MoveButtons
+                    name={member.displayName}
+                    index={index}
+                    items={members}
+                    onChange={setDraftOrder}
+                  />
                 }
               />
             ))}
