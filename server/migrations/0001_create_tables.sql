@@ -366,7 +366,7 @@ CREATE UNIQUE INDEX "charges_booking_id_index" ON "charges" USING btree ("bookin
 CREATE UNIQUE INDEX "charges_reward_id_index" ON "charges" USING btree ("reward_id") WHERE reward_id IS NOT NULL AND status IN ('pending', 'paid');--> statement-breakpoint
 CREATE UNIQUE INDEX "rewards_earned_by_charge_id_index" ON "rewards" USING btree ("earned_by_charge_id");--> statement-breakpoint
 CREATE INDEX "rewards_customer_id_business_id_index" ON "rewards" USING btree ("customer_id","business_id");--> statement-breakpoint
-CREATE INDEX "rewards_business_id_index" ON "rewards" USING btree ("business_id") WHERE status = 'available';--> statement-breakpoint
+CREATE INDEX "rewards_business_id_earned_at_id_index" ON "rewards" USING btree ("business_id","earned_at","id") WHERE status = 'available';--> statement-breakpoint
 CREATE UNIQUE INDEX "visits_charge_id_index" ON "visits" USING btree ("charge_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "visits_business_id_customer_id_local_date_index" ON "visits" USING btree ("business_id","customer_id","local_date") WHERE counted;--> statement-breakpoint
 CREATE INDEX "notifications_recipient_id_side_created_at_id_index" ON "notifications" USING btree ("recipient_id","side","created_at","id");--> statement-breakpoint

@@ -22,6 +22,16 @@ const isActiveMembership = and(
   isNull(businesses.closedAt),
 );
 
+/** Selects the memberships of the `userId` placeholder as JSON, oldest first. */
+export const membershipsColumn = sql<Member[]>`to_json(ARRAY(
+  SELECT json_build_object(${sql.join(
+    Object.entries(memberColumns).map(([name, column]) => sql`${sql.raw(`'${name}'`)}, ${column}`),
+    sql`, `,
+  )})
+  FROM ${sql`${staffMembers} JOIN ${businesses} ON ${eq(businesses.id, staffMembers.businessId)}`}
+  WHERE ${isActiveMembership}
+  ORDER BY staff_members.created_at, staff_members.id))`;
+
 @Injectable()
 export class MembershipsRepository {
   private readonly selectMember = this.database
@@ -31,22 +41,10 @@ export class MembershipsRepository {
     .where(and(isActiveMembership, eq(staffMembers.businessId, sql.placeholder('businessId'))))
     .prepare('select_member');
 
-  private readonly selectMemberships = this.database
-    .select(memberColumns)
-    .from(staffMembers)
-    .innerJoin(businesses, eq(businesses.id, staffMembers.businessId))
-    .where(isActiveMembership)
-    .orderBy(staffMembers.createdAt, staffMembers.id)
-    .prepare('select_memberships');
-
   constructor(private readonly database: Database) {}
 
   async findMember(userId: string, businessId: string): Promise<Member | undefined> {
     const [member] = await this.selectMember.execute({ userId, businessId });
     return member;
-  }
-
-  listMemberships(userId: string): Promise<Member[]> {
-    return this.selectMemberships.execute({ userId });
   }
 }

@@ -12,10 +12,6 @@ export class MembershipsService {
     return this.repository.findMember(userId, businessId);
   }
 
-  listMemberships(userId: string): Promise<Member[]> {
-    return this.repository.listMemberships(userId);
-  }
-
   /** Throws 404 for a user who is not an active member, and 403 for a member who fails `rule`. */
   async authorizeMember(userId: string, businessId: string, rule: MemberRule): Promise<Member> {
     const member = await this.repository.findMember(userId, businessId);

@@ -1,14 +1,14 @@
 import { Injectable } from '@nestjs/common';
-import { MembershipsService } from '../access/memberships.service.js';
 import { BookingRecordsRepository } from '../bookings/booking-records.repository.js';
 import { CardsService } from '../cards/cards.service.js';
 import { Clock } from '../time/clock.js';
+import { UsersService } from '../users/users.service.js';
 import type { DeletionPreview } from './account-deletion.schemas.js';
 
 @Injectable()
 export class DeletionPreviewService {
   constructor(
-    private readonly memberships: MembershipsService,
+    private readonly users: UsersService,
     private readonly bookings: BookingRecordsRepository,
     private readonly cards: CardsService,
     private readonly clock: Clock,
@@ -16,8 +16,8 @@ export class DeletionPreviewService {
 
   async getPreview(userId: string): Promise<DeletionPreview> {
     const now = this.clock.getNow();
-    const [memberships, ownBookings, { items: cards }] = await Promise.all([
-      this.memberships.listMemberships(userId),
+    const [{ memberships }, ownBookings, { items: cards }] = await Promise.all([
+      this.users.getUser(userId),
       this.bookings.listFutureRecords({ customerId: userId }, now),
       this.cards.listCards(userId),
     ]);

@@ -91,14 +91,17 @@ export class UserErasureRepository {
   }
 
   /** A member who left a team is unlinked from their row, which their team invite still names. */
-  private isStaffMemberOf(userId: string): SQL | undefined {
-    const invitedStaffIds = this.database
-      .select({ staffId: inviteCodes.staffId })
-      .from(inviteCodes)
-      .where(eq(inviteCodes.usedBy, userId));
-    return or(
-      eq(staffMembers.userId, userId),
-      and(isNull(staffMembers.userId), inArray(staffMembers.id, invitedStaffIds)),
-    );
+  private isStaffMemberOf(userId: string): SQL {
+    const linkedStaffIds = this.database
+      .select({ id: staffMembers.id })
+      .from(staffMembers)
+      .where(eq(staffMembers.userId, userId));
+    const formerStaffIds = this.database
+      .select({ id: staffMembers.id })
+      .from(staffMembers)
+      .innerJoin(inviteCodes, eq(inviteCodes.staffId, staffMembers.id))
+      .where(and(eq(inviteCodes.usedBy, userId), isNull(staffMembers.userId)));
+    // A union lets both halves use an index, where OR would scan every business's members.
+    return inArray(staffMembers.id, linkedStaffIds.union(formerStaffIds));
   }
 }

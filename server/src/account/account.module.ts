@@ -1,12 +1,12 @@
 import { Module } from '@nestjs/common';
-import { AuthModule } from '../auth/auth.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { AccountController } from './account.controller.js';
+import { AccountRepository } from './account.repository.js';
 import { AccountService } from './account.service.js';
 
 @Module({
-  imports: [AuthModule, UsersModule],
+  imports: [UsersModule],
   controllers: [AccountController],
-  providers: [AccountService],
+  providers: [AccountRepository, AccountService],
 })
 export class AccountModule {}

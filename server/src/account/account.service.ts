@@ -1,11 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { IdentitiesRepository } from '../auth/identities.repository.js';
 import { TransactionManager } from '../database/transaction-manager.js';
 import { AVATAR_DIMENSIONS, encodePhoto, type PhotoSize } from '../photos/encode-photo.js';
 import { PhotosService } from '../photos/photos.service.js';
 import { UsersRepository } from '../users/users.repository.js';
 import type { User } from '../users/users.schemas.js';
 import { UsersService } from '../users/users.service.js';
+import { AccountRepository } from './account.repository.js';
 import type { Account, UpdateAccountRequest } from './account.schemas.js';
 
 @Injectable()
@@ -13,21 +13,14 @@ export class AccountService {
   constructor(
     private readonly usersRepository: UsersRepository,
     private readonly users: UsersService,
-    private readonly identities: IdentitiesRepository,
+    private readonly repository: AccountRepository,
     private readonly photos: PhotosService,
     private readonly transactions: TransactionManager,
   ) {}
 
   async getAccount(userId: string): Promise<Account> {
-    const [user, identities] = await Promise.all([
-      this.users.getUser(userId),
-      this.identities.listIdentities(userId),
-    ]);
-    return {
-      ...user,
-      email: identities.find(({ kind }) => kind === 'email')?.target ?? null,
-      phone: identities.find(({ kind }) => kind === 'phone')?.target ?? null,
-    };
+    const record = await this.repository.getAccount(userId);
+    return { ...this.users.toUser(record), email: record.email, phone: record.phone };
   }
 
   async updateAccount(userId: string, changes: UpdateAccountRequest): Promise<User> {

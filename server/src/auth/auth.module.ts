@@ -22,6 +22,5 @@ import { SignInService } from './sign-in.service.js';
     OneTimeCodesService,
     SignInService,
   ],
-  exports: [IdentitiesRepository],
 })
 export class AuthModule {}

@@ -10,6 +10,13 @@ const MAX_CONNECTION_COUNT = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** Releases the row locks of an instance that froze or lost its network inside a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+/** A new connection has to plan every prepared statement again, so idle ones are kept for a while. */
+const IDLE_CONNECTION_TIMEOUT_MS = 600_000;
+/**
+ * Compiling a plan takes longer than any of these queries runs, and the default page cost assumes
+ * spinning disks, which makes the planner sort whole ranges instead of following an index.
+ */
+const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1';
 
 function createPool(config: Config, logger: AppLogger): Pool {
   const pool = new Pool({
@@ -17,6 +24,8 @@ function createPool(config: Config, logger: AppLogger): Pool {
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
+    options: PLANNER_OPTIONS,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
   });

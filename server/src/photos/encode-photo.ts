@@ -10,6 +10,9 @@ export type PhotoDimensions = Record<PhotoSize, number>;
 export const AVATAR_DIMENSIONS: PhotoDimensions = { full: 512, thumbnail: 192 };
 export const GALLERY_DIMENSIONS: PhotoDimensions = { full: 1600, thumbnail: 720 };
 
+/** On a scale of 0 to 6. Higher efforts take much longer for slightly smaller files. */
+const WEBP_EFFORT = 2;
+
 // Uploads are untrusted, so only the decoders of photo formats are enabled.
 sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({
@@ -19,7 +22,7 @@ sharp.unblock({
 function resizeToWebp(image: Sharp, edgePixels: number): Promise<Buffer> {
   return image
     .resize(edgePixels, edgePixels, { fit: 'inside', withoutEnlargement: true })
-    .webp()
+    .webp({ effort: WEBP_EFFORT })
     .toBuffer();
 }
 

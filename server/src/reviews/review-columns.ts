@@ -57,7 +57,9 @@ export const reviewContextColumns = {
 /** Selects the newest reviews of each row of `businesses`. */
 export function createLatestReviewsColumn(reviewCount: number): SQL<ReviewRecord[]> {
   return sql`to_json(ARRAY(
-    SELECT ${reviewRecordColumn} FROM reviews JOIN users ON users.id = reviews.customer_id
-    WHERE reviews.business_id = businesses.id
-    ORDER BY reviews.created_at DESC, reviews.id DESC LIMIT ${sql.raw(String(reviewCount))}))`;
+    SELECT ${reviewRecordColumn} FROM (
+      SELECT * FROM reviews WHERE reviews.business_id = businesses.id
+      ORDER BY reviews.created_at DESC, reviews.id DESC LIMIT ${sql.raw(String(reviewCount))}
+    ) AS reviews JOIN users ON users.id = reviews.customer_id
+    ORDER BY reviews.created_at DESC, reviews.id DESC))`;
 }

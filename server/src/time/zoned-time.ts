@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { DateTime, IANAZone } from 'luxon';
+import { DateTime, FixedOffsetZone, IANAZone } from 'luxon';
 import { DAY_MS, MINUTE_MS } from './durations.js';
 
 /** Luxon asks `Intl` for every offset, which dominates a route's cost. This asks once per UTC day. */
@@ -22,6 +22,11 @@ const zonesByName = new LRUCache<string, CachedZone>({
   memoMethod: (timeZone) => new CachedZone(timeZone),
 });
 
+const offsetSuffixes = new LRUCache<number, string>({
+  max: 100,
+  memoMethod: (offsetMinutes) => FixedOffsetZone.instance(offsetMinutes).formatOffset(0, 'short'),
+});
+
 export function getOffsetMs(instantMs: number, timeZone: string): number {
   return zonesByName.memo(timeZone).offset(instantMs) * MINUTE_MS;
 }
@@ -39,7 +44,11 @@ export function getStartOfLocalDate(localDate: string, timeZone: string): DateTi
 
 /** Formats as ISO 8601 with the zone's offset, such as `2027-03-15T10:00:00-04:00`. */
 export function formatZonedInstant(instant: Date | number, timeZone: string): string {
-  return toZonedDateTime(instant, timeZone).toISO({ suppressMilliseconds: true });
+  const zone = zonesByName.memo(timeZone);
+  const offsetMinutes = zone.offset(instant.valueOf());
+  const wallClock = new Date(instant.valueOf() + offsetMinutes * MINUTE_MS).toISOString();
+  // A luxon DateTime costs several times as much, and lists format two instants a row.
+  return wallClock.replace(/(\.000)?Z$/, offsetSuffixes.memo(offsetMinutes));
 }
 
 export function formatLocalDate(instant: Date | number, timeZone: string): string {

@@ -1,5 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, isNull, sql } from 'drizzle-orm';
+import { membershipsColumn } from '../access/memberships.repository.js';
+import type { Member } from '../access/principals.js';
 import { Database } from '../database/database.js';
 import { getOnlyRow } from '../database/query-helpers.js';
 import { type UserRow, users } from '../database/tables/users.js';
@@ -9,10 +11,24 @@ type UserChanges = Partial<
   Pick<UserRow, 'name' | 'role' | 'photoId' | 'remindersEnabled' | 'deletedAt'>
 >;
 
+export type UserRecord = Pick<UserRow, 'id' | 'name' | 'role' | 'remindersEnabled' | 'photoId'> & {
+  memberships: Member[];
+};
+
+/** Selects a `UserRecord` from `users`, for the `userId` placeholder. */
+export const userRecordColumns = {
+  id: users.id,
+  name: users.name,
+  role: users.role,
+  remindersEnabled: users.remindersEnabled,
+  photoId: users.photoId,
+  memberships: membershipsColumn,
+};
+
 @Injectable()
 export class UsersRepository {
   private readonly selectUser = this.database
-    .select()
+    .select(userRecordColumns)
     .from(users)
     .where(eq(users.id, sql.placeholder('userId')))
     .prepare('select_user');
@@ -30,7 +46,7 @@ export class UsersRepository {
     return getOnlyRow(await this.database.insert(users).values({ createdAt }).returning());
   }
 
-  async getUser(userId: string): Promise<UserRow> {
+  async getUser(userId: string): Promise<UserRecord> {
     return getOnlyRow(await this.selectUser.execute({ userId }));
   }
 

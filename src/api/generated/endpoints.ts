@@ -367,6 +367,17 @@ const injectedRtkApi = api
         query: () => ({ url: `/me/photo`, method: 'DELETE' }),
         invalidatesTags: ['account'],
       }),
+      getAgenda: build.query<GetAgendaApiResponse, GetAgendaApiArg>({
+        query: (queryArg) => ({
+          url: `/businesses/${encodeURIComponent(String(queryArg.businessId))}/agenda`,
+          params: {
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+            staffId: queryArg.staffId,
+          },
+        }),
+        providesTags: ['bookings', 'schedules', 'businesses', 'team', 'clients'],
+      }),
       getSignInMethods: build.query<GetSignInMethodsApiResponse, GetSignInMethodsApiArg>({
         query: () => ({ url: `/auth/methods` }),
         providesTags: ['system'],
@@ -497,17 +508,6 @@ const injectedRtkApi = api
           method: 'DELETE',
         }),
         invalidatesTags: ['team'],
-      }),
-      getAgenda: build.query<GetAgendaApiResponse, GetAgendaApiArg>({
-        query: (queryArg) => ({
-          url: `/businesses/${encodeURIComponent(String(queryArg.businessId))}/agenda`,
-          params: {
-            startDate: queryArg.startDate,
-            endDate: queryArg.endDate,
-            staffId: queryArg.staffId,
-          },
-        }),
-        providesTags: ['bookings', 'schedules', 'businesses', 'team', 'clients'],
       }),
       getBusinessSettings: build.query<GetBusinessSettingsApiResponse, GetBusinessSettingsApiArg>({
         query: (queryArg) => ({
@@ -1156,6 +1156,16 @@ export type SetAccountPhotoApiArg = {
 };
 export type RemoveAccountPhotoApiResponse = /** status 200 Success */ User;
 export type RemoveAccountPhotoApiArg = void;
+export type GetAgendaApiResponse = /** status 200 Success */ Agenda;
+export type GetAgendaApiArg = {
+  /** Defaults to the business's today. */
+  startDate?: string;
+  /** Inclusive, for at most 31 days. Defaults to `startDate`. */
+  endDate?: string;
+  /** Limits `bookings` to one member, for the week view. */
+  staffId?: string;
+  businessId: string;
+};
 export type GetSignInMethodsApiResponse = /** status 200 Success */ {
   isPhoneAvailable: boolean;
 };
@@ -1266,16 +1276,6 @@ export type IssueTeamInviteApiArg = {
 export type RevokeTeamInviteApiResponse = /** status 200 Success */ TeamMember;
 export type RevokeTeamInviteApiArg = {
   staffId: string;
-  businessId: string;
-};
-export type GetAgendaApiResponse = /** status 200 Success */ Agenda;
-export type GetAgendaApiArg = {
-  /** Defaults to the business's today. */
-  startDate?: string;
-  /** Inclusive, for at most 31 days. Defaults to `startDate`. */
-  endDate?: string;
-  /** Limits `bookings` to one member, for the week view. */
-  staffId?: string;
   businessId: string;
 };
 export type GetBusinessSettingsApiResponse = /** status 200 Success */ BusinessSettings;
@@ -2051,49 +2051,6 @@ export type BusinessSettings = {
   /** The first photo is the cover. */
   photos: BusinessPhoto[];
 };
-export type Session = {
-  token: string;
-  user: User;
-};
-export type ValidInvite = {
-  code: string;
-  isTeamInvite: boolean;
-  businessName: string | null;
-};
-export type Invite = {
-  code: string;
-  createdAt: string;
-};
-export type InviteList = {
-  items: Invite[];
-  usedCount: number;
-};
-export type JoinedTeam = {
-  businessId: string;
-  user: User;
-};
-export type TeamInvite = {
-  /** Only for the member who issued it, and the owner. */
-  code: string | null;
-  expiresAt: string;
-};
-export type TeamMember = {
-  id: string;
-  displayName: string;
-  photoUrl: string | null;
-  isOwner: boolean;
-  hasApp: boolean;
-  active: boolean;
-  acceptsBookings: boolean;
-  permissions: Permission[];
-  pendingInvite: TeamInvite | null;
-  /** Must be 0 before deactivation. */
-  upcomingBookingCount: number;
-  /** Whether the caller can edit this member. The owner's access never changes. */
-  canEdit: boolean;
-  /** Whether the caller can issue an invite for this member. */
-  canInvite: boolean;
-};
 export type AgendaMember = {
   id: string;
   displayName: string;
@@ -2159,6 +2116,49 @@ export type Agenda = {
   /** Members' time off and blocked time that overlaps the range. */
   timeOff: TimeOff[];
   closures: TimeOff[];
+};
+export type Session = {
+  token: string;
+  user: User;
+};
+export type ValidInvite = {
+  code: string;
+  isTeamInvite: boolean;
+  businessName: string | null;
+};
+export type Invite = {
+  code: string;
+  createdAt: string;
+};
+export type InviteList = {
+  items: Invite[];
+  usedCount: number;
+};
+export type JoinedTeam = {
+  businessId: string;
+  user: User;
+};
+export type TeamInvite = {
+  /** Only for the member who issued it, and the owner. */
+  code: string | null;
+  expiresAt: string;
+};
+export type TeamMember = {
+  id: string;
+  displayName: string;
+  photoUrl: string | null;
+  isOwner: boolean;
+  hasApp: boolean;
+  active: boolean;
+  acceptsBookings: boolean;
+  permissions: Permission[];
+  pendingInvite: TeamInvite | null;
+  /** Must be 0 before deactivation. */
+  upcomingBookingCount: number;
+  /** Whether the caller can edit this member. The owner's access never changes. */
+  canEdit: boolean;
+  /** Whether the caller can issue an invite for this member. */
+  canInvite: boolean;
 };
 export type ClientKind = 'customer' | 'contact';
 export type ClientName = {
@@ -2441,6 +2441,7 @@ export const {
   useDeleteReviewMutation,
   useSetAccountPhotoMutation,
   useRemoveAccountPhotoMutation,
+  useGetAgendaQuery,
   useGetSignInMethodsQuery,
   useRequestCodeMutation,
   useVerifyCodeMutation,
@@ -2459,7 +2460,6 @@ export const {
   useReactivateTeamMemberMutation,
   useIssueTeamInviteMutation,
   useRevokeTeamInviteMutation,
-  useGetAgendaQuery,
   useGetBusinessSettingsQuery,
   useCreateServiceMutation,
   useUpdateServiceMutation,

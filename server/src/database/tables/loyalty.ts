@@ -167,7 +167,7 @@ export const rewards = pgTable(
     uniqueIndex().on(table.earnedByChargeId),
     index().on(table.customerId, table.businessId),
     index()
-      .on(table.businessId)
+      .on(table.businessId, table.earnedAt, table.id)
       .where(sql`status = 'available'`),
   ],
 );
