@@ -41,7 +41,7 @@ test('a contact with a long name', async ({ openPhone }) => {
   await captureScreen(page, 'clients/delete-contact');
 });
 
-test('importing 20,000 rows', async ({ openPhone }) => {
+test('no clients and the import guide', async ({ openPhone }) => {
   const page = await openPhone({ user: (await createBusiness()).owner, path: '/business/clients' });
   await expect(page.getByText('No clients yet')).toBeVisible();
   await captureScreen(page, 'clients/empty');
@@ -56,7 +56,11 @@ test('importing 20,000 rows', async ({ openPhone }) => {
   await pickCsvFile(page, 'Choose a file', Buffer.from('Name\nNúñez', 'latin1'));
   await expect(page.getByText(/Save the file as/)).toBeVisible();
   await captureScreen(page, 'import/refused-file');
+});
 
+test('importing 20,000 rows', async ({ openPhone }) => {
+  const { owner } = await createBusiness();
+  const page = await openPhone({ user: owner, path: '/business/contacts/import' });
   const rows = [
     'Name,Phone,Birthday',
     'Leo Park,212 555 0142,',
