@@ -38,7 +38,7 @@ test('a notification arrives while the list is open, and opens its booking', asy
   await pressButton(page, /^Unread.*Ivy Chen/);
 
   await expect(page).toHaveURL(`/business/bookings/${booking.id}`);
-  await expect(page.getByRole('heading', { name: 'Ivy Chen' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Cancel booking' })).toBeVisible();
 });
 
 test('an owner deletes their account after a warning that names the business', async ({
