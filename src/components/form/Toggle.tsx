@@ -14,6 +14,8 @@ export function Toggle({ label, value, isDisabled, onChange }: ToggleProps): Rea
   const { colors } = useTheme();
   return (
     <Switch
+      accessible
+      accessibilityState={{ checked: value }}
       aria-label={label}
       value={value}
       disabled={isDisabled}
