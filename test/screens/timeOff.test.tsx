@@ -66,7 +66,7 @@ describe('Time off', () => {
     const app = createBusinessApp();
     await launchApp(app, '/business/time-off/new?time=23:30');
 
-    fireEvent(await screen.findByRole('switch', { name: 'All day' }), 'valueChange', true);
+    fireEvent(await screen.findByLabelText('All day'), 'valueChange', true);
     await press('Save');
 
     expect(app.server.listRequests('createTimeOff')).toMatchObject([

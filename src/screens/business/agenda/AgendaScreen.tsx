@@ -7,7 +7,6 @@ import { OfflineNotice, QueryFallback } from '@/components/shared/QueryView';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { useHasPermission, useMembership } from '@/hooks/useAccount';
 import { addDays } from '@/utils/dates';
-import { formatCount, joinDetails } from '@/utils/text';
 import { RemoveTimeOffSheet } from '../time-off/RemoveTimeOffSheet';
 import { AddSheet } from './AddSheet';
 import type { AgendaColumn } from './agendaColumns';
@@ -102,7 +101,8 @@ export function AgendaScreen(): ReactElement {
       title={title}
       subtitle={
         <DateButton
-          text={joinDetails(detail, agenda && formatCount(agenda.bookings.length, 'booking'))}
+          dateText={detail}
+          bookingCount={agenda?.bookings.length}
           date={date}
           onChangeDate={setDate}
         />

@@ -1,4 +1,5 @@
 import { type ReactElement, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useGetBusinessProfileQuery, useListClosuresPagesInfiniteQuery } from '@/api/generated';
 import { DayStrip } from '@/components/calendar/DayStrip';
 import { IconButton } from '@/components/shared/IconButton';
@@ -8,8 +9,11 @@ import { Column, Icon, Row, spacing, Text, Touchable } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
 import { useQueryContent } from '@/hooks/useQueryContent';
 import { addDays } from '@/utils/dates';
+import { formatCount, joinDetails } from '@/utils/text';
 import { DAYS_PER_WEEK, listStripDays } from './agendaPeriod';
 import { MemberField } from './MemberField';
+
+const MIN_WIDTH_WITH_COUNT = 360;
 
 interface DateProps {
   date: string;
@@ -18,12 +22,18 @@ interface DateProps {
 
 /** The agenda's subtitle, which opens the date picker. */
 export function DateButton({
-  text,
+  dateText,
+  bookingCount,
   date,
   onChangeDate,
-}: DateProps & { text: string }): ReactElement {
+}: DateProps & { dateText: string; bookingCount?: number }): ReactElement {
   const { DateTimePicker } = useDevice();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isCountShown = useWindowDimensions().width >= MIN_WIDTH_WITH_COUNT;
+  const text = joinDetails(
+    dateText,
+    bookingCount !== undefined && formatCount(bookingCount, 'booking'),
+  );
   return (
     <>
       <Touchable
@@ -34,7 +44,7 @@ export function DateButton({
       >
         <Row gap="xxs">
           <Text variant="label" color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-            {text}
+            {isCountShown ? text : dateText}
           </Text>
           <Icon name="chevron-down" size={18} color="accent" />
         </Row>
