@@ -10,13 +10,8 @@ import { PanelSegment } from '@/components/shared/Panel';
 import { Sheet } from '@/components/shared/Sheet';
 import { Column, spacing } from '@/design-system';
 import { formatPrice } from '@/utils/money';
+import { matchesSearchText } from '@/utils/text';
 import { hasService } from './chargeDraft';
-
-const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
-
-function normalizeName(name: string): string {
-  return name.normalize('NFD').replace(COMBINING_ACCENTS, '').toLowerCase().trim();
-}
 
 interface ServicePickerSheetProps {
   services: Service[];
@@ -35,8 +30,7 @@ export function ServicePickerSheet({
   onClose,
 }: ServicePickerSheetProps): ReactElement {
   const [typedText, setTypedText] = useState('');
-  const searchText = normalizeName(typedText);
-  const matches = services.filter(({ name }) => normalizeName(name).includes(searchText));
+  const matches = services.filter(({ name }) => matchesSearchText(name, typedText));
 
   const footer = (
     <>
