@@ -2,10 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useGetBusinessProfileQuery } from '@/api/generated';
 import { Field, useFieldStyles } from '@/components/form/Field';
 import { Avatar } from '@/components/shared/Avatar';
-import { ListItem } from '@/components/shared/ListItem';
-import { PanelList } from '@/components/shared/Panel';
-import { QueryView } from '@/components/shared/QueryView';
-import { Sheet } from '@/components/shared/Sheet';
+import { MemberPickerSheet } from '@/components/team/MemberPickerSheet';
 import { Column, Icon, spacing, Text, Touchable } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
 import { useQueryContent } from '@/hooks/useQueryContent';
@@ -26,11 +23,6 @@ export function MemberField({ label, staffId, onChange }: MemberFieldProps): Rea
   const selectedIndex = members.findIndex(({ id }) => id === staffId);
   const selectedMember = members[selectedIndex];
   const selectedName = selectedMember?.displayName ?? 'Choose';
-
-  function selectMember(id: string): void {
-    setIsSheetOpen(false);
-    onChange(id);
-  }
 
   return (
     <Field label={label}>
@@ -56,24 +48,12 @@ export function MemberField({ label, staffId, onChange }: MemberFieldProps): Rea
         <Icon name="chevron-down" size={20} color="textSecondary" />
       </Touchable>
       {isSheetOpen && (
-        <Sheet title="Team member" onClose={() => setIsSheetOpen(false)}>
-          <QueryView query={profileQuery}>
-            {({ staff }) => (
-              <PanelList>
-                {staff.map(({ id, displayName, photoUrl }, index) => (
-                  <ListItem
-                    key={id}
-                    role="radio"
-                    isChecked={id === staffId}
-                    title={displayName}
-                    leading={<Avatar name={displayName} photoUrl={photoUrl} colorIndex={index} />}
-                    onPress={() => selectMember(id)}
-                  />
-                ))}
-              </PanelList>
-            )}
-          </QueryView>
-        </Sheet>
+        <MemberPickerSheet
+          title="Team member"
+          selectedStaffId={staffId}
+          onSelect={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </Field>
   );

@@ -7,13 +7,13 @@ import {
   useListRedeemableRewardsPagesInfiniteQuery,
 } from '@/api/generated';
 import { getListItems } from '@/components/shared/QueryList';
+import { MemberPickerSheet } from '@/components/team/MemberPickerSheet';
 import { useMembership } from '@/hooks/useAccount';
 import type { ChargeDraftForm, Payer } from './chargeDraft';
 import { ContactOrWalkInSheet } from './ContactOrWalkInSheet';
 import { type ChargeOption, OptionPanel } from './OptionPanel';
 import { listCheckoutOptions, listCounterOptions } from './payerOptions';
 import { RewardPickerSheet } from './RewardPickerSheet';
-import { ServedBySheet } from './ServedBySheet';
 
 interface ChargeOptionsProps {
   form: ChargeDraftForm;
@@ -81,8 +81,8 @@ export function ChargeOptions({
         />
       )}
       {openSheet === 'staff' && (
-        <ServedBySheet
-          staff={staff}
+        <MemberPickerSheet
+          title="Who served?"
           selectedStaffId={staffId}
           onSelect={(id) => form.setValue('staffId', id)}
           onClose={closeSheet}

@@ -105,7 +105,7 @@ export function UnpaidChargesScreen(): ReactElement {
             icon="check-all"
             tone="success"
             title="Nothing unpaid"
-            message="A code that you close before its scan waits here."
+            message="Close a code before it's scanned and it waits here, so you can serve the next client."
             action={{ label: 'New charge', onPress: () => router.dismissTo('/business/charge') }}
           />
         }
