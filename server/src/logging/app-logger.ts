@@ -17,7 +17,8 @@ export class AppLogger implements LoggerService {
   private readonly requestIds = new AsyncLocalStorage<string>();
 
   constructor(level: Level, destination?: DestinationStream) {
-    this.pino = pino({ level, serializers: { err: serializeError } }, destination);
+    // At trace level, @fastify/multipart logs the request's headers inside `busboyOptions`.
+    this.pino = pino({ level, serializers: { err: serializeError }, redact: ['busboyOptions'] }, destination);
   }
 
   /** Adds `requestId` to the entry of every `logError` call that `callback` leads to. */
