@@ -1,6 +1,6 @@
 import { applyDecorators, createParamDecorator, type ExecutionContext } from '@nestjs/common';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyRequest } from 'fastify';
 import type {} from '@fastify/multipart';
 import { createInvalidInputError } from './problem.js';
 
@@ -18,12 +18,23 @@ export function ApiFileBody(): MethodDecorator {
   );
 }
 
+async function readFilePart(request: FastifyRequest, maxBytes: number): Promise<Buffer | undefined> {
+  try {
+    const file = await request.file({ limits: { fileSize: maxBytes, files: 1 } });
+    return await file?.toBuffer();
+  } catch (error) {
+    // The plugin's errors have a status. Those of its parser have none, and would give 500.
+    if ((error as FastifyError).statusCode) throw error;
+    throw createInvalidInputError([{ path: 'file', message: 'must be a part of a complete multipart/form-data body' }]);
+  }
+}
+
 /** Provides the uploaded file as a `Buffer`. A file over `maxBytes` gives 413. */
 export const UploadedBuffer = createParamDecorator(
   async (maxBytes: number, context: ExecutionContext): Promise<Buffer> => {
     const request = context.switchToHttp().getRequest<FastifyRequest>();
-    const file = await request.file({ limits: { fileSize: maxBytes, files: 1 } });
-    if (!file) throw createInvalidInputError([{ path: 'file', message: 'is required' }]);
-    return file.toBuffer();
+    const content = await readFilePart(request, maxBytes);
+    if (!content) throw createInvalidInputError([{ path: 'file', message: 'is required' }]);
+    return content;
   },
 );
