@@ -1,12 +1,10 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
-import { z } from 'zod';
+import { createTextSchema } from './input-schemas.js';
 import { createInvalidInputError } from './problem.js';
 
-export const phoneInputSchema = z.string().max(40);
+export const phoneInputSchema = createTextSchema(40);
 
-export const regionCodeSchema = z
-  .string()
-  .max(3)
+export const regionCodeSchema = createTextSchema(3)
   .toUpperCase()
   .describe("ISO 3166-1 code of the phone's region, for numbers in a national format.");
 
