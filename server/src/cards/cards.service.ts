@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Member } from '../access/principals.js';
+import { ClientLinksRepository } from '../clients/client-links.repository.js';
 import type { List } from '../http/output-schemas.js';
 import { type Page, toPage } from '../http/pagination.js';
 import { createNotFoundError } from '../http/problem.js';
@@ -24,6 +25,7 @@ export class CardsService {
     private readonly cards: CardsRepository,
     private readonly visits: VisitsRepository,
     private readonly rewards: RewardsRepository,
+    private readonly clientLinks: ClientLinksRepository,
     private readonly photos: PhotosService,
     private readonly clock: Clock,
   ) {}
@@ -55,6 +57,7 @@ export class CardsService {
     { businessId }: Member,
     query: RedeemableRewardsQuery,
   ): Promise<Page<RedeemableReward>> {
+    if (query.customerId) await this.clientLinks.assertCustomerLinked(businessId, query.customerId);
     const rows = await this.rewards.listRedeemableRewards(businessId, this.clock.getNow(), query);
     return toPage(rows, query.limit, {
       getKey: (row) => [row.earnedAt, row.id],

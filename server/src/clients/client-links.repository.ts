@@ -30,6 +30,15 @@ export class ClientLinksRepository {
       );
   }
 
+  /** A deleted customer stays linked, because the business keeps their bookings and sales. */
+  async assertCustomerLinked(businessId: string, customerId: string): Promise<void> {
+    const linkCount = await this.database.$count(
+      businessCustomers,
+      and(eq(businessCustomers.businessId, businessId), eq(businessCustomers.customerId, customerId)),
+    );
+    if (linkCount === 0) throw createNotFoundError('customerId', customerId);
+  }
+
   async assertContactExists(businessId: string, contactId: string): Promise<void> {
     const contactCount = await this.database.$count(
       contacts,

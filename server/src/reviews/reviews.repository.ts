@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
 import { Database } from '../database/database.js';
 import { isBeforeKey } from '../database/query-helpers.js';
 import { businesses } from '../database/tables/businesses.js';
@@ -28,6 +28,12 @@ export class ReviewsRepository {
     const [context] = await this.selectContext.execute({ businessId, customerId });
     if (!context) throw createNotFoundError('businessId', businessId);
     return context;
+  }
+
+  /** An unknown id passes: a repeated request names the review that its first attempt deleted. */
+  async assertNotForeignReview(reviewId: string, customerId: string): Promise<void> {
+    const reviewCount = await this.database.$count(reviews, and(eq(reviews.id, reviewId), ne(reviews.customerId, customerId)));
+    if (reviewCount > 0) throw createNotFoundError('replacesReviewId', reviewId);
   }
 
   async listReviews(
