@@ -43,13 +43,13 @@ export function useTestServer(options: Omit<DevServerOptions, 'databaseUrl'> = {
   return server;
 }
 
+export function createLoopbackAddress() {
+  return `127.${randomInt(1, 256)}.${randomInt(256)}.${randomInt(1, 255)}`;
+}
+
 /** A signed-out client with its own simulated loopback address, so tests share no rate limit. */
 export function createAnonymousClient(server: TestServer) {
-  return new ApiClient(
-    server.app,
-    undefined,
-    `127.${randomInt(1, 256)}.${randomInt(256)}.${randomInt(1, 255)}`,
-  );
+  return new ApiClient(server.app, undefined, createLoopbackAddress());
 }
 
 /** Moves the clock by any distance without letting sessions reach their idle timeout. */
