@@ -17,6 +17,7 @@ export async function startDatabaseProxy(databaseUrl: string) {
       [upstream, client],
     ]) {
       sockets.add(source);
+      source.setNoDelay();
       source.pipe(destination);
       source.on('error', () => destination.destroy());
       source.on('close', () => sockets.delete(source));
