@@ -34,7 +34,10 @@ export class ClientLinksRepository {
   async assertCustomerLinked(businessId: string, customerId: string): Promise<void> {
     const linkCount = await this.database.$count(
       businessCustomers,
-      and(eq(businessCustomers.businessId, businessId), eq(businessCustomers.customerId, customerId)),
+      and(
+        eq(businessCustomers.businessId, businessId),
+        eq(businessCustomers.customerId, customerId),
+      ),
     );
     if (linkCount === 0) throw createNotFoundError('customerId', customerId);
   }

@@ -18,14 +18,19 @@ export function ApiFileBody(): MethodDecorator {
   );
 }
 
-async function readFilePart(request: FastifyRequest, maxBytes: number): Promise<Buffer | undefined> {
+async function readFilePart(
+  request: FastifyRequest,
+  maxBytes: number,
+): Promise<Buffer | undefined> {
   try {
     const file = await request.file({ limits: { fileSize: maxBytes, files: 1 } });
     return await file?.toBuffer();
   } catch (error) {
     // The plugin's errors have a status. Those of its parser have none, and would give 500.
     if ((error as FastifyError).statusCode) throw error;
-    throw createInvalidInputError([{ path: 'file', message: 'must be a part of a complete multipart/form-data body' }]);
+    throw createInvalidInputError([
+      { path: 'file', message: 'must be a part of a complete multipart/form-data body' },
+    ]);
   }
 }
 

@@ -18,7 +18,10 @@ export class AppLogger implements LoggerService {
 
   constructor(level: Level, destination?: DestinationStream) {
     // At trace level, @fastify/multipart logs the request's headers inside `busboyOptions`.
-    this.pino = pino({ level, serializers: { err: serializeError }, redact: ['busboyOptions'] }, destination);
+    this.pino = pino(
+      { level, serializers: { err: serializeError }, redact: ['busboyOptions'] },
+      destination,
+    );
   }
 
   /** Adds `requestId` to the entry of every `logError` call that `callback` leads to. */

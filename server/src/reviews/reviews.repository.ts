@@ -32,7 +32,10 @@ export class ReviewsRepository {
 
   /** An unknown id passes: a repeated request names the review that its first attempt deleted. */
   async assertNotForeignReview(reviewId: string, customerId: string): Promise<void> {
-    const reviewCount = await this.database.$count(reviews, and(eq(reviews.id, reviewId), ne(reviews.customerId, customerId)));
+    const reviewCount = await this.database.$count(
+      reviews,
+      and(eq(reviews.id, reviewId), ne(reviews.customerId, customerId)),
+    );
     if (reviewCount > 0) throw createNotFoundError('replacesReviewId', reviewId);
   }
 

@@ -52,7 +52,8 @@ export class ReviewsService {
           `A review of businessId ${businessId} requires a counted visit and no active membership`,
         );
       }
-      if (replacesReviewId) await this.repository.assertNotForeignReview(replacesReviewId, customerId);
+      if (replacesReviewId)
+        await this.repository.assertNotForeignReview(replacesReviewId, customerId);
       const { reviewToReplace } = this.presenter.toReviewOptions(context, customerId);
       if (reviewToReplace && reviewToReplace.id !== replacesReviewId) {
         throw new ProblemError(
