@@ -1,0 +1,99 @@
+import { API_URL, createBusiness, createCustomer, signInAs } from '../support/api';
+import { bookFirstService, getOption } from '../support/bookings';
+import { captureScreen } from '../support/captureScreen';
+import { expect, openTab, pressButton, test } from '../support/test';
+
+const REMOTE_PIN = { lat: 42.9, lng: -78.9 };
+
+test('slot picker', async ({ openPhone }) => {
+  const customer = await createCustomer();
+  const { items } = await customer.call('GET', '/businesses?searchText=Northside&lat=40.7178&lng=-73.9535');
+  const page = await openPhone({ user: customer, path: `/businesses/${items[0].id}/book` });
+  await page.getByRole('checkbox', { name: /Classic cut/ }).click();
+  await page.getByRole('checkbox', { name: /Beard trim/ }).click();
+  await captureScreen(page, 'booking/services');
+
+  await pressButton(page, 'Continue');
+  await getOption(page, /^\d+:\d\d [AP]M$/).nth(1).click();
+  await captureScreen(page, 'booking/picker');
+
+  await getOption(page, /Dana/).click();
+  await getOption(page, /Sunday, January 17/).click();
+  await expect(page.getByRole('button', { name: /next free day/ })).toBeVisible();
+  await captureScreen(page, 'booking/picker-closed-day');
+
+  await pressButton(page, /Change/);
+  await captureScreen(page, 'booking/picker-services');
+});
+
+test('my bookings', async ({ openPhone }) => {
+  const page = await openPhone({ user: await signInAs({ target: 'sam@tenora.example' }), path: '/bookings' });
+  const firstBooking = page.getByRole('button', { name: / with / }).first();
+  await expect(firstBooking).toBeVisible();
+  await captureScreen(page, 'booking/upcoming');
+
+  await openTab(page, 'Past');
+  await expect(page.getByText('Book again').first()).toBeVisible();
+  await captureScreen(page, 'booking/past');
+
+  await openTab(page, 'Upcoming');
+  await firstBooking.click();
+  await expect(page.getByText('Add to calendar')).toBeVisible();
+  await captureScreen(page, 'booking/detail');
+
+  await pressButton(page, 'Reschedule');
+  await expect(getOption(page, /^\d+:\d\d [AP]M$/).first()).toBeVisible();
+  await captureScreen(page, 'booking/reschedule');
+});
+
+test('a first booking with long names', async ({ openPhone }) => {
+  const business = await createBusiness({
+    ...REMOTE_PIN,
+    name: 'The Extraordinarily Long-Named Grooming, Shaving and Wellness Emporium of Greater Buffalo, New York',
+    category: 'spa',
+    services: [
+      {
+        name: 'Deluxe hot stone, deep tissue and aromatherapy massage with a scalp treatment and a herbal foot soak',
+        priceCents: 118500,
+        minutes: 105,
+      },
+    ],
+  });
+  const page = await openPhone({
+    user: await createCustomer(),
+    path: '/bookings',
+    permissions: { notifications: 'blocked' },
+  });
+  await expect(page.getByText('Nothing booked yet')).toBeVisible();
+  await captureScreen(page, 'booking/empty');
+
+  await page.route(`${API_URL}/businesses/*/availability*`, () => undefined);
+  await page.goto(`/businesses/${business.id}/book?serviceIds=${business.services[0].id}`);
+  await expect(page.getByText('Change')).toBeVisible();
+  await captureScreen(page, 'booking/picker-loading');
+
+  await page.unrouteAll();
+  await page.reload();
+  await getOption(page, '11:00 AM').click();
+  await bookFirstService(await createCustomer(), business, '2027-01-14T11:00:00');
+  await pressButton(page, 'Confirm');
+  await expect(page.getByText('That time was just taken. Pick another.')).toBeVisible();
+  await captureScreen(page, 'booking/picker-slot-taken');
+
+  await getOption(page, '2:00 PM').click();
+  await pressButton(page, 'Confirm');
+  await expect(page.getByText('Add to calendar')).toBeVisible();
+  await captureScreen(page, 'booking/detail-long-names');
+
+  await pressButton(page, 'Cancel');
+  await captureScreen(page, 'booking/cancel');
+
+  await pressButton(page, 'Cancel booking');
+  await expect(page.getByText('Cancelled', { exact: true })).toBeVisible();
+  await captureScreen(page, 'booking/cancelled');
+
+  await page.goto('/bookings');
+  await openTab(page, 'Past');
+  await expect(page.getByText('Book again')).toBeVisible();
+  await captureScreen(page, 'booking/past-long-names');
+});
