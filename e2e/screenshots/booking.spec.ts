@@ -17,8 +17,8 @@ test('slot picker', async ({ openPhone }) => {
   await getOption(page, /^\d+:\d\d [AP]M$/).nth(1).click();
   await captureScreen(page, 'booking/picker');
 
-  await getOption(page, /Dana/).click();
-  await getOption(page, /Sunday, January 17/).click();
+  await getOption(page, /Luis/).click();
+  await getOption(page, /Monday, January 18/).click();
   await expect(page.getByRole('button', { name: /next free day/ })).toBeVisible();
   await captureScreen(page, 'booking/picker-closed-day');
 

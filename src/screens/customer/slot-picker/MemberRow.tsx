@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Person } from '@/api/generated';
 import { Avatar } from '@/components/shared/Avatar';
@@ -53,6 +53,14 @@ interface MemberRowProps {
 export function MemberRow({ members, selectedId, onSelect }: MemberRowProps): ReactElement {
   const styles = useStyles();
   const isAnyone = selectedId === undefined;
+  // The member who was selected on opening comes first, so that the selection is in view.
+  const [firstId] = useState(selectedId);
+  const options = members.map((member, colorIndex) => ({ ...member, colorIndex }));
+  const orderedOptions = [
+    ...options.filter(({ id }) => id === firstId),
+    ...options.filter(({ id }) => id !== firstId),
+  ];
+
   return (
     <ScrollRow>
       <MemberOption label="Anyone available" isSelected={isAnyone} onPress={() => onSelect()}>
@@ -60,14 +68,14 @@ export function MemberRow({ members, selectedId, onSelect }: MemberRowProps): Re
           <Icon name="account-group" size={26} color={isAnyone ? 'onAccent' : 'accent'} />
         </View>
       </MemberOption>
-      {members.map(({ id, name, photoUrl }, index) => (
+      {orderedOptions.map(({ id, name, photoUrl, colorIndex }) => (
         <MemberOption
           key={id}
           label={name}
           isSelected={id === selectedId}
           onPress={() => onSelect(id)}
         >
-          <Avatar name={name} photoUrl={photoUrl} size={AVATAR_SIZE} colorIndex={index} />
+          <Avatar name={name} photoUrl={photoUrl} size={AVATAR_SIZE} colorIndex={colorIndex} />
         </MemberOption>
       ))}
     </ScrollRow>
