@@ -3,7 +3,9 @@ import { bookFirstService, getOption } from '../support/bookings';
 import { START_TIME } from '../support/createConfig';
 import { expect, openTab, pressButton, test } from '../support/test';
 
-test('acceptance 10: a customer books anyone at 10:00, cancels, and the slot is free again', async ({ openPhone }) => {
+test('acceptance 10: a customer books anyone at 10:00, cancels, and the slot is free again', async ({
+  openPhone,
+}) => {
   const business = await createBusiness();
   await business.owner.call('POST', `/businesses/${business.id}/staff`, { displayName: 'Dana' });
   await bookFirstService(await createCustomer(), business, '2027-01-15T10:00:00');
@@ -28,9 +30,14 @@ test('acceptance 10: a customer books anyone at 10:00, cancels, and the slot is 
   await expect(getOption(otherPage, '10:00 AM')).toBeVisible();
 });
 
-test('books in four taps from the business page, and Back returns to that page', async ({ openPhone }) => {
+test('books in four taps from the business page, and Back returns to that page', async ({
+  openPhone,
+}) => {
   const business = await createBusiness();
-  const page = await openPhone({ user: await createCustomer(), path: `/businesses/${business.id}` });
+  const page = await openPhone({
+    user: await createCustomer(),
+    path: `/businesses/${business.id}`,
+  });
 
   await page.getByRole('checkbox', { name: /Classic cut/ }).click();
   await pressButton(page, 'Book');
@@ -47,13 +54,15 @@ test("reschedules in the business's time from a phone set to Tokyo", async ({ op
   const booking = await bookFirstService(customer, await createBusiness(), '2027-01-14T15:00:00');
   const page = await openPhone({ user: customer, path: '/bookings', timeZone: 'Asia/Tokyo' });
 
-  await pressButton(page, /Today · 3:00 PM/);
+  await pressButton(page, /Today, Jan 14 · 3:00 PM/);
   await pressButton(page, 'Reschedule');
   await getOption(page, '3:15 PM').click();
   await pressButton(page, 'Confirm');
 
   await expect(page.getByText('3:15 PM – 3:45 PM · 30 min')).toBeVisible();
-  expect((await customer.call('GET', `/bookings/${booking.id}`)).start).toBe('2027-01-14T15:15:00-05:00');
+  expect((await customer.call('GET', `/bookings/${booking.id}`)).start).toBe(
+    '2027-01-14T15:15:00-05:00',
+  );
 });
 
 test('books again in three taps from a past booking', async ({ openPhone }) => {

@@ -7,14 +7,19 @@ const REMOTE_PIN = { lat: 42.9, lng: -78.9 };
 
 test('slot picker', async ({ openPhone }) => {
   const customer = await createCustomer();
-  const { items } = await customer.call('GET', '/businesses?searchText=Northside&lat=40.7178&lng=-73.9535');
+  const { items } = await customer.call(
+    'GET',
+    '/businesses?searchText=Northside&lat=40.7178&lng=-73.9535',
+  );
   const page = await openPhone({ user: customer, path: `/businesses/${items[0].id}/book` });
   await page.getByRole('checkbox', { name: /Classic cut/ }).click();
   await page.getByRole('checkbox', { name: /Beard trim/ }).click();
   await captureScreen(page, 'booking/services');
 
   await pressButton(page, 'Continue');
-  await getOption(page, /^\d+:\d\d [AP]M$/).nth(1).click();
+  await getOption(page, /^\d+:\d\d [AP]M$/)
+    .nth(1)
+    .click();
   await captureScreen(page, 'booking/picker');
 
   await getOption(page, /Luis/).click();
@@ -27,7 +32,10 @@ test('slot picker', async ({ openPhone }) => {
 });
 
 test('my bookings', async ({ openPhone }) => {
-  const page = await openPhone({ user: await signInAs({ target: 'sam@tenora.example' }), path: '/bookings' });
+  const page = await openPhone({
+    user: await signInAs({ target: 'sam@tenora.example' }),
+    path: '/bookings',
+  });
   const firstBooking = page.getByRole('button', { name: / with / }).first();
   await expect(firstBooking).toBeVisible();
   await captureScreen(page, 'booking/upcoming');

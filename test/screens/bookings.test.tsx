@@ -1,12 +1,21 @@
 import { act } from '@testing-library/react-native';
 import type { Booking } from '@/api/generated';
 import { buildBooking } from '@dev/in-memory-server/features/BookingsFeature';
-import { BUSINESS, CUT, MEMBER_STAFF, OWNER_STAFF } from '@dev/in-memory-server/features/BusinessFeature';
+import {
+  BUSINESS,
+  CUT,
+  MEMBER_STAFF,
+  OWNER_STAFF,
+} from '@dev/in-memory-server/features/BusinessFeature';
 import { buildCard, buildCharge } from '@dev/in-memory-server/features/LoyaltyFeature';
 import { createCustomerApp, launchApp, press, relaunchApp, screen } from '@test/renderApp';
 
 const DETAIL_URL = `/bookings/${buildBooking().id}`;
-const PAST_BOOKING = { status: 'done', canChange: false, start: '2027-01-04T10:00:00-05:00' } as const;
+const PAST_BOOKING = {
+  status: 'done',
+  canChange: false,
+  start: '2027-01-04T10:00:00-05:00',
+} as const;
 
 function createAppWithBooking(overrides: Partial<Booking> = {}) {
   const app = createCustomerApp();
@@ -24,8 +33,8 @@ describe('My bookings', () => {
   });
 
   it.each([
-    ['2027-01-14T23:45:00-05:00', 'Today · 11:45 PM'],
-    ['2027-01-15T00:15:00-05:00', 'Tomorrow · 12:15 AM'],
+    ['2027-01-14T23:45:00-05:00', 'Today, Jan 14 · 11:45 PM'],
+    ['2027-01-15T00:15:00-05:00', 'Tomorrow, Jan 15 · 12:15 AM'],
     ['2027-01-16T15:00:00-05:00', 'Sat, Jan 16 · 3:00 PM'],
   ])('shows a start of %s as %s', async (start, expectedText) => {
     await launchApp(createAppWithBooking({ start }), '/bookings');
@@ -90,7 +99,9 @@ describe('Booking detail', () => {
     const app = createAppWithBooking();
     await launchApp(app, DETAIL_URL);
     await screen.findByText('Booked');
-    app.server.records.bookings.bookings = [buildBooking({ status: 'cancelled', canChange: false })];
+    app.server.records.bookings.bookings = [
+      buildBooking({ status: 'cancelled', canChange: false }),
+    ];
 
     act(() => app.server.socket.receiveEvent('booking:changed'));
 

@@ -2,7 +2,15 @@ import { act } from '@testing-library/react-native';
 import type { Booking } from '@/api/generated';
 import { buildBooking } from '@dev/in-memory-server/features/BookingsFeature';
 import { BUSINESS, CUT } from '@dev/in-memory-server/features/BusinessFeature';
-import { advanceTime, createCustomerApp, launchApp, press, relaunchApp, screen, type TestApp } from '@test/renderApp';
+import {
+  advanceTime,
+  createCustomerApp,
+  launchApp,
+  press,
+  relaunchApp,
+  screen,
+  type TestApp,
+} from '@test/renderApp';
 
 const BOOKING_ID = buildBooking().id;
 

@@ -1,7 +1,20 @@
 import { router } from 'expo-router';
 import { buildBooking } from '@dev/in-memory-server/features/BookingsFeature';
-import { BEARD_TRIM, BUSINESS, CUT, MEMBER_STAFF, OWNER_STAFF } from '@dev/in-memory-server/features/BusinessFeature';
-import { createCustomerApp, enterText, launchApp, press, screen, type TestApp } from '@test/renderApp';
+import {
+  BEARD_TRIM,
+  BUSINESS,
+  CUT,
+  MEMBER_STAFF,
+  OWNER_STAFF,
+} from '@dev/in-memory-server/features/BusinessFeature';
+import {
+  createCustomerApp,
+  enterText,
+  launchApp,
+  press,
+  screen,
+  type TestApp,
+} from '@test/renderApp';
 
 const BOOK_URL = `/businesses/${BUSINESS.id}/book`;
 const CUT_URL = `${BOOK_URL}?serviceIds=${CUT.id}`;
@@ -23,7 +36,12 @@ describe('Booking a slot', () => {
     await confirmTime('2:30 PM');
 
     expect(listBookingRequests(app)).toMatchObject([
-      { businessId: BUSINESS.id, serviceIds: [CUT.id], start: '2027-01-14T14:30:00-05:00', staffId: null },
+      {
+        businessId: BUSINESS.id,
+        serviceIds: [CUT.id],
+        start: '2027-01-14T14:30:00-05:00',
+        staffId: null,
+      },
     ]);
   });
 
@@ -191,7 +209,10 @@ describe('When the slot was just taken', () => {
 
     await confirmTime('2:30 PM');
 
-    expect(listBookingRequests(app)[1]).toMatchObject({ serviceIds: [CUT.id], staffId: MEMBER_STAFF.id });
+    expect(listBookingRequests(app)[1]).toMatchObject({
+      serviceIds: [CUT.id],
+      staffId: MEMBER_STAFF.id,
+    });
   });
 });
 

@@ -7,6 +7,8 @@ import {
   useGetBusinessProfileQuery,
   useListSlotsQuery,
 } from '@/api/generated';
+import { MemberRow } from '@/components/bookings/MemberRow';
+import { DayPicker } from '@/components/calendar/DayPicker';
 import { SlotGrid, SlotGridSkeleton } from '@/components/calendar/SlotGrid';
 import { PickerField } from '@/components/form/PickerField';
 import { ErrorNotice, Notice } from '@/components/shared/Notice';
@@ -15,8 +17,6 @@ import { Section } from '@/components/shared/Section';
 import { useDevice } from '@/config/dependencies';
 import { useMembership } from '@/hooks/useAccount';
 import { useQueryContent } from '@/hooks/useQueryContent';
-import { DayPicker } from '@/screens/customer/slot-picker/DayPicker';
-import { MemberRow } from '@/screens/customer/slot-picker/MemberRow';
 import { formatTime, formatWeekdayDate } from '@/utils/dates';
 import {
   type BookingTime,

@@ -34,6 +34,7 @@ export function BookingDetailScreen(): ReactElement {
     <Screen
       title="Your booking"
       onRefresh={bookingQuery.refetch}
+      isFooterBar
       footer={booking && !booking.business.isClosed && <BookingActions booking={booking} />}
     >
       {booking ? (

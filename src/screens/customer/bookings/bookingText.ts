@@ -1,14 +1,14 @@
 import type { Booking } from '@/api/generated';
-import { formatTime, formatWeekdayDate, getToday, toWallClock } from '@/utils/dates';
+import { formatDate, formatTime, formatWeekdayDate, getToday, toWallClock } from '@/utils/dates';
 import { joinNames } from '@/utils/text';
 
 const RELATIVE_DAYS: Record<number, string> = { 0: 'Today', 1: 'Tomorrow' };
 
-/** "Today", "Tomorrow" or "Thu, Jan 14", by the business's calendar. */
+/** "Today, Jan 14", "Tomorrow, Jan 15" or "Sat, Jan 16", by the business's calendar. */
 export function formatBookingDay({ start, business }: Booking): string {
   const today = toWallClock(getToday(business.timeZone));
-  const dayCount = toWallClock(start).startOf('day').diff(today, 'day');
-  return RELATIVE_DAYS[dayCount] ?? formatWeekdayDate(start);
+  const relativeDay = RELATIVE_DAYS[toWallClock(start).startOf('day').diff(today, 'day')];
+  return relativeDay ? `${relativeDay}, ${formatDate(start)}` : formatWeekdayDate(start);
 }
 
 /** "Thu, Jan 14 at 10:00 AM" */

@@ -20,11 +20,17 @@ function summarizeServices(services: Service[]): { title: string; subtitle: stri
 
 interface BookingFooterProps {
   selection: ServiceSelection;
+  actionLabel?: string;
   onBook: () => void;
   isDisabled?: boolean;
 }
 
-export function BookingFooter({ selection, onBook, isDisabled }: BookingFooterProps): ReactElement {
+export function BookingFooter({
+  selection,
+  actionLabel = 'Book',
+  onBook,
+  isDisabled,
+}: BookingFooterProps): ReactElement {
   const { title, subtitle } = summarizeServices(selection.selectedServices);
   return (
     <>
@@ -44,7 +50,7 @@ export function BookingFooter({ selection, onBook, isDisabled }: BookingFooterPr
           </Text>
         </Column>
         <Column flex={1}>
-          <Button label="Book" isDisabled={isDisabled} onPress={onBook} />
+          <Button label={actionLabel} isDisabled={isDisabled} onPress={onBook} />
         </Column>
       </Row>
     </>

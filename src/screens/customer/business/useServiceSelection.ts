@@ -18,8 +18,11 @@ export interface ServiceSelection {
 }
 
 /** Derived from ids, so that a refetch drops a service or member that is no longer offered. */
-export function useServiceSelection({ services, staff }: BusinessDetail): ServiceSelection {
-  const [serviceIds, setServiceIds] = useState<string[]>([]);
+export function useServiceSelection(
+  { services, staff }: BusinessDetail,
+  initialServiceIds: string[] = [],
+): ServiceSelection {
+  const [serviceIds, setServiceIds] = useState(initialServiceIds);
   const [staffId, setStaffId] = useState<string>();
 
   const staffMember = staff.find(({ id }) => id === staffId);

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { hasErrorCode } from '@/api/apiError';
-import { useCreateBookingMutation, useGetBusinessQuery } from '@/api/generated';
+import { useCreateBookingMutation } from '@/api/generated';
 import { goBack } from '@/components/navigation/goBack';
 import { Screen } from '@/components/navigation/Screen';
 import { ListItem } from '@/components/shared/ListItem';
@@ -12,6 +12,7 @@ import { Text } from '@/design-system';
 import { useCacheBooking } from '@/hooks/useCacheBooking';
 import { useQueryContent } from '@/hooks/useQueryContent';
 import { useToast } from '@/hooks/useToast';
+import { useBusinessQuery } from '@/screens/customer/business/useBusinessQuery';
 import { createId } from '@/utils/ids';
 import { joinNames } from '@/utils/text';
 import { ServiceSheet, ServiceStep } from './ServiceChoice';
@@ -29,7 +30,7 @@ export function BookScreen(): ReactElement {
   const { businessId } = params;
   const toast = useToast();
   const cacheBooking = useCacheBooking();
-  const businessQuery = useGetBusinessQuery({ businessId });
+  const businessQuery = useBusinessQuery();
   const { data: business } = useQueryContent(businessQuery);
   const [createBooking] = useCreateBookingMutation();
   const [bookingId] = useState(createId);
@@ -80,12 +81,7 @@ export function BookScreen(): ReactElement {
   const hasWithdrawnService = services.length < serviceIds.length;
   if (services.length === 0 || hasWithdrawnService) {
     return (
-      <ServiceStep
-        business={business}
-        initialServices={services}
-        hasWithdrawnService={hasWithdrawnService}
-        onConfirm={setServiceIds}
-      />
+      <ServiceStep business={business} initialServiceIds={serviceIds} onConfirm={setServiceIds} />
     );
   }
 
@@ -112,7 +108,7 @@ export function BookScreen(): ReactElement {
         {isServiceSheetOpen && (
           <ServiceSheet
             business={business}
-            initialServices={services}
+            initialServiceIds={serviceIds}
             onConfirm={(newServiceIds) => {
               setServiceIds(newServiceIds);
               setIsServiceSheetOpen(false);

@@ -1,101 +1,84 @@
-import { type ReactElement, useState } from 'react';
-import { type BusinessDetail, LIMITS, type Service } from '@/api/generated';
+import type { ReactElement } from 'react';
+import type { BusinessDetail } from '@/api/generated';
 import { Screen } from '@/components/navigation/Screen';
-import { ListItem } from '@/components/shared/ListItem';
 import { Notice } from '@/components/shared/Notice';
 import { PanelList } from '@/components/shared/Panel';
 import { Sheet } from '@/components/shared/Sheet';
-import { formatMinutes } from '@/utils/dates';
-import { formatPrice } from '@/utils/money';
-import { formatCount, joinDetails } from '@/utils/text';
-import { SummaryBar } from './SummaryBar';
+import { BookingFooter } from '@/screens/customer/business/BookingFooter';
+import { ServiceItem } from '@/screens/customer/business/ServiceItem';
+import {
+  type ServiceSelection,
+  useServiceSelection,
+} from '@/screens/customer/business/useServiceSelection';
 
 const TITLE = 'Choose services';
 
 interface ServiceChoiceProps {
-  business: Pick<BusinessDetail, 'name' | 'services'>;
-  initialServices: Service[];
+  business: BusinessDetail;
+  initialServiceIds: string[];
   onConfirm: (serviceIds: string[]) => void;
 }
 
-function useServiceChoice({ business, initialServices, onConfirm }: ServiceChoiceProps): {
-  checklist: ReactElement;
-  footer: ReactElement;
-} {
-  const [draftIds, setDraftIds] = useState(initialServices.map(({ id }) => id));
-  const services = business.services.filter(({ id }) => draftIds.includes(id));
-  const isOverLimit = services.length > LIMITS.servicesPerBooking;
-
-  function toggleService(serviceId: string): void {
-    setDraftIds((ids) =>
-      ids.includes(serviceId) ? ids.filter((id) => id !== serviceId) : [...ids, serviceId],
-    );
-  }
-
-  const checklist = (
+function ServiceList({ selection }: { selection: ServiceSelection }): ReactElement {
+  return (
     <PanelList>
-      {business.services.map(({ id, name, minutes, priceCents }) => (
-        <ListItem
-          key={id}
-          role="checkbox"
-          isChecked={draftIds.includes(id)}
-          title={name}
-          subtitle={joinDetails(formatMinutes(minutes), formatPrice(priceCents))}
-          onPress={() => toggleService(id)}
-        />
+      {selection.offeredServices.map((service) => (
+        <ServiceItem key={service.id} service={service} selection={selection} />
       ))}
     </PanelList>
   );
-  const footer = (
-    <>
-      {isOverLimit && (
-        <Notice
-          tone="danger"
-          icon="alert-circle-outline"
-          message={`One booking can have up to ${LIMITS.servicesPerBooking} services.`}
-        />
-      )}
-      <SummaryBar
-        title={services.length > 0 ? formatCount(services.length, 'service') : 'Pick one or more'}
-        services={services}
-        action={{
-          label: 'Continue',
-          isDisabled: services.length === 0 || isOverLimit,
-          onPress: () => onConfirm(services.map(({ id }) => id)),
-        }}
-      />
-    </>
+}
+
+function renderFooter(
+  selection: ServiceSelection,
+  onConfirm: ServiceChoiceProps['onConfirm'],
+): ReactElement {
+  const serviceIds = selection.selectedServices.map(({ id }) => id);
+  return (
+    <BookingFooter
+      selection={selection}
+      actionLabel="Continue"
+      isDisabled={serviceIds.length === 0}
+      onBook={() => onConfirm(serviceIds)}
+    />
   );
-  return { checklist, footer };
 }
 
 /** The step before the slot picker, for a link without services or with one that is no longer offered. */
 export function ServiceStep({
-  hasWithdrawnService,
-  ...props
-}: ServiceChoiceProps & { hasWithdrawnService: boolean }): ReactElement {
-  const { checklist, footer } = useServiceChoice(props);
+  business,
+  initialServiceIds,
+  onConfirm,
+}: ServiceChoiceProps): ReactElement {
+  const selection = useServiceSelection(business, initialServiceIds);
   return (
-    <Screen title={TITLE} subtitle={props.business.name} isFooterBar footer={footer}>
-      {hasWithdrawnService && (
+    <Screen
+      title={TITLE}
+      subtitle={business.name}
+      isFooterBar
+      footer={renderFooter(selection, onConfirm)}
+    >
+      {initialServiceIds.length > 0 && (
         <Notice
           icon="information-outline"
           message="A service you chose is no longer offered. Here is today's menu."
         />
       )}
-      {checklist}
+      <ServiceList selection={selection} />
     </Screen>
   );
 }
 
 export function ServiceSheet({
+  business,
+  initialServiceIds,
+  onConfirm,
   onClose,
-  ...props
 }: ServiceChoiceProps & { onClose: () => void }): ReactElement {
-  const { checklist, footer } = useServiceChoice(props);
+  const selection = useServiceSelection(business, initialServiceIds);
   return (
-    <Sheet title={TITLE} onClose={onClose} footer={footer}>
-      {checklist}
+    <Sheet title={TITLE} onClose={onClose} footer={renderFooter(selection, onConfirm)}>
+      <ServiceList selection={selection} />
     </Sheet>
   );
 }

@@ -1,6 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { hasErrorCode } from '@/api/apiError';
 import type { Availability, Service } from '@/api/generated';
+import { MemberRow } from '@/components/bookings/MemberRow';
+import { DayPicker } from '@/components/calendar/DayPicker';
 import { SlotGrid, SlotGridSkeleton } from '@/components/calendar/SlotGrid';
 import { Screen } from '@/components/navigation/Screen';
 import { MessageView } from '@/components/shared/MessageView';
@@ -8,8 +10,6 @@ import { ErrorNotice, Notice } from '@/components/shared/Notice';
 import { QueryFallback, QueryView } from '@/components/shared/QueryView';
 import { toWallClock } from '@/utils/dates';
 import { playHaptic } from '@/utils/haptics';
-import { DayPicker } from './DayPicker';
-import { MemberRow } from './MemberRow';
 import { NoSlotsPanel } from './NoSlotsPanel';
 import { SlotPickerSkeleton } from './SlotPickerSkeleton';
 import { SummaryBar } from './SummaryBar';
@@ -47,7 +47,7 @@ function SlotOptions({ selection, teamAvailability }: SlotOptionsProps): ReactEl
       {selection.isMemberUnavailable && (
         <Notice
           icon="account-switch-outline"
-          message="That team member can't be booked for these services, so these are everyone else's times."
+          message="That team member can't be booked for these services, so you're seeing anyone available."
         />
       )}
       {staff.length > 1 && (

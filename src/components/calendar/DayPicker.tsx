@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import type { Availability, DayAvailability } from '@/api/generated';
-import { DayStrip } from '@/components/calendar/DayStrip';
 import { IconButton } from '@/components/shared/IconButton';
 import { useDevice } from '@/config/dependencies';
 import { Column, Row, Text } from '@/design-system';
 import { toWallClock } from '@/utils/dates';
+import { DayStrip } from './DayStrip';
 
 const UNAVAILABLE_LABELS: Partial<Record<DayAvailability['status'], string>> = {
   full: 'Full',
