@@ -139,7 +139,7 @@ function NewBookingForm(): ReactElement {
             {openSheet === 'services' && (
               <ServiceSheet
                 business={business}
-                initialServices={services}
+                initialServiceIds={serviceIds}
                 onConfirm={confirmServices}
                 onClose={() => setOpenSheet(undefined)}
               />

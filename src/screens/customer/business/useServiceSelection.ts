@@ -1,10 +1,5 @@
 import { useState } from 'react';
-import {
-  type BusinessDetail,
-  type BusinessStaffMember,
-  LIMITS,
-  type Service,
-} from '@/api/generated';
+import { type BusinessStaffMember, LIMITS, type Service } from '@/api/generated';
 
 export interface ServiceSelection {
   /** The business's services or, once a member is chosen, those that the member performs. */
@@ -19,7 +14,7 @@ export interface ServiceSelection {
 
 /** Derived from ids, so that a refetch drops a service or member that is no longer offered. */
 export function useServiceSelection(
-  { services, staff }: BusinessDetail,
+  { services, staff = [] }: { services: Service[]; staff?: BusinessStaffMember[] },
   initialServiceIds: string[] = [],
 ): ServiceSelection {
   const [serviceIds, setServiceIds] = useState(initialServiceIds);

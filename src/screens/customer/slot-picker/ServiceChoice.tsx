@@ -14,7 +14,7 @@ import {
 const TITLE = 'Choose services';
 
 interface ServiceChoiceProps {
-  business: BusinessDetail;
+  business: Pick<BusinessDetail, 'name' | 'services'>;
   initialServiceIds: string[];
   onConfirm: (serviceIds: string[]) => void;
 }
@@ -50,7 +50,7 @@ export function ServiceStep({
   initialServiceIds,
   onConfirm,
 }: ServiceChoiceProps): ReactElement {
-  const selection = useServiceSelection(business, initialServiceIds);
+  const selection = useServiceSelection({ services: business.services }, initialServiceIds);
   return (
     <Screen
       title={TITLE}
@@ -75,7 +75,7 @@ export function ServiceSheet({
   onConfirm,
   onClose,
 }: ServiceChoiceProps & { onClose: () => void }): ReactElement {
-  const selection = useServiceSelection(business, initialServiceIds);
+  const selection = useServiceSelection({ services: business.services }, initialServiceIds);
   return (
     <Sheet title={TITLE} onClose={onClose} footer={renderFooter(selection, onConfirm)}>
       <ServiceList selection={selection} />
