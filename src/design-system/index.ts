@@ -5,4 +5,5 @@ export * from './Text';
 export * from './themes';
 export * from './tokens';
 export * from './Touchable';
+export * from './useHasLargeText';
 export * from './useTheme';

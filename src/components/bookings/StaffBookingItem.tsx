@@ -28,7 +28,7 @@ export function StaffBookingItem({ booking }: { booking: Booking | ClientBooking
           <TintedIcon name="calendar-clock" />
         )
       }
-      trailing={isSettled ? <BookingStatusPill status={booking.status} /> : undefined}
+      detail={isSettled ? <BookingStatusPill status={booking.status} /> : undefined}
       onPress={() => router.push(`/business/bookings/${booking.id}`)}
     />
   );

@@ -37,7 +37,7 @@ export function NewContactForm({
           <ContactFields form={form} onSelectDuplicate={onSelect} />
         </Column>
       </ScrollView>
-      <Row gap="md" paddingX="gutter" paddingY="md">
+      <Row gap="md" paddingX="gutter" paddingY="md" wrap>
         <Button label="Back" variant="secondary" onPress={onCancel} />
         <Button label="Save contact" isFlexible isLoading={form.isSaving} onPress={form.submit} />
       </Row>

@@ -9,6 +9,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useHasLargeText,
   useTheme,
 } from '@/design-system';
 
@@ -37,7 +38,7 @@ export interface ButtonProps {
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
   isDisabled?: boolean;
-  /** Shares the width of a `Row` equally with its siblings. */
+  /** Shares the width of a `Row` equally with its siblings. With large text it needs `wrap` on the `Row`. */
   isFlexible?: boolean;
   /** For screen readers, when `label` alone is ambiguous. */
   accessibilityLabel?: string;
@@ -55,6 +56,7 @@ export function Button({
   accessibilityLabel = label,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { fill, border, content } =
     isDisabled && variant !== 'plain' ? DISABLED_COLORS : VARIANTS[variant];
   const contentColor = isDisabled ? DISABLED_COLORS.content : content;
@@ -69,7 +71,7 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
-        isFlexible && styles.flexible,
+        isFlexible && (hasLargeText ? styles.wrapping : styles.flexible),
         { backgroundColor: colors[fill], borderColor: colors[border] },
       ]}
     >
@@ -96,4 +98,5 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: sizes.touchTarget, borderRadius: radius.md },
   flexible: { flex: 1 },
+  wrapping: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useDevice } from '@/config/dependencies';
-import { Column, Row, Text } from '@/design-system';
+import { Row, Text } from '@/design-system';
 import { Button } from './Button';
 
 /** "K7QM-2XYZ" */
@@ -19,12 +19,10 @@ export function InviteItem({
   const { shareText } = useDevice();
   const formattedCode = formatInviteCode(code);
   return (
-    <Row gap="md" paddingX="lg" paddingY="sm">
-      <Column flex={1}>
-        <Text variant="heading" selectable style={{ letterSpacing: 1.5 }}>
-          {formattedCode}
-        </Text>
-      </Column>
+    <Row gap="md" paddingX="lg" paddingY="sm" justify="space-between" wrap>
+      <Text variant="heading" selectable style={{ letterSpacing: 1.5 }}>
+        {formattedCode}
+      </Text>
       <Button
         label="Share"
         accessibilityLabel={`Share ${formattedCode}`}

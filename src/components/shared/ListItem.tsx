@@ -1,6 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type ColorName, Column, Icon, sizes, spacing, Text, Touchable } from '@/design-system';
+import {
+  type ColorName,
+  Column,
+  Icon,
+  Row,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+  useHasLargeText,
+} from '@/design-system';
 
 interface ListItemProps {
   title: string;
@@ -9,6 +19,8 @@ interface ListItemProps {
   subtitleColor?: ColorName;
   /** An `Avatar` or `TintedIcon`. */
   leading?: ReactNode;
+  /** An amount or a `Pill` in place of the chevron. It moves below the subtitle with large text. */
+  detail?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -23,25 +35,29 @@ export function ListItem({
   titleColor,
   subtitleColor = 'textSecondary',
   leading,
+  detail,
   trailing,
   onPress,
   role = 'button',
   isChecked,
 }: ListItemProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
       {leading}
       <Column flex={1}>
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={hasLargeText ? 4 : 2}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="label" color={subtitleColor} numberOfLines={3}>
+          <Text variant="label" color={subtitleColor} numberOfLines={hasLargeText ? 6 : 3}>
             {subtitle}
           </Text>
         ) : null}
+        {hasLargeText && detail ? <Row paddingY="xs">{detail}</Row> : null}
       </Column>
       {trailing ??
+        (hasLargeText ? undefined : detail) ??
         (onPress &&
           (role === 'button' ? (
             <Icon name="chevron-right" color="textSecondary" />
@@ -79,17 +95,18 @@ export function DetailItem({
   value: string;
   valueColor?: ColorName;
 }): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
-    <View accessible style={[styles.row, styles.detail]}>
+    <View accessible style={[styles.row, styles.detail, hasLargeText && styles.wrappingDetail]}>
       <Text variant="label" color="textSecondary">
         {label}
       </Text>
       <Text
         variant="bodyStrong"
         color={valueColor}
-        align="right"
+        align={hasLargeText ? 'left' : 'right'}
         isTabular
-        style={styles.detailValue}
+        style={!hasLargeText && styles.detailValue}
       >
         {value}
       </Text>
@@ -107,5 +124,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   detail: { minHeight: sizes.touchTarget, justifyContent: 'space-between' },
+  wrappingDetail: { flexWrap: 'wrap', rowGap: 0 },
   detailValue: { flexShrink: 0, maxWidth: '65%' },
 });

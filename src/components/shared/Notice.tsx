@@ -13,6 +13,7 @@ import {
   TONES,
   Touchable,
   useTheme,
+  useHasLargeText,
 } from '@/design-system';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
@@ -26,6 +27,23 @@ interface NoticeProps {
 export function Notice({ message, icon, tone = 'accent', action }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  const hasLargeText = useHasLargeText();
+  const actionButton = action && (
+    <Touchable
+      role="button"
+      onPress={action.onPress}
+      style={{
+        minHeight: sizes.touchTarget,
+        minWidth: sizes.touchTarget,
+        justifyContent: 'center',
+      }}
+    >
+      <Text variant="labelStrong" color={tone === 'neutral' ? 'accent' : foreground}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
+
   return (
     <Row
       gap="md"
@@ -37,26 +55,9 @@ export function Notice({ message, icon, tone = 'accent', action }: NoticeProps):
         <Text variant="label" color={tone === 'danger' ? 'danger' : 'text'}>
           {message}
         </Text>
+        {hasLargeText && actionButton}
       </Column>
-      {action && (
-        <Touchable
-          role="button"
-          onPress={action.onPress}
-          style={{
-            minHeight: sizes.touchTarget,
-            minWidth: sizes.touchTarget,
-            justifyContent: 'center',
-          }}
-        >
-          <Text
-            variant="labelStrong"
-            color={tone === 'neutral' ? 'accent' : foreground}
-            align="right"
-          >
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {!hasLargeText && actionButton}
     </Row>
   );
 }

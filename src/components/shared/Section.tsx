@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Column, Row, spacing, Text, Touchable } from '@/design-system';
+import { Column, Row, spacing, Text, Touchable, useHasLargeText } from '@/design-system';
 
 interface SectionProps {
   title: string;
@@ -9,10 +9,11 @@ interface SectionProps {
 }
 
 export function Section({ title, description, action, children }: SectionProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Column gap="md" style={{ paddingTop: spacing.xs }}>
       <Column gap="xxs">
-        <Row gap="md" justify="space-between">
+        <Row gap="md" justify="space-between" wrap={hasLargeText}>
           <Text role="heading" variant="heading">
             {title}
           </Text>

@@ -32,7 +32,7 @@ export function StatusButtons({ booking }: { booking: Booking }): ReactElement |
 
   return (
     <Column gap="sm">
-      <Row gap="sm" align="stretch">
+      <Row gap="sm" align="stretch" wrap>
         {statuses.map((status) => {
           const { label, icon } = STATUS_ACTIONS[status];
           const isPending = isLoading && originalArgs?.body.status === status;

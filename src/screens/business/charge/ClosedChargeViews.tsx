@@ -53,7 +53,7 @@ export function ExpiredChargeView({ charge, details }: ClosedChargeViewProps): R
   const footer = (
     <>
       <NewCodeButton charge={charge} details={details} />
-      <Row gap="sm">
+      <Row gap="sm" wrap>
         <Button
           label="Record sale"
           variant="secondary"

@@ -44,7 +44,7 @@ function PayerPanel({ charge, details }: PaidChargeViewProps): ReactElement {
             <TintedIcon name="walk" />
           )
         }
-        trailing={
+        detail={
           count !== null && (
             <Pill label={formatCardCount(count)} tone={hasEarnedReward ? 'reward' : 'accent'} />
           )

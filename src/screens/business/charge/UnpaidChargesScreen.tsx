@@ -70,7 +70,7 @@ export function UnpaidChargesScreen(): ReactElement {
       <Panel>
         <ChargeLink charge={charge} fetchedAtMs={query.fulfilledTimeStamp ?? 0} />
         <Divider />
-        <Row gap="sm" padding="md">
+        <Row gap="sm" padding="md" wrap>
           <Button
             label="Record sale"
             accessibilityLabel={`Record sale of ${amountText}`}

@@ -25,7 +25,7 @@ export function ClientVisitItem({ visit }: { visit: ClientVisit }): ReactElement
         usedReward && OUTCOME_LABELS.reward_redeemed,
         isOutcomeNotable && OUTCOME_LABELS[outcome],
       )}
-      trailing={
+      detail={
         amountCents !== null && (
           <Text variant="bodyStrong" isTabular>
             {formatCents(amountCents)}

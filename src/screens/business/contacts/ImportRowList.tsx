@@ -26,7 +26,7 @@ function ImportRowItem({ row }: { row: ImportedRow }): ReactElement {
       title={row.name || 'No name'}
       subtitle={describeRow(row)}
       subtitleColor={row.status === 'refused' ? 'danger' : undefined}
-      trailing={
+      detail={
         <Text variant="caption" color="textSecondary" isTabular>
           Row {row.rowNumber}
         </Text>

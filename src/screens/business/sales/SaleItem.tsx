@@ -40,7 +40,7 @@ export function SaleItem({ sale, period }: { sale: Sale; period: SalesPeriod }):
         period === 'day' ? time : formatDate(sale.paidAt),
         joinNames(sale.services) || `With ${sale.staffName}`,
       )}
-      trailing={
+      detail={
         <Column align="flex-end">
           <SaleAmount sale={sale} variant="bodyStrong" />
           {sale.status === 'voided' && (

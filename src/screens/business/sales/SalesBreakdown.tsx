@@ -24,7 +24,7 @@ function TotalItem({ title, total, leading }: TotalItemProps): ReactElement {
       title={title}
       subtitle={formatCount(total.saleCount, 'sale')}
       leading={leading}
-      trailing={
+      detail={
         <Text variant="bodyStrong" isTabular>
           {formatCents(total.totalCents)}
         </Text>

@@ -43,7 +43,7 @@ export function PhotoSheet({ settings, photo, onClose }: PhotoSheetProps): React
         />
       )}
       {photoIds.length > 1 && (
-        <Row gap="sm">
+        <Row gap="sm" wrap>
           <Button
             label="Earlier"
             accessibilityLabel="Move earlier"

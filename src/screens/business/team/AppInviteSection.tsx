@@ -88,7 +88,7 @@ function PendingInvite({
             subtitle="Only its sender and the owner can see the code."
           />
         )}
-        <Row gap="sm" padding="xs">
+        <Row gap="sm" padding="xs" wrap>
           {canInvite && (
             <Button
               label="New code"

@@ -44,7 +44,7 @@ function DeactivationSteps({ member, team }: LoadedMember): ReactElement {
     </>
   );
   const batchActions = canChangeBookings && bookings.length > 0 && (
-    <Row gap="sm">
+    <Row gap="sm" wrap>
       <Button
         label="Cancel all"
         variant="danger"

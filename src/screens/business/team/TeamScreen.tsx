@@ -25,7 +25,7 @@ function MemberList({ members, team }: Record<'members' | 'team', TeamMember[]>)
           title={member.displayName}
           subtitle={describeMember(member)}
           leading={<MemberAvatar member={member} team={team} />}
-          trailing={<Pill {...getAppStatus(member)} />}
+          detail={<Pill {...getAppStatus(member)} />}
           onPress={() => router.push(`/business/team/${member.id}`)}
         />
       ))}

@@ -46,7 +46,7 @@ function CancelSheet({
 export function BookingActions({ booking }: { booking: Booking }): ReactElement {
   const [isCancelling, setIsCancelling] = useState(false);
   return (
-    <Row gap="md">
+    <Row gap="md" wrap>
       {booking.canChange ? (
         <>
           <Button

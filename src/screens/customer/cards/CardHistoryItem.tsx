@@ -21,7 +21,7 @@ export function CardHistoryItem({ entry }: { entry: CardHistoryEntry }): ReactEl
         hasPaidRemainder && OUTCOME_LABELS.reward_redeemed,
         OUTCOME_LABELS[outcome],
       )}
-      trailing={
+      detail={
         <Text variant="bodyStrong" isTabular>
           {formatCents(amountCents)}
         </Text>

@@ -22,7 +22,7 @@ export function PaymentResultView({ result }: { result: PaymentResult }): ReactE
   useEffect(() => playHaptic('success'), []);
 
   const footer = (
-    <Row gap="md">
+    <Row gap="md" wrap>
       <Button
         label="Book again"
         variant="secondary"

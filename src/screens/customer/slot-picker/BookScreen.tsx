@@ -98,7 +98,7 @@ export function BookScreen(): ReactElement {
       <Panel>
         <ListItem
           title={joinNames(services)}
-          trailing={
+          detail={
             <Text variant="labelStrong" color="accent">
               Change
             </Text>
