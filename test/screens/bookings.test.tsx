@@ -50,6 +50,18 @@ describe('My bookings', () => {
     expect(await screen.findByText('Done')).toBeOnTheScreen();
   });
 
+  it('shows the cached list, marked offline, after a cold start without a connection', async () => {
+    const app = createAppWithBooking();
+    await launchApp(app, '/bookings');
+    await screen.findByText('Northside Barbers');
+    app.server.isReachable = false;
+
+    await relaunchApp(app, '/bookings');
+
+    expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
+    expect(screen.getByText('Northside Barbers')).toBeOnTheScreen();
+  });
+
   it('opens a listed booking after a cold start without a connection', async () => {
     const app = createAppWithBooking();
     await launchApp(app, '/bookings');

@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import type { Charge, ChargeDetails } from '@/api/generated';
 import { buildStaffCharge } from '@dev/in-memory-server/features/ChargeFeature';
 import {
@@ -27,6 +28,11 @@ function payOnServer({ server }: TestApp) {
   server.records.loyalty.charges = [
     buildStaffCharge({ status: 'paid' }, { customer: SAM, outcome: 'visit_added', cardCount: 4 }),
   ];
+}
+
+function changeAppState(state: AppStateStatus) {
+  for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+    act(() => listener(state));
 }
 
 describe('waiting for the scan', () => {
@@ -81,6 +87,18 @@ describe('waiting for the scan', () => {
     payOnServer(app);
 
     act(() => app.server.socket.connect());
+    await advanceTime(100);
+
+    expect(screen.getByText('Paid – visit counted')).toBeOnTheScreen();
+  });
+
+  it('fetches a payment that it missed when the app returns to the foreground', async () => {
+    jest.mocked(AppState.addEventListener).mockClear();
+    const app = await openCharge();
+    changeAppState('background');
+    payOnServer(app);
+
+    changeAppState('active');
     await advanceTime(100);
 
     expect(screen.getByText('Paid – visit counted')).toBeOnTheScreen();

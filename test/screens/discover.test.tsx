@@ -293,6 +293,18 @@ describe('Favourites', () => {
     expect(await screen.findByRole('button', { name: REMOVE_FAVOURITE })).toBeOnTheScreen();
   });
 
+  it('shows the cached list, marked offline, after a cold start without a connection', async () => {
+    const app = createAppWithBusinesses({ isFavourite: true });
+    await launchApp(app, '/favourites');
+    await screen.findByText('Northside Barbers');
+    app.server.isReachable = false;
+
+    await relaunchApp(app, '/favourites');
+
+    expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
+    expect(screen.getByText('Northside Barbers')).toBeOnTheScreen();
+  });
+
   it('drops a removed business from the Favourites screen', async () => {
     await launchApp(createAppWithBusinesses({ isFavourite: true }), '/favourites');
 

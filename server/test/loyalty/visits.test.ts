@@ -11,6 +11,7 @@ import {
   payNewCharge,
   payOnConsecutiveDays,
 } from '../support/loyalty-fixtures.js';
+import { getSalesSummary } from '../support/sales-fixtures.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -35,6 +36,7 @@ describe('counting visits', () => {
       card: { count: 1 },
       charge: { status: 'paid', amountCents: 2000 },
     });
+    expect((await getSalesSummary(fixture.business, 'day')).totalCents).toBe(2500);
   });
 
   it('acceptance 5: does not count a $2 visit', async () => {
