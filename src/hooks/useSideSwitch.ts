@@ -8,7 +8,7 @@ interface SideSwitch {
 }
 
 /** Makes `href` the only screen, so that Back cannot return to the side or flow that was left. */
-export function resetTo(href: Href): void {
+function resetTo(href: Href): void {
   if (router.canDismiss()) router.dismissAll();
   router.replace(href);
 }

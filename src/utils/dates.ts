@@ -5,6 +5,8 @@ import utc from 'dayjs/plugin/utc';
 dayjs.extend(utc);
 dayjs.extend(relativeTime);
 
+export const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 export const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
 const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
 
@@ -68,6 +70,11 @@ export function formatDate(dateOrInstant: string): string {
 /** "Thu, Jan 14" */
 export function formatWeekdayDate(dateOrInstant: string): string {
   return `${toWallClock(dateOrInstant).format('ddd')}, ${formatDate(dateOrInstant)}`;
+}
+
+/** "Thu, Jan 14 at 10:00 AM" */
+export function formatDateTime(instant: string): string {
+  return `${formatWeekdayDate(instant)} at ${formatTime(instant)}`;
 }
 
 /** "5 minutes ago" */

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@/device/device';
+import { formatNumber } from './numbers';
 
 const METERS_PER_DEGREE = 111_195;
 const DISTANCE_UNITS = { km: 1000, mi: 1609.344 };
@@ -18,5 +19,5 @@ export function formatDistance(distanceMeters: number, unit: DistanceUnit): stri
   if (distance < MIN_DISPLAYED_DISTANCE) return `< ${MIN_DISPLAYED_DISTANCE} ${unit}`;
   const tenthCount = Math.round(distance * 10);
   if (tenthCount < 100) return `${(tenthCount / 10).toFixed(1)} ${unit}`;
-  return `${Math.round(distance).toLocaleString('en-US')} ${unit}`;
+  return `${formatNumber(Math.round(distance))} ${unit}`;
 }

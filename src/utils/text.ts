@@ -1,6 +1,8 @@
+import { formatNumber } from './numbers';
+
 /** "1 visit" or "3 visits" */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** "Classic cut, Beard trim" */

@@ -4,6 +4,7 @@ import type { Person } from '@/api/generated';
 import { Avatar } from '@/components/shared/Avatar';
 import { ScrollRow } from '@/components/shared/Chip';
 import { createStyles, Icon, radius, spacing, Text, Touchable } from '@/design-system';
+import { clampNumber } from '@/utils/numbers';
 
 const AVATAR_SIZE = 54;
 const RING_WIDTH = 2;
@@ -19,7 +20,7 @@ interface MemberOptionProps {
 
 function MemberOption({ label, isSelected, onPress, children }: MemberOptionProps): ReactElement {
   const styles = useStyles();
-  const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const fontScale = clampNumber(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
   return (
     <Touchable
       role="radio"

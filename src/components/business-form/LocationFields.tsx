@@ -35,7 +35,7 @@ export function LocationFields({ control, savedTimeZone }: LocationFieldsProps):
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name: 'pin' });
-  const { status, locate } = useCurrentPosition((fix) => onChange(formatCoordinates(fix)));
+  const { status, requestPosition } = useCurrentPosition((fix) => onChange(formatCoordinates(fix)));
   const pin = parseCoordinates(useDebouncedValue(value)).coordinates;
   const positionMessage = POSITION_MESSAGES[status];
   useAnnouncement(positionMessage);
@@ -47,7 +47,7 @@ export function LocationFields({ control, savedTimeZone }: LocationFieldsProps):
       variant="tinted"
       isCompact
       isLoading={status === 'locating'}
-      onPress={locate}
+      onPress={requestPosition}
     />
   );
 

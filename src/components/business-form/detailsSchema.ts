@@ -5,7 +5,7 @@ import { CATEGORIES } from '@/design-system';
 import { type CoordinatesProblem, parseCoordinates } from '@/utils/coordinates';
 import { createNameSchema, createTextSchema } from '@/utils/formSchemas';
 
-export const COORDINATES_EXAMPLE = '40.7178, -73.9535';
+const COORDINATES_EXAMPLE = '40.7178, -73.9535';
 
 const COORDINATES_MESSAGES: Record<CoordinatesProblem, string> = {
   empty: 'Use your location, or paste coordinates from a maps app.',

@@ -8,7 +8,7 @@ export type PositionStatus = 'idle' | 'locating' | 'denied' | 'blocked' | 'unava
 
 interface CurrentPosition {
   status: PositionStatus;
-  locate: () => Promise<void>;
+  requestPosition: () => Promise<void>;
 }
 
 /** Asks for the location permission if needed, then for one precise fix. */
@@ -16,7 +16,7 @@ export function useCurrentPosition(onFix: (coordinates: Coordinates) => void): C
   const { location } = useDevice();
   const [status, setStatus] = useState<PositionStatus>('idle');
 
-  async function locate(): Promise<void> {
+  async function requestPosition(): Promise<void> {
     setStatus('locating');
     const permission = await location.requestPermission();
     if (permission !== 'granted') return setStatus(permission === 'blocked' ? 'blocked' : 'denied');
@@ -28,5 +28,5 @@ export function useCurrentPosition(onFix: (coordinates: Coordinates) => void): C
     setStatus(coordinates ? 'idle' : 'unavailable');
     if (coordinates) onFix(coordinates);
   }
-  return { status, locate };
+  return { status, requestPosition };
 }

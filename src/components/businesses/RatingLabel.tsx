@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Icon, Row, Text } from '@/design-system';
+import { formatNumber } from '@/utils/numbers';
 import { describeRating, type Rating } from './businessText';
 
 /** "★ 4.9 (128)", or "New" for a business without reviews. */
@@ -11,7 +12,7 @@ export function RatingLabel({ rating }: { rating: Rating }): ReactElement {
       <Text variant="labelStrong">{hasReviews ? rating.ratingAvg.toFixed(1) : 'New'}</Text>
       {hasReviews && (
         <Text variant="label" color="textSecondary">
-          ({rating.ratingCount.toLocaleString('en-US')})
+          ({formatNumber(rating.ratingCount)})
         </Text>
       )}
     </Row>

@@ -15,8 +15,8 @@ import { TintedIcon } from '@/components/shared/TintedIcon';
 import { Column } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { NewContactForm } from './NewContactForm';
 import { CLIENT_KIND_LABELS } from './clientText';
+import { NewContactForm } from './NewContactForm';
 
 interface ClientPickerSheetProps {
   title?: string;
@@ -31,7 +31,7 @@ interface ClientPickerSheetProps {
   onClose: () => void;
 }
 
-/** Searches the selected business's clients by name, and can create a contact on the spot. */
+/** Searches the selected business's clients by name, and can create a contact without closing. */
 export function ClientPickerSheet({
   title = 'Choose a client',
   kind,

@@ -25,7 +25,7 @@ export function DiscardSheet({ onDiscard, onClose }: DiscardSheetProps): ReactEl
 
 /**
  * Asks before Back, the hardware button or a swipe discards typed input. To go back after saving,
- * first render it with `hasUnsavedChanges` false, for example by navigating in an effect.
+ * first render it with `hasUnsavedChanges` false, as `useGoBackWhen` does.
  */
 export function DiscardGuard({
   hasUnsavedChanges,

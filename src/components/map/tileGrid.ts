@@ -1,4 +1,5 @@
 import type { Coordinates } from '@/device/device';
+import { clampNumber } from '@/utils/numbers';
 
 /**
  * The map has one scale, that of zoom 9 on web maps, and one unit is one point on the screen.
@@ -42,7 +43,7 @@ export interface TileAddress {
 
 /** Web Mercator. */
 export function projectCoordinates({ lat, lng }: Coordinates): Point {
-  const radians = (Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat)) * Math.PI) / 180;
+  const radians = (clampNumber(lat, -MAX_LATITUDE, MAX_LATITUDE) * Math.PI) / 180;
   return {
     x: (((lng + 180) / 360) % 1) * WORLD_SIZE,
     y: (0.5 - Math.asinh(Math.tan(radians)) / (2 * Math.PI)) * WORLD_SIZE,

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { CodeField } from '@/components/form/CodeField';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/shared/Button';
+import { StepHeading } from '@/components/shared/StepHeading';
 import { useInviteForm } from '@/hooks/useInviteForm';
-import { StepHeading } from './StepHeading';
 
 interface InviteStepProps {
   message: string;

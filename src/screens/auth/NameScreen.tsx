@@ -3,8 +3,8 @@ import { AccountPhotoEditor } from '@/components/account/AccountPhotoEditor';
 import { useNameForm } from '@/components/account/useNameForm';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/shared/Button';
+import { StepHeading } from '@/components/shared/StepHeading';
 import { useSignOut } from '@/hooks/useSignOut';
-import { StepHeading } from './StepHeading';
 
 export function NameScreen(): ReactElement {
   const { fields, submit, isSaving } = useNameForm();

@@ -4,6 +4,7 @@ import { type Role, useUpdateAccountMutation } from '@/api/generated';
 import { Screen } from '@/components/navigation/Screen';
 import { GradientFill } from '@/components/shared/GradientFill';
 import { ErrorNotice } from '@/components/shared/Notice';
+import { StepHeading } from '@/components/shared/StepHeading';
 import {
   BRAND_GRADIENT,
   CATEGORY_STYLES,
@@ -20,7 +21,6 @@ import {
   useTheme,
 } from '@/design-system';
 import { useAccount } from '@/hooks/useAccount';
-import { StepHeading } from './StepHeading';
 
 const ROLE_OPTIONS: {
   role: Role;

@@ -10,8 +10,8 @@ import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/shared/Button';
 import { ErrorNotice, Notice } from '@/components/shared/Notice';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
+import { StepHeading } from '@/components/shared/StepHeading';
 import { getRegionCode } from '@/config/region';
-import { StepHeading } from './StepHeading';
 
 const METHODS = {
   email: {

@@ -6,13 +6,13 @@ import { LIMITS, useRequestCodeMutation, useVerifyCodeMutation } from '@/api/gen
 import { CodeField } from '@/components/form/CodeField';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/shared/Button';
+import { StepHeading } from '@/components/shared/StepHeading';
 import { useToast } from '@/hooks/useToast';
 import { useAppDispatch } from '@/store/hooks';
 import { businessSelected } from '@/store/preferencesSlice';
 import { sessionStarted } from '@/store/sessionSlice';
 import { InviteStep } from './InviteStep';
 import { ResendButton } from './ResendButton';
-import { StepHeading } from './StepHeading';
 
 type VerifyParams = {
   method: 'email' | 'phone';

@@ -4,9 +4,9 @@ import { useRedeemInviteMutation } from '@/api/generated';
 import { CodeField } from '@/components/form/CodeField';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/shared/Button';
+import { StepHeading } from '@/components/shared/StepHeading';
 import { sizes, Text, Touchable } from '@/design-system';
 import { useInviteForm } from '@/hooks/useInviteForm';
-import { StepHeading } from './StepHeading';
 import { WelcomeHero } from './WelcomeHero';
 
 export function WelcomeScreen(): ReactElement {

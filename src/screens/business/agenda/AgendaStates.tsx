@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 import type { Agenda } from '@/api/generated';
 import { MessageView } from '@/components/shared/MessageView';
 import { Skeleton } from '@/components/shared/Skeleton';
+import { formatTimeOffPeriod, getTimeOffTitle } from '@/components/time-off/timeOffText';
 import {
   Column,
   createStyles,
@@ -15,7 +16,6 @@ import {
   Touchable,
 } from '@/design-system';
 import { formatWeekdayDate } from '@/utils/dates';
-import { formatTimeOffPeriod, getTimeOffTitle } from '../time-off/timeOffText';
 
 /** Clears the floating buttons. */
 const HINT_BOTTOM_OFFSET = 88;

@@ -4,6 +4,7 @@ import { useGetBusinessProfileQuery, useListClosuresPagesInfiniteQuery } from '@
 import { DayStrip } from '@/components/calendar/DayStrip';
 import { IconButton } from '@/components/shared/IconButton';
 import { getListItems } from '@/components/shared/QueryList';
+import { MemberField } from '@/components/team/MemberField';
 import { useDevice } from '@/config/dependencies';
 import { Column, Icon, Row, spacing, Text, Touchable } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
@@ -11,7 +12,6 @@ import { useQueryContent } from '@/hooks/useQueryContent';
 import { addDays } from '@/utils/dates';
 import { formatCount, joinDetails } from '@/utils/text';
 import { DAYS_PER_WEEK, listStripDays } from './agendaPeriod';
-import { MemberField } from './MemberField';
 
 const MIN_WIDTH_WITH_COUNT = 360;
 

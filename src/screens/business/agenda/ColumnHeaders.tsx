@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Avatar } from '@/components/shared/Avatar';
+import { getTimeOffTitle } from '@/components/time-off/timeOffText';
 import { Column, createStyles, radius, sizes, spacing, Text, Touchable } from '@/design-system';
 import { toWallClock } from '@/utils/dates';
 import { formatCount, joinDetails } from '@/utils/text';
-import { getTimeOffTitle } from '../time-off/timeOffText';
 import type { AgendaColumn } from './agendaColumns';
 
 const MAX_FONT_SCALE = 1.2;

@@ -3,14 +3,8 @@ import { View } from 'react-native';
 import { createStyles, radius, spacing, Text } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
 import { useWallClock } from '@/hooks/useWallClock';
-import { formatTimeOfDay } from '@/utils/dates';
-import {
-  getMinuteOfDay,
-  getOffsetY,
-  type GridScale,
-  MINUTES_PER_HOUR,
-  toTimeOfDay,
-} from './gridLayout';
+import { formatTimeOfDay, MINUTES_PER_HOUR } from '@/utils/dates';
+import { getMinuteOfDay, getOffsetY, type GridScale, toTimeOfDay } from './gridLayout';
 
 export const AXIS_WIDTH = 52;
 const LABEL_HEIGHT = 16;

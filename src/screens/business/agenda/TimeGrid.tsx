@@ -8,12 +8,13 @@ import Animated, {
 import { createStyles, spacing } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
-import { getWallClockNow } from '@/utils/dates';
+import { getWallClockNow, MINUTES_PER_HOUR } from '@/utils/dates';
+import { clampNumber } from '@/utils/numbers';
 import { type AgendaColumn, getColumnsRange } from './agendaColumns';
 import type { AgendaMode } from './agendaPeriod';
 import { MAX_GRID_FONT_SCALE } from './BookingBlock';
 import { type GridActions, type GridCell, GridColumn } from './GridColumn';
-import { getOffsetY, MINUTES_PER_HOUR } from './gridLayout';
+import { getOffsetY } from './gridLayout';
 import { AXIS_WIDTH, HourAxis, NowLine } from './HourAxis';
 
 /** A week has narrower columns and shorter hours, to show more of it at once. */
@@ -62,7 +63,7 @@ export function TimeGrid({
   const hasScrolledRef = useRef(false);
 
   const minuteHeight =
-    MODE_SIZES[mode].minuteHeight * Math.min(Math.max(fontScale, 1), MAX_GRID_FONT_SCALE);
+    MODE_SIZES[mode].minuteHeight * clampNumber(fontScale, 1, MAX_GRID_FONT_SCALE);
   const scale = useMemo(
     () => ({ ...getColumnsRange(columns), minuteHeight }),
     [columns, minuteHeight],

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { formatTimeOffPeriod, getTimeOffTitle } from '@/components/time-off/timeOffText';
 import { createStyles, radius, spacing, Text, Touchable, useTheme } from '@/design-system';
 import { joinDetails } from '@/utils/text';
-import { formatTimeOffPeriod, getTimeOffTitle } from '../time-off/timeOffText';
 import type { AgendaColumn, TimeOffEntry } from './agendaColumns';
 import { BLOCK_GAP, MAX_GRID_FONT_SCALE, MIN_DETAILED_WIDTH } from './BookingBlock';
 import { getFrame, type GridScale } from './gridLayout';

@@ -6,7 +6,8 @@ import type {
   AgendaRange,
   TimeOff,
 } from '@/api/generated';
-import { assignLanes, clipToDay, getVisibleRange, type Lane, MINUTES_PER_DAY } from './gridLayout';
+import { MINUTES_PER_DAY } from '@/utils/dates';
+import { assignLanes, clipToDay, getVisibleRange, type Lane } from './gridLayout';
 
 export type BookingEntry = AgendaRange & Lane & { booking: AgendaBooking };
 export type TimeOffEntry = AgendaRange & { timeOff: TimeOff };

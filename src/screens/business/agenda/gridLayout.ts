@@ -1,8 +1,6 @@
 import type { AgendaRange } from '@/api/generated';
-import { toWallClock } from '@/utils/dates';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR, toWallClock } from '@/utils/dates';
 
-export const MINUTES_PER_HOUR = 60;
-export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 export const STEP_MINUTES = 15;
 
 const DEFAULT_RANGE: AgendaRange = { startMinute: 9 * 60, endMinute: 18 * 60 };

@@ -7,7 +7,7 @@ import { PanelList } from '@/components/shared/Panel';
 import { TintedIcon } from '@/components/shared/TintedIcon';
 import { useCacheBooking } from '@/hooks/useCacheBooking';
 import { useToast } from '@/hooks/useToast';
-import { formatBookingStart } from '@/screens/customer/bookings/bookingText';
+import { formatDateTime } from '@/utils/dates';
 
 interface ActionProps {
   booking: Booking;
@@ -38,7 +38,7 @@ function CancelSheet({
   return (
     <ConfirmSheet
       title="Cancel this booking?"
-      message={`${formatBookingStart(booking)} becomes free for others. ${clientMessage}`}
+      message={`${formatDateTime(booking.start)} becomes free for others. ${clientMessage}`}
       confirmLabel="Yes, cancel it"
       cancelLabel="Keep booking"
       isDestructive

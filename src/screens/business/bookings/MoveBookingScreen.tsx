@@ -1,6 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { type Booking, useGetBookingQuery, useMoveBookingMutation } from '@/api/generated';
+import { SummaryBar } from '@/components/bookings/SummaryBar';
 import { goBack } from '@/components/navigation/goBack';
 import { Screen } from '@/components/navigation/Screen';
 import { Notice } from '@/components/shared/Notice';
@@ -9,9 +10,7 @@ import { useHasPermission } from '@/hooks/useAccount';
 import { useCacheBooking } from '@/hooks/useCacheBooking';
 import { useQueryContent } from '@/hooks/useQueryContent';
 import { useToast } from '@/hooks/useToast';
-import { formatBookingStart } from '@/screens/customer/bookings/bookingText';
-import { SummaryBar } from '@/screens/customer/slot-picker/SummaryBar';
-import { LOCAL_DATE_FORMAT, toWallClock } from '@/utils/dates';
+import { formatDateTime, LOCAL_DATE_FORMAT, toWallClock } from '@/utils/dates';
 import { type BookingTime, describeBookingTime } from './bookingTime';
 import { BookingTimePicker } from './BookingTimePicker';
 import { useBookingSubmit } from './useBookingSubmit';
@@ -36,7 +35,7 @@ function MoveBookingForm({ booking }: { booking: Booking }): ReactElement {
     const result = await moveBooking({ bookingId: booking.id, body });
     if (result.data) {
       cacheBooking(result.data);
-      showSuccess(`Moved to ${formatBookingStart(result.data)}`);
+      showSuccess(`Moved to ${formatDateTime(result.data.start)}`);
       goBack();
     }
     return result;
@@ -65,7 +64,7 @@ function MoveBookingForm({ booking }: { booking: Booking }): ReactElement {
     >
       <Notice
         icon="calendar-clock"
-        message={`Booked for ${formatBookingStart(booking)} with ${booking.staff.name}`}
+        message={`Booked for ${formatDateTime(booking.start)} with ${booking.staff.name}`}
       />
       <BookingTimePicker movedBooking={booking} value={time} onChange={setTime} />
     </Screen>

@@ -6,10 +6,12 @@ import {
   useCreateBookingMutation,
   useGetBusinessProfileQuery,
 } from '@/api/generated';
+import { SummaryBar } from '@/components/bookings/SummaryBar';
 import { ClientPickerSheet } from '@/components/clients/ClientPickerSheet';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { goBack } from '@/components/navigation/goBack';
 import { Screen } from '@/components/navigation/Screen';
+import { ServiceChoiceSheet } from '@/components/services/ServiceChoice';
 import { Avatar } from '@/components/shared/Avatar';
 import type { ButtonProps } from '@/components/shared/Button';
 import { ListItem } from '@/components/shared/ListItem';
@@ -19,10 +21,7 @@ import { TintedIcon } from '@/components/shared/TintedIcon';
 import { useHasPermission, useMembership } from '@/hooks/useAccount';
 import { useQueryContent } from '@/hooks/useQueryContent';
 import { useToast } from '@/hooks/useToast';
-import { formatBookingStart } from '@/screens/customer/bookings/bookingText';
-import { ServiceSheet } from '@/screens/customer/slot-picker/ServiceChoice';
-import { SummaryBar } from '@/screens/customer/slot-picker/SummaryBar';
-import { getToday, LOCAL_DATE_FORMAT, toWallClock } from '@/utils/dates';
+import { formatDateTime, getToday, LOCAL_DATE_FORMAT, toWallClock } from '@/utils/dates';
 import { createId } from '@/utils/ids';
 import { joinNames } from '@/utils/text';
 import { type BookingTimeParams, describeBookingTime, readBookingTime } from './bookingTime';
@@ -66,7 +65,7 @@ function NewBookingForm(): ReactElement {
       : undefined;
   const { submit, feedback } = useBookingSubmit(request, 'Book anyway', async (body) => {
     const result = await createBooking({ body });
-    if (result.data) showSuccess(`Booked for ${formatBookingStart(result.data)}`);
+    if (result.data) showSuccess(`Booked for ${formatDateTime(result.data.start)}`);
     return result;
   });
 
@@ -137,7 +136,7 @@ function NewBookingForm(): ReactElement {
             </PanelList>
             <BookingTimePicker serviceIds={serviceIds} value={time} onChange={setTime} />
             {openSheet === 'services' && (
-              <ServiceSheet
+              <ServiceChoiceSheet
                 business={business}
                 initialServiceIds={serviceIds}
                 onConfirm={confirmServices}

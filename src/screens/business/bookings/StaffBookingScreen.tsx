@@ -1,6 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { type Booking, type Permission, useGetBookingQuery } from '@/api/generated';
+import { BOOKING_HEADER_HEIGHT, BookingHeader } from '@/components/bookings/BookingHeader';
+import { CLIENT_KIND_LABELS } from '@/components/clients/clientText';
 import { Screen } from '@/components/navigation/Screen';
 import { Avatar } from '@/components/shared/Avatar';
 import { Button, type ButtonProps } from '@/components/shared/Button';
@@ -10,7 +12,6 @@ import { QueryView } from '@/components/shared/QueryView';
 import { ListSkeleton, Skeleton } from '@/components/shared/Skeleton';
 import { useHasPermission, useMembership } from '@/hooks/useAccount';
 import { useQueryContent } from '@/hooks/useQueryContent';
-import { BOOKING_HEADER_HEIGHT, BookingHeader } from '@/screens/customer/bookings/BookingHeader';
 import { formatCents } from '@/utils/money';
 import { ChangeActions } from './ChangeActions';
 import { StatusButtons } from './StatusButtons';
@@ -52,7 +53,7 @@ function BookingContent({ booking }: { booking: Booking }): ReactElement {
         {client && (
           <ListItem
             title={client.name}
-            subtitle={client.kind === 'customer' ? 'Uses Tenora' : 'Contact'}
+            subtitle={CLIENT_KIND_LABELS[client.kind]}
             leading={<Avatar name={client.name} photoUrl={client.photoUrl} />}
             onPress={
               canReadClients ? () => router.push(`/business/clients/${client.id}`) : undefined

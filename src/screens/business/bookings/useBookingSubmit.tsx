@@ -33,7 +33,7 @@ export function useBookingSubmit<Request extends object>(
   const isOverlap = hasErrorCode(attempt?.error, 'slot_taken');
   useAnnouncement(isOverlap ? OVERLAP_MESSAGE : undefined);
 
-  async function send(allowOutsideHours: boolean): Promise<void> {
+  async function sendBooking(allowOutsideHours: boolean): Promise<void> {
     if (!request) return;
     setLastAttempt(undefined);
     const { error } = await sendRequest({ ...request, allowOutsideHours });
@@ -50,14 +50,14 @@ export function useBookingSubmit<Request extends object>(
         message="Some of this booking falls outside working hours, or in time off."
         confirmLabel={confirmLabel}
         cancelLabel="Pick another time"
-        onConfirm={() => void send(true)}
+        onConfirm={() => void sendBooking(true)}
         onClose={() => setLastAttempt(undefined)}
       />
     );
   }
 
   return {
-    submit: () => void send(attempt?.allowOutsideHours ?? false),
+    submit: () => void sendBooking(attempt?.allowOutsideHours ?? false),
     feedback: renderFeedback(),
   };
 }

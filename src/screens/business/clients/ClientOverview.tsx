@@ -10,6 +10,7 @@ import { type Stat, StatTiles } from '@/components/shared/StatTiles';
 import { Column, Row, Text } from '@/design-system';
 import { toWallClock } from '@/utils/dates';
 import { formatPrice } from '@/utils/money';
+import { formatNumber } from '@/utils/numbers';
 import { joinDetails } from '@/utils/text';
 import { ContactPhonePanel } from './ContactPhonePanel';
 
@@ -18,7 +19,7 @@ const COLLAPSED_BOOKING_COUNT = 2;
 
 function listStats({ visitCount, noShowCount, totalSpentCents }: ClientDetail): Stat[] {
   return [
-    { label: 'Visits', value: visitCount.toLocaleString('en-US') },
+    { label: 'Visits', value: formatNumber(visitCount) },
     ...(totalSpentCents === null ? [] : [{ label: 'Spent', value: formatPrice(totalSpentCents) }]),
     { label: 'No-shows', value: String(noShowCount), color: noShowCount > 0 ? 'danger' : 'text' },
   ];

@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { LIMITS } from '@/api/generated';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { FormTextField } from '@/components/form/TextField';
-import { goBack } from '@/components/navigation/goBack';
 import { Screen } from '@/components/navigation/Screen';
+import { useGoBackWhen } from '@/components/navigation/useGoBackWhen';
 import { Button } from '@/components/shared/Button';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { IconButton } from '@/components/shared/IconButton';
@@ -44,9 +44,7 @@ export function NoteEditor({
   const [error, setError] = useState<unknown>();
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
 
-  useEffect(() => {
-    if (status === 'finished') goBack();
-  }, [status]);
+  useGoBackWhen(status === 'finished');
 
   async function trackMutation(mutation: MutationResult, successMessage: string): Promise<void> {
     setStatus('pending');

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { hasErrorCode } from '@/api/apiError';
 import {
   type Contact,
@@ -9,8 +9,8 @@ import {
 } from '@/api/generated';
 import { formatPhone } from '@/components/clients/clientText';
 import { useContactForm } from '@/components/clients/useContactForm';
-import { goBack } from '@/components/navigation/goBack';
 import { Screen } from '@/components/navigation/Screen';
+import { useGoBackWhen } from '@/components/navigation/useGoBackWhen';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { ListItem } from '@/components/shared/ListItem';
 import { Panel } from '@/components/shared/Panel';
@@ -76,9 +76,7 @@ function LoadedContactEditor({ contact }: { contact: Contact }): ReactElement {
     (body) => updateContact({ businessId, contactId: contact.id, body }),
   );
 
-  useEffect(() => {
-    if (isSuccess) goBack();
-  }, [isSuccess]);
+  useGoBackWhen(isSuccess);
 
   return (
     <ContactEditor title="Edit contact" form={form} isSaved={isSuccess}>

@@ -4,6 +4,7 @@ import type { ContactImport, ImportedRow } from '@/api/generated';
 import { ListItem } from '@/components/shared/ListItem';
 import { PanelSegment } from '@/components/shared/Panel';
 import { Column, createStyles, radius, Row, spacing, Text, Touchable } from '@/design-system';
+import { formatNumber } from '@/utils/numbers';
 import { describeRow } from './importText';
 
 type RowStatus = ImportedRow['status'];
@@ -65,7 +66,7 @@ export function ImportRowList({ report, header }: ImportRowListProps): ReactElem
         {label}
       </Text>
       <Text variant="heading" color={report[countField] > 0 ? color : 'textSecondary'} isTabular>
-        {report[countField].toLocaleString('en-US')}
+        {formatNumber(report[countField])}
       </Text>
     </Touchable>
   ));

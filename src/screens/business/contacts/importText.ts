@@ -2,16 +2,16 @@ import { hasErrorCode } from '@/api/apiError';
 import { getErrorMessage } from '@/api/errorMessages';
 import { type ImportedRow, type ImportRefusalReason, LIMITS } from '@/api/generated';
 import { formatPhone } from '@/components/clients/clientText';
+import { formatNumber } from '@/utils/numbers';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 
-export const FILE_LIMITS_TEXT = `${LIMITS.contactImportRows.toLocaleString('en-US')} contacts or ${LIMITS.contactImportBytes / BYTES_PER_MEGABYTE} MB`;
+export const FILE_LIMITS_TEXT = `${formatNumber(LIMITS.contactImportRows)} contacts or ${LIMITS.contactImportBytes / BYTES_PER_MEGABYTE} MB`;
 
 const REFUSAL_TEXTS: Record<ImportRefusalReason, (row: ImportedRow) => string> = {
   name_missing: () => 'The name is missing.',
   name_too_long: () => `The name is over ${LIMITS.nameLength} characters.`,
-  notes_too_long: () =>
-    `The notes are over ${LIMITS.noteLength.toLocaleString('en-US')} characters.`,
+  notes_too_long: () => `The notes are over ${formatNumber(LIMITS.noteLength)} characters.`,
   phone_invalid: ({ phone }) => `“${phone}” isn't a phone number.`,
   phone_rounded: () => 'The spreadsheet rounded this phone number. Set its column to Text.',
   cells_misaligned: () => 'A stray comma or quotation mark moved the cells.',

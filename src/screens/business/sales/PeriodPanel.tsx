@@ -6,13 +6,14 @@ import { Panel } from '@/components/shared/Panel';
 import { Pill } from '@/components/shared/Pill';
 import { Column, Row, spacing, Text } from '@/design-system';
 import { formatCents } from '@/utils/money';
+import { formatNumber } from '@/utils/numbers';
 import { SalesChart } from './SalesChart';
 import { describeComparison, formatPeriod } from './salesText';
 
 function ChangePill({ changePercent }: { changePercent: number }): ReactElement {
   if (changePercent === 0) return <Pill label="No change" tone="neutral" />;
   const isIncrease = changePercent > 0;
-  const label = `${Math.abs(changePercent).toLocaleString('en-US')}%`;
+  const label = `${formatNumber(Math.abs(changePercent))}%`;
   return (
     <Row accessible role="img" aria-label={`${isIncrease ? 'Up' : 'Down'} ${label}`}>
       <Pill

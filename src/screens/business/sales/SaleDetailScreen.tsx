@@ -15,7 +15,7 @@ import { ListSkeleton, Skeleton } from '@/components/shared/Skeleton';
 import { Column, Text } from '@/design-system';
 import { useHasPermission, useMembership } from '@/hooks/useAccount';
 import { useQueryContent } from '@/hooks/useQueryContent';
-import { formatTime, formatWeekdayDate } from '@/utils/dates';
+import { formatDateTime } from '@/utils/dates';
 import { SaleAmount, SaleAvatar } from './SaleItem';
 import { getSaleClientName } from './salesText';
 import { VoidSaleSheet } from './VoidSaleSheet';
@@ -26,10 +26,6 @@ const SKELETON = (
     <ListSkeleton rowCount={3} />
   </>
 );
-
-function formatDateTime(instant: string): string {
-  return `${formatWeekdayDate(instant)} at ${formatTime(instant)}`;
-}
 
 function describeVoidRefusal(code: NonNullable<SaleDetail['voidRefusal']>): string {
   return code === 'permission_denied'

@@ -8,6 +8,7 @@ import { StatTiles } from '@/components/shared/StatTiles';
 import { Text } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
 import { formatCents } from '@/utils/money';
+import { formatNumber } from '@/utils/numbers';
 import { formatCount } from '@/utils/text';
 
 const COLLAPSED_ROW_COUNT = 5;
@@ -42,9 +43,9 @@ export function SalesBreakdown({ summary }: { summary: SalesSummary }): ReactEle
     <>
       <StatTiles
         stats={[
-          { label: 'Sales', value: summary.saleCount.toLocaleString('en-US') },
+          { label: 'Sales', value: formatNumber(summary.saleCount) },
           { label: 'Average', value: formatCents(summary.averageCents) },
-          { label: 'Treats', value: summary.redeemedRewardCount.toLocaleString('en-US') },
+          { label: 'Treats', value: formatNumber(summary.redeemedRewardCount) },
         ]}
       />
       <Section title="By team member">

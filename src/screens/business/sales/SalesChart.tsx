@@ -5,6 +5,7 @@ import Svg, { Rect } from 'react-native-svg';
 import type { SalesBucket, SalesPeriod } from '@/api/generated';
 import { Column, Row, spacing, Text, Touchable, useTheme } from '@/design-system';
 import { formatPrice } from '@/utils/money';
+import { clampNumber } from '@/utils/numbers';
 import { describeBucket, getAxisLabel } from './salesText';
 
 const LABEL_HEIGHT = 22;
@@ -16,10 +17,6 @@ const MIN_BAR_HEIGHT = 3;
 const BAR_WIDTH_RATIO = 0.76;
 const MAX_BAR_RADIUS = 7;
 const BASELINE_Y = LABEL_HEIGHT + MAX_BAR_HEIGHT;
-
-function clampNumber(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 interface SalesChartProps {
   period: SalesPeriod;

@@ -1,7 +1,7 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { type UpdateBusinessApiArg, useUpdateBusinessMutation } from '@/api/generated';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
-import { goBack } from '@/components/navigation/goBack';
+import { useGoBackWhen } from '@/components/navigation/useGoBackWhen';
 import { Button } from '@/components/shared/Button';
 import { ErrorNotice } from '@/components/shared/Notice';
 import { useMembership } from '@/hooks/useAccount';
@@ -20,9 +20,7 @@ export function useBusinessUpdate(successMessage: string): BusinessUpdate {
   const toast = useToast();
   const [updateBusiness, { isLoading, isSuccess, error }] = useUpdateBusinessMutation();
 
-  useEffect(() => {
-    if (isSuccess) goBack();
-  }, [isSuccess]);
+  useGoBackWhen(isSuccess);
 
   async function saveChanges(body: UpdateBusinessApiArg['body']): Promise<void> {
     const { data } = await updateBusiness({ businessId, body });

@@ -14,7 +14,7 @@ import { Section } from '@/components/shared/Section';
 import { Row } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
 import { useToast } from '@/hooks/useToast';
-import { formatTime, formatWeekdayDate } from '@/utils/dates';
+import { formatDateTime } from '@/utils/dates';
 import { useMemberRoute } from './useMemberRoute';
 
 const CONFIRMATIONS = {
@@ -74,7 +74,7 @@ function PendingInvite({
   return (
     <Section
       title="Team code"
-      description={`Works once, until ${formatWeekdayDate(invite.expiresAt)} at ${formatTime(invite.expiresAt)}.`}
+      description={`Works once, until ${formatDateTime(invite.expiresAt)}.`}
     >
       <PanelList>
         {invite.code ? (

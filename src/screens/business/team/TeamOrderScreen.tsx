@@ -1,9 +1,9 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { type TeamMember, useListTeamQuery, useOrderTeamMutation } from '@/api/generated';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { MoveButtons } from '@/components/form/MoveButtons';
-import { goBack } from '@/components/navigation/goBack';
 import { Screen } from '@/components/navigation/Screen';
+import { useGoBackWhen } from '@/components/navigation/useGoBackWhen';
 import { Button } from '@/components/shared/Button';
 import { ListItem } from '@/components/shared/ListItem';
 import { ErrorNotice } from '@/components/shared/Notice';
@@ -22,9 +22,7 @@ export function TeamOrderScreen(): ReactElement {
   const members = draftOrder ?? savedOrder;
   const isDirty = members.some(({ id }, index) => id !== savedOrder[index]?.id);
 
-  useEffect(() => {
-    if (isSuccess) goBack();
-  }, [isSuccess]);
+  useGoBackWhen(isSuccess);
 
   const footer = (
     <>

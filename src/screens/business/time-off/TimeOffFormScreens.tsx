@@ -1,25 +1,25 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useCreateClosureMutation, useCreateTimeOffMutation } from '@/api/generated';
 import { AffectedBookingsView } from '@/components/bookings/AffectedBookingsView';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { FormTextField } from '@/components/form/TextField';
-import { goBack } from '@/components/navigation/goBack';
 import { Screen } from '@/components/navigation/Screen';
+import { useGoBackWhen } from '@/components/navigation/useGoBackWhen';
 import { Button } from '@/components/shared/Button';
 import { Chip, ScrollRow } from '@/components/shared/Chip';
 import { ErrorNotice } from '@/components/shared/Notice';
+import { MemberField } from '@/components/team/MemberField';
+import { formatTimeOffPeriod } from '@/components/time-off/timeOffText';
 import { useHasPermission, useMembership } from '@/hooks/useAccount';
 import { useToast } from '@/hooks/useToast';
 import { getToday, parseLocalDate, parseTimeOfDay } from '@/utils/dates';
 import { createId } from '@/utils/ids';
 import { formatCount } from '@/utils/text';
-import { MemberField } from '../agenda/MemberField';
 import { PeriodFields } from './PeriodFields';
 import { createPeriod, timeOffFormSchema, type TimeOffValues, toRequestBody } from './timeOffForm';
-import { formatTimeOffPeriod } from './timeOffText';
 
 const TEXTS = {
   timeOff: {
@@ -56,9 +56,7 @@ function TimeOffForm({ kind }: { kind: keyof typeof TEXTS }): ReactElement {
   });
 
   const isFinished = result?.affectedBookings.length === 0;
-  useEffect(() => {
-    if (isFinished) goBack();
-  }, [isFinished]);
+  useGoBackWhen(isFinished);
 
   async function saveTimeOff(values: TimeOffValues): Promise<void> {
     const body = toRequestBody(id, values);

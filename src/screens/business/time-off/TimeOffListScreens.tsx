@@ -15,11 +15,11 @@ import { ListItem } from '@/components/shared/ListItem';
 import { MessageView } from '@/components/shared/MessageView';
 import { type ListQuery, QueryList } from '@/components/shared/QueryList';
 import { TintedIcon } from '@/components/shared/TintedIcon';
+import { RemoveTimeOffSheet } from '@/components/time-off/RemoveTimeOffSheet';
+import { formatTimeOffPeriod, getTimeOffTitle } from '@/components/time-off/timeOffText';
 import { useHasPermission, useMembership } from '@/hooks/useAccount';
 import { useQueryContent } from '@/hooks/useQueryContent';
 import { joinDetails } from '@/utils/text';
-import { RemoveTimeOffSheet } from './RemoveTimeOffSheet';
-import { formatTimeOffPeriod, getTimeOffTitle } from './timeOffText';
 
 interface TimeOffListProps {
   query: ListQuery<TimeOff>;

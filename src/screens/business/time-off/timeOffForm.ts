@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { type CreateClosureApiArg, LIMITS } from '@/api/generated';
-import { LOCAL_DATE_FORMAT, toWallClock } from '@/utils/dates';
+import { LOCAL_DATE_FORMAT, MINUTES_PER_DAY, toWallClock } from '@/utils/dates';
 import { createTextSchema } from '@/utils/formSchemas';
-import { MINUTES_PER_DAY } from '../agenda/gridLayout';
 
 const DEFAULT_START_TIME = '12:00';
 const DEFAULT_MINUTES = 60;

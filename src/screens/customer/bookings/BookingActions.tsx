@@ -7,7 +7,7 @@ import { Row } from '@/design-system';
 import { useCacheBooking } from '@/hooks/useCacheBooking';
 import { useToast } from '@/hooks/useToast';
 import { getBookAgainLink } from '@/utils/bookAgainLink';
-import { formatBookingStart } from './bookingText';
+import { formatDateTime } from '@/utils/dates';
 
 function CancelSheet({
   booking,
@@ -31,7 +31,7 @@ function CancelSheet({
   return (
     <ConfirmSheet
       title="Cancel this booking?"
-      message={`You'll give up ${formatBookingStart(booking)}, and we'll tell ${booking.business.name}.`}
+      message={`You'll give up ${formatDateTime(booking.start)}, and we'll tell ${booking.business.name}.`}
       confirmLabel="Cancel booking"
       cancelLabel="Keep it"
       isDestructive

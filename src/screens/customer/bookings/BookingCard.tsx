@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Booking } from '@/api/generated';
 import { BookingStatusPill, getBookingStatusStyle } from '@/components/bookings/BookingStatusPill';
+import { describeServices, formatBookingDay } from '@/components/bookings/bookingText';
 import { Button } from '@/components/shared/Button';
 import { GradientFill } from '@/components/shared/GradientFill';
 import { Divider, Panel } from '@/components/shared/Panel';
@@ -18,7 +19,6 @@ import {
 import { getBookAgainLink } from '@/utils/bookAgainLink';
 import { formatTime, toWallClock } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
-import { describeServices, formatBookingDay } from './bookingText';
 
 export const BOOKING_CARD_HEIGHT = 100;
 

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useGetBookingQuery, useListMyBookingsPagesInfiniteQuery } from '@/api/generated';
+import { BOOKING_HEADER_HEIGHT, BookingHeader } from '@/components/bookings/BookingHeader';
 import { Screen } from '@/components/navigation/Screen';
 import { getListItems } from '@/components/shared/QueryList';
 import { OfflineNotice, QueryFallback } from '@/components/shared/QueryView';
@@ -9,7 +10,6 @@ import { useQueryContent } from '@/hooks/useQueryContent';
 import { ReminderPermissionNotice } from '@/screens/customer/reminders/ReminderPermissionNotice';
 import { BookingActions } from './BookingActions';
 import { BookingFacts } from './BookingFacts';
-import { BOOKING_HEADER_HEIGHT, BookingHeader } from './BookingHeader';
 
 const SKELETON = (
   <>

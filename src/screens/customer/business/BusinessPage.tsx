@@ -2,19 +2,19 @@ import { router } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
 import type { BusinessDetail } from '@/api/generated';
 import { Screen } from '@/components/navigation/Screen';
+import { BookingFooter } from '@/components/services/BookingFooter';
+import { useServiceSelection } from '@/components/services/useServiceSelection';
 import { OfflineNotice } from '@/components/shared/QueryView';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import type { QueryResult } from '@/hooks/useQueryContent';
 import { useAppDispatch } from '@/store/hooks';
 import { toastShown } from '@/store/toastSlice';
 import { AboutSection } from './AboutSection';
-import { BookingFooter } from './BookingFooter';
 import { BusinessOverview } from './BusinessOverview';
 import { type GalleryScrollHandle, GalleryScrollView } from './GalleryScrollView';
 import { ReviewsSection } from './ReviewsSection';
 import { ServicesSection } from './ServicesSection';
 import { TeamSection } from './TeamSection';
-import { useServiceSelection } from './useServiceSelection';
 
 const SECTIONS = [
   { value: 'services', label: 'Services' },

@@ -5,9 +5,9 @@ import { Screen } from '@/components/navigation/Screen';
 import { MessageView } from '@/components/shared/MessageView';
 import { QueryFallback } from '@/components/shared/QueryView';
 import { ListSkeleton, Skeleton } from '@/components/shared/Skeleton';
+import { useBusinessQuery } from '@/hooks/useBusinessQuery';
 import { useQueryContent } from '@/hooks/useQueryContent';
 import { BusinessPage } from './BusinessPage';
-import { useBusinessQuery } from './useBusinessQuery';
 
 function BusinessSkeleton(): ReactElement {
   return (

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { BusinessDetail } from '@/api/generated';
 import { Button } from '@/components/shared/Button';
 import { PanelList } from '@/components/shared/Panel';
+import { formatNumber } from '@/utils/numbers';
 import { NoReviewsView } from '../reviews/NoReviewsView';
 import { RatingSummary } from '../reviews/RatingSummary';
 import { ReviewItem } from '../reviews/ReviewItem';
@@ -26,7 +27,7 @@ export function ReviewsSection({ business }: { business: BusinessDetail }): Reac
       )}
       {ratingCount > reviews.length && (
         <Button
-          label={`See all ${ratingCount.toLocaleString('en-US')} reviews`}
+          label={`See all ${formatNumber(ratingCount)} reviews`}
           variant="secondary"
           onPress={() => router.push(`/businesses/${business.id}/reviews`)}
         />

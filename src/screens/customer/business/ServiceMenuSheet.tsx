@@ -1,14 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
-import { SearchField } from '@/components/form/SearchField';
+import type { ReactElement } from 'react';
+import { BookingFooter } from '@/components/services/BookingFooter';
+import { ServiceItem } from '@/components/services/ServiceItem';
+import { ServiceSearchList } from '@/components/services/ServiceSearchList';
+import type { ServiceSelection } from '@/components/services/useServiceSelection';
 import { MessageView } from '@/components/shared/MessageView';
-import { PanelSegment } from '@/components/shared/Panel';
 import { Sheet } from '@/components/shared/Sheet';
-import { Column, spacing } from '@/design-system';
-import { matchesSearchText } from '@/utils/text';
-import { BookingFooter } from './BookingFooter';
-import { ServiceItem } from './ServiceItem';
-import type { ServiceSelection } from './useServiceSelection';
 
 interface ServiceMenuSheetProps {
   selection: ServiceSelection;
@@ -22,12 +18,7 @@ export function ServiceMenuSheet({
   onBook,
   onClose,
 }: ServiceMenuSheetProps): ReactElement {
-  const [searchText, setSearchText] = useState('');
-  const services = selection.offeredServices.filter(({ name }) =>
-    matchesSearchText(name, searchText),
-  );
-
-  function book(): void {
+  function closeAndBook(): void {
     onClose();
     onBook();
   }
@@ -40,31 +31,15 @@ export function ServiceMenuSheet({
       footer={
         <BookingFooter
           selection={selection}
-          onBook={book}
+          onBook={closeAndBook}
           isDisabled={selection.selectedServices.length === 0}
         />
       }
     >
-      <Column paddingX="gutter">
-        <SearchField
-          placeholder="Search services"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </Column>
-      <FlashList
-        data={services}
-        keyExtractor={(service) => service.id}
-        renderItem={({ item, index }) => (
-          <PanelSegment isFirst={index === 0} isLast={index === services.length - 1}>
-            <ServiceItem service={item} selection={selection} />
-          </PanelSegment>
-        )}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingHorizontal: spacing.gutter }}
-        ListEmptyComponent={
+      <ServiceSearchList
+        services={selection.offeredServices}
+        renderService={(service) => <ServiceItem service={service} selection={selection} />}
+        empty={
           <MessageView
             icon="magnify"
             tone="neutral"

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
+import { ServiceItem } from '@/components/services/ServiceItem';
+import type { ServiceSelection } from '@/components/services/useServiceSelection';
 import { Button } from '@/components/shared/Button';
 import { MessageView } from '@/components/shared/MessageView';
 import { Notice } from '@/components/shared/Notice';
 import { PanelList } from '@/components/shared/Panel';
-import { ServiceItem } from './ServiceItem';
 import { ServiceMenuSheet } from './ServiceMenuSheet';
-import type { ServiceSelection } from './useServiceSelection';
 
 const INLINE_SERVICE_COUNT = 12;
 

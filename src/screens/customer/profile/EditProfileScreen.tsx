@@ -1,17 +1,15 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { AccountPhotoEditor } from '@/components/account/AccountPhotoEditor';
 import { useNameForm } from '@/components/account/useNameForm';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
-import { goBack } from '@/components/navigation/goBack';
 import { Screen } from '@/components/navigation/Screen';
+import { useGoBackWhen } from '@/components/navigation/useGoBackWhen';
 import { Button } from '@/components/shared/Button';
 
 export function EditProfileScreen(): ReactElement {
   const { fields, submit, isDirty, isSaving, isSaved } = useNameForm();
 
-  useEffect(() => {
-    if (isSaved) goBack();
-  }, [isSaved]);
+  useGoBackWhen(isSaved);
 
   return (
     <Screen

@@ -4,10 +4,10 @@ import { CodeField } from '@/components/form/CodeField';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
+import { StepHeading } from '@/components/shared/StepHeading';
 import { useInviteForm } from '@/hooks/useInviteForm';
 import { useSideSwitch } from '@/hooks/useSideSwitch';
 import { useToast } from '@/hooks/useToast';
-import { StepHeading } from '@/screens/auth/StepHeading';
 import { useAppDispatch } from '@/store/hooks';
 
 export function JoinTeamScreen(): ReactElement {

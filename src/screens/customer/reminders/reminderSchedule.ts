@@ -1,6 +1,7 @@
 import type { Booking } from '@/api/generated';
+import { describeServices } from '@/components/bookings/bookingText';
 import type { ScheduledNotification } from '@/device/device';
-import { describeServices, formatBookingStart } from '@/screens/customer/bookings/bookingText';
+import { formatDateTime } from '@/utils/dates';
 
 const NOTICE_PERIOD_MS = 24 * 60 * 60 * 1000;
 
@@ -10,7 +11,7 @@ export function listReminders(upcomingBookings: Booking[], nowMs: number): Sched
     .map((booking) => ({
       id: booking.id,
       title: `Your booking at ${booking.business.name}`,
-      body: `${describeServices(booking)} on ${formatBookingStart(booking)}.`,
+      body: `${describeServices(booking)} on ${formatDateTime(booking.start)}.`,
       deliverAtMs: Date.parse(booking.start) - NOTICE_PERIOD_MS,
     }))
     .filter(({ deliverAtMs }) => deliverAtMs > nowMs);

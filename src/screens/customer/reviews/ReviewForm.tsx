@@ -1,10 +1,10 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { type Control, Controller, useWatch } from 'react-hook-form';
 import { type BusinessDetail, LIMITS } from '@/api/generated';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { FormTextField } from '@/components/form/TextField';
-import { goBack } from '@/components/navigation/goBack';
 import { Screen } from '@/components/navigation/Screen';
+import { useGoBackWhen } from '@/components/navigation/useGoBackWhen';
 import { Button } from '@/components/shared/Button';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { ErrorNotice, Notice } from '@/components/shared/Notice';
@@ -39,9 +39,7 @@ export function ReviewForm({ business }: { business: BusinessDetail }): ReactEle
     setIsFinished(true);
   }
 
-  useEffect(() => {
-    if (isFinished) goBack();
-  }, [isFinished]);
+  useGoBackWhen(isFinished);
 
   return (
     <Screen

@@ -4,8 +4,8 @@ import { Screen } from '@/components/navigation/Screen';
 import { MessageView } from '@/components/shared/MessageView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Skeleton } from '@/components/shared/Skeleton';
+import { useBusinessQuery } from '@/hooks/useBusinessQuery';
 import { useQueryContent } from '@/hooks/useQueryContent';
-import { useBusinessQuery } from '../business/useBusinessQuery';
 import { ReviewForm } from './ReviewForm';
 import { canOpenReviewForm } from './WriteReviewButton';
 

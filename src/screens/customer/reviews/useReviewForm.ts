@@ -36,7 +36,7 @@ export function useReviewForm(
     defaultValues: { stars: ownReview?.stars ?? 0, text: ownReview?.text ?? '' },
   });
 
-  async function save(values: ReviewValues): Promise<void> {
+  async function submitReview(values: ReviewValues): Promise<void> {
     const result = await saveReview({
       businessId,
       body: { ...values, replacesReviewId: conflict?.id },
@@ -55,7 +55,7 @@ export function useReviewForm(
     isSaving: isLoading,
     error: hasErrorCode(error, 'review_replacement_unconfirmed') ? undefined : error,
     conflict,
-    submit: () => void handleSubmit(save)(),
+    submit: () => void handleSubmit(submitReview)(),
     cancelReplacement: () => {
       setConflict(undefined);
       reset();

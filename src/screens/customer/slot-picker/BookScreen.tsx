@@ -4,18 +4,18 @@ import { hasErrorCode } from '@/api/apiError';
 import { useCreateBookingMutation } from '@/api/generated';
 import { goBack } from '@/components/navigation/goBack';
 import { Screen } from '@/components/navigation/Screen';
+import { ServiceChoiceSheet, ServiceStep } from '@/components/services/ServiceChoice';
 import { ListItem } from '@/components/shared/ListItem';
 import { MessageView } from '@/components/shared/MessageView';
 import { Panel } from '@/components/shared/Panel';
 import { QueryFallback } from '@/components/shared/QueryView';
 import { Text } from '@/design-system';
+import { useBusinessQuery } from '@/hooks/useBusinessQuery';
 import { useCacheBooking } from '@/hooks/useCacheBooking';
 import { useQueryContent } from '@/hooks/useQueryContent';
 import { useToast } from '@/hooks/useToast';
-import { useBusinessQuery } from '@/screens/customer/business/useBusinessQuery';
 import { createId } from '@/utils/ids';
 import { joinNames } from '@/utils/text';
-import { ServiceSheet, ServiceStep } from './ServiceChoice';
 import { type ChosenSlot, SlotPicker } from './SlotPicker';
 import { SlotPickerSkeleton } from './SlotPickerSkeleton';
 
@@ -106,7 +106,7 @@ export function BookScreen(): ReactElement {
           onPress={() => setIsServiceSheetOpen(true)}
         />
         {isServiceSheetOpen && (
-          <ServiceSheet
+          <ServiceChoiceSheet
             business={business}
             initialServiceIds={serviceIds}
             onConfirm={(newServiceIds) => {

@@ -8,7 +8,7 @@ import { QueryFallback } from '@/components/shared/QueryView';
 import { useCacheBooking } from '@/hooks/useCacheBooking';
 import { useQueryContent } from '@/hooks/useQueryContent';
 import { useToast } from '@/hooks/useToast';
-import { formatBookingStart } from '@/screens/customer/bookings/bookingText';
+import { formatDateTime } from '@/utils/dates';
 import { type ChosenSlot, SlotPicker } from './SlotPicker';
 import { SlotPickerSkeleton } from './SlotPickerSkeleton';
 
@@ -71,7 +71,7 @@ export function RescheduleScreen(): ReactElement {
     >
       <Notice
         icon="calendar-clock"
-        message={`Now booked for ${formatBookingStart(booking)}. It stays until you confirm a new time.`}
+        message={`Now booked for ${formatDateTime(booking.start)}. It stays until you confirm a new time.`}
       />
     </SlotPicker>
   );

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { hasErrorCode } from '@/api/apiError';
 import type { Availability, Service } from '@/api/generated';
 import { MemberRow } from '@/components/bookings/MemberRow';
+import { SummaryBar } from '@/components/bookings/SummaryBar';
 import { DayPicker } from '@/components/calendar/DayPicker';
 import { SlotGrid, SlotGridSkeleton } from '@/components/calendar/SlotGrid';
 import { Screen } from '@/components/navigation/Screen';
@@ -12,7 +13,6 @@ import { toWallClock } from '@/utils/dates';
 import { playHaptic } from '@/utils/haptics';
 import { NoSlotsPanel } from './NoSlotsPanel';
 import { SlotPickerSkeleton } from './SlotPickerSkeleton';
-import { SummaryBar } from './SummaryBar';
 import {
   type SlotSelection,
   type SlotSelectionOptions,

@@ -1,5 +1,5 @@
 import type { Booking } from '@/api/generated';
-import { formatDate, formatTime, formatWeekdayDate, getToday, toWallClock } from '@/utils/dates';
+import { formatDate, formatWeekdayDate, getToday, toWallClock } from '@/utils/dates';
 import { joinNames } from '@/utils/text';
 
 const RELATIVE_DAYS: Record<number, string> = { 0: 'Today', 1: 'Tomorrow' };
@@ -9,11 +9,6 @@ export function formatBookingDay({ start, business }: Booking): string {
   const today = toWallClock(getToday(business.timeZone));
   const relativeDay = RELATIVE_DAYS[toWallClock(start).startOf('day').diff(today, 'day')];
   return relativeDay ? `${relativeDay}, ${formatDate(start)}` : formatWeekdayDate(start);
-}
-
-/** "Thu, Jan 14 at 10:00 AM" */
-export function formatBookingStart({ start }: Booking): string {
-  return `${formatWeekdayDate(start)} at ${formatTime(start)}`;
 }
 
 /** "Classic cut, Beard trim with Marco" */

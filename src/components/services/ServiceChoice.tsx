@@ -4,12 +4,9 @@ import { Screen } from '@/components/navigation/Screen';
 import { Notice } from '@/components/shared/Notice';
 import { PanelList } from '@/components/shared/Panel';
 import { Sheet } from '@/components/shared/Sheet';
-import { BookingFooter } from '@/screens/customer/business/BookingFooter';
-import { ServiceItem } from '@/screens/customer/business/ServiceItem';
-import {
-  type ServiceSelection,
-  useServiceSelection,
-} from '@/screens/customer/business/useServiceSelection';
+import { BookingFooter } from './BookingFooter';
+import { ServiceItem } from './ServiceItem';
+import { type ServiceSelection, useServiceSelection } from './useServiceSelection';
 
 const TITLE = 'Choose services';
 
@@ -69,7 +66,7 @@ export function ServiceStep({
   );
 }
 
-export function ServiceSheet({
+export function ServiceChoiceSheet({
   business,
   initialServiceIds,
   onConfirm,

@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useGetBusinessProfileQuery } from '@/api/generated';
 import { Field, useFieldStyles } from '@/components/form/Field';
 import { Avatar } from '@/components/shared/Avatar';
-import { MemberPickerSheet } from '@/components/team/MemberPickerSheet';
 import { Column, Icon, spacing, Text, Touchable } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
 import { useQueryContent } from '@/hooks/useQueryContent';
+import { MemberPickerSheet } from './MemberPickerSheet';
 
 interface MemberFieldProps {
   label?: string;

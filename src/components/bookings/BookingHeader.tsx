@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Booking } from '@/api/generated';
-import { BookingStatusPill } from '@/components/bookings/BookingStatusPill';
 import { GradientFill } from '@/components/shared/GradientFill';
 import { CATEGORY_STYLES, Column, Icon, radius, Row, Text, useTheme } from '@/design-system';
 import { formatMinutes, formatTime } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
+import { BookingStatusPill } from './BookingStatusPill';
 import { formatBookingDay } from './bookingText';
 
 export const BOOKING_HEADER_HEIGHT = 160;

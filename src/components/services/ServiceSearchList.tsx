@@ -1,0 +1,50 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+import type { Service } from '@/api/generated';
+import { SearchField } from '@/components/form/SearchField';
+import { PanelSegment } from '@/components/shared/Panel';
+import { Column, spacing } from '@/design-system';
+import { matchesSearchText } from '@/utils/text';
+
+interface ServiceSearchListProps {
+  services: Service[];
+  renderService: (service: Service) => ReactElement;
+  /** A `MessageView`, for a search without matches. */
+  empty: ReactElement;
+}
+
+/** A search field over a virtualized menu. Its `Sheet` has `isScrollable={false}`. */
+export function ServiceSearchList({
+  services,
+  renderService,
+  empty,
+}: ServiceSearchListProps): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const matches = services.filter(({ name }) => matchesSearchText(name, searchText));
+
+  return (
+    <>
+      <Column paddingX="gutter">
+        <SearchField
+          placeholder="Search services"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </Column>
+      <FlashList
+        data={matches}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <PanelSegment isFirst={index === 0} isLast={index === matches.length - 1}>
+            {renderService(item)}
+          </PanelSegment>
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingHorizontal: spacing.gutter }}
+        ListEmptyComponent={empty}
+      />
+    </>
+  );
+}
