@@ -8,6 +8,7 @@ import {
   OWNER_STAFF,
 } from '@dev/in-memory-server/features/BusinessFeature';
 import { buildCard, buildCharge } from '@dev/in-memory-server/features/LoyaltyFeature';
+import { createAppWithBooking } from '@test/fixtures/bookings';
 import { createCustomerApp, launchApp, press, relaunchApp, screen } from '@test/renderApp';
 
 const DETAIL_URL = `/bookings/${buildBooking().id}`;
@@ -16,12 +17,6 @@ const PAST_BOOKING = {
   canChange: false,
   start: '2027-01-04T10:00:00-05:00',
 } as const;
-
-function createAppWithBooking(overrides: Partial<Booking> = {}) {
-  const app = createCustomerApp();
-  app.server.records.bookings.bookings = [buildBooking(overrides)];
-  return app;
-}
 
 describe('My bookings', () => {
   it('leads to Discover when there are none', async () => {

@@ -1,9 +1,8 @@
 import { fireEvent } from '@testing-library/react-native';
-import type { BusinessDetail } from '@/api/generated';
 import * as businessText from '@/components/businesses/businessText';
 import type { Coordinates } from '@/device/device';
-import { buildBusinessDetail } from '@dev/in-memory-server/features/DiscoveryFeature';
 import { buildCard } from '@dev/in-memory-server/features/LoyaltyFeature';
+import { createAppWithBusinesses, openDiscover } from '@test/fixtures/discover';
 import {
   advanceTime,
   createCustomerApp,
@@ -16,14 +15,6 @@ import {
 } from '@test/renderApp';
 
 const SPA = { id: 'spa', name: 'Stillwater Spa', category: 'spa' } as const;
-const ADD_FAVOURITE = 'Add Northside Barbers to favourites';
-const REMOVE_FAVOURITE = 'Remove Northside Barbers from favourites';
-
-function createAppWithBusinesses(...businesses: Partial<BusinessDetail>[]) {
-  const app = createCustomerApp();
-  app.server.records.discovery.businesses = businesses.map(buildBusinessDetail);
-  return app;
-}
 
 /** Returns the function that delivers the fix. */
 function delayCurrentFix({ device }: TestApp) {
@@ -37,11 +28,6 @@ function delayCurrentFix({ device }: TestApp) {
 
 function listRequestedLatitudes({ server }: TestApp) {
   return server.listRequests('listBusinesses').map(({ lat }) => lat);
-}
-
-async function openDiscover(app: TestApp) {
-  await launchApp(app, '/discover');
-  await screen.findByText('Northside Barbers');
 }
 
 describe('Discover', () => {
@@ -193,123 +179,5 @@ describe('Discover location', () => {
 
     expect(listRequestedLatitudes(app)).toEqual([40.72, 40.75]);
     expect(screen.getByText('Northside Barbers')).toBeOnTheScreen();
-  });
-});
-
-describe('Favourites', () => {
-  it('fills the heart before the server answers', async () => {
-    const app = createCustomerApp();
-    app.server.delayResponses('addFavourite');
-    await openDiscover(app);
-
-    await press(ADD_FAVOURITE);
-
-    expect(screen.getByRole('button', { name: REMOVE_FAVOURITE })).toBeOnTheScreen();
-  });
-
-  it('rolls the heart back, with a message, on failure', async () => {
-    const app = createCustomerApp();
-    await openDiscover(app);
-    app.server.isReachable = false;
-
-    await press(ADD_FAVOURITE);
-
-    expect(await screen.findByText("We couldn't update your favourites")).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: ADD_FAVOURITE })).toBeOnTheScreen();
-  });
-
-  it('sends a second toggle only after the first has been answered', async () => {
-    const app = createCustomerApp();
-    const releaseResponses = app.server.delayResponses('addFavourite');
-    await openDiscover(app);
-    await press(ADD_FAVOURITE);
-    await press(REMOVE_FAVOURITE);
-    expect(app.server.listRequests('removeFavourite')).toHaveLength(0);
-
-    releaseResponses();
-    await advanceTime(0);
-
-    expect(app.server.listRequests('removeFavourite')).toHaveLength(1);
-  });
-
-  it("shows on Discover a heart filled on the business's page, without a refetch", async () => {
-    const app = createCustomerApp();
-    await openDiscover(app);
-    await press(/^Northside Barbers/);
-    await screen.findByRole('heading', { name: 'Northside Barbers' });
-
-    await press(ADD_FAVOURITE);
-    await press('Back');
-
-    expect(screen.getByRole('button', { name: REMOVE_FAVOURITE })).toBeOnTheScreen();
-    expect(app.server.listRequests('listBusinesses')).toHaveLength(1);
-  });
-
-  it('re-renders no card when a heart is toggled', async () => {
-    const describeRating = jest.spyOn(businessText, 'describeRating');
-    await openDiscover(createCustomerApp());
-    expect(describeRating).toHaveBeenCalled();
-    describeRating.mockClear();
-
-    await press(ADD_FAVOURITE);
-
-    expect(describeRating).not.toHaveBeenCalled();
-  });
-
-  it('keeps the heart after a cold start without a connection', async () => {
-    const app = createCustomerApp();
-    await openDiscover(app);
-    await press(ADD_FAVOURITE);
-    app.server.isReachable = false;
-
-    await relaunchApp(app, '/discover');
-
-    expect(await screen.findByRole('button', { name: REMOVE_FAVOURITE })).toBeOnTheScreen();
-  });
-
-  it('keeps the heart when an older response arrives after the toggle', async () => {
-    const app = createCustomerApp();
-    await openDiscover(app);
-    const releaseResponses = app.server.delayResponses('listBusinesses');
-    await enterText('Business or service', 'North');
-    await advanceTime(500);
-    await press(ADD_FAVOURITE);
-
-    releaseResponses();
-    await advanceTime(0);
-
-    expect(screen.getByRole('button', { name: REMOVE_FAVOURITE })).toBeOnTheScreen();
-  });
-
-  it("shows the server's state at the next fetch after a lost response", async () => {
-    const app = createCustomerApp();
-    app.server.loseNextResponse('addFavourite');
-    await openDiscover(app);
-    await press(ADD_FAVOURITE);
-    await advanceTime(1000);
-
-    await press('Favourites');
-
-    expect(await screen.findByRole('button', { name: REMOVE_FAVOURITE })).toBeOnTheScreen();
-  });
-
-  it('shows the cached list, marked offline, after a cold start without a connection', async () => {
-    const app = createAppWithBusinesses({ isFavourite: true });
-    await launchApp(app, '/favourites');
-    await screen.findByText('Northside Barbers');
-    app.server.isReachable = false;
-
-    await relaunchApp(app, '/favourites');
-
-    expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
-    expect(screen.getByText('Northside Barbers')).toBeOnTheScreen();
-  });
-
-  it('drops a removed business from the Favourites screen', async () => {
-    await launchApp(createAppWithBusinesses({ isFavourite: true }), '/favourites');
-
-    await press(REMOVE_FAVOURITE);
-
-    expect(await screen.findByText('No favourites yet')).toBeOnTheScreen();
   });
 });

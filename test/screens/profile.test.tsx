@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native';
 import {
   advanceTime,
   createBusinessApp,
@@ -86,4 +87,23 @@ it('returns to Welcome after signing out', async () => {
   await press('Yes, sign out');
 
   expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
+});
+
+describe('the reminders switch', () => {
+  it.each([
+    [true, false],
+    [false, true],
+  ])('is turned off with isReachable %s and then shows %s', async (isReachable, expectedValue) => {
+    const app = createCustomerApp();
+    await launchApp(app, '/profile');
+    const remindersSwitch = await screen.findByRole('switch', { name: 'Reminders' });
+    app.server.isReachable = isReachable;
+
+    fireEvent(remindersSwitch, 'valueChange', false);
+    await advanceTime(100);
+
+    expect(
+      screen.getByRole('switch', { name: 'Reminders', checked: expectedValue }),
+    ).toBeOnTheScreen();
+  });
 });

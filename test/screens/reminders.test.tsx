@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 import type { Booking } from '@/api/generated';
 import { buildBooking } from '@dev/in-memory-server/features/BookingsFeature';
 import { BUSINESS, CUT } from '@dev/in-memory-server/features/BusinessFeature';
+import { createAppWithBooking } from '@test/fixtures/bookings';
 import {
   advanceTime,
   createCustomerApp,
@@ -13,12 +14,6 @@ import {
 } from '@test/renderApp';
 
 const BOOKING_ID = buildBooking().id;
-
-function createAppWithBooking(overrides: Partial<Booking> = {}) {
-  const app = createCustomerApp();
-  app.server.records.bookings.bookings = [buildBooking(overrides)];
-  return app;
-}
 
 async function launchAndSync(app: TestApp, url = '/cards') {
   await launchApp(app, url);

@@ -1,0 +1,54 @@
+import { CONTACT, createAppWithClient, openClient } from '@test/fixtures/clients';
+import { enterText, launchApp, press, screen } from '@test/renderApp';
+
+describe('Contacts', () => {
+  async function openContactForm() {
+    const app = createAppWithClient(CONTACT);
+    await openClient(app);
+    await press('Edit contact');
+    return app;
+  }
+
+  it('opens the existing contact that has the same phone number', async () => {
+    const app = createAppWithClient(CONTACT);
+    app.server.refuseWith('createContact', 'contact_duplicate', { conflict: CONTACT });
+    await launchApp(app, '/business/contacts/new?name=Leonard');
+
+    await enterText('Phone (optional)', '+1 212 555 0142');
+    await press('Save contact');
+    await press(/Use this contact instead/);
+
+    expect(screen).toHavePathname('/business/clients/contact-leo');
+  });
+
+  it('shows the edited name', async () => {
+    await openContactForm();
+
+    await enterText('Name', 'Leonard Park');
+    await press('Save contact');
+
+    expect(await screen.findByRole('heading', { name: 'Leonard Park' })).toBeOnTheScreen();
+  });
+
+  it('returns to the list when a deletion is retried after a lost response', async () => {
+    const { server } = await openContactForm();
+    server.loseNextResponse('deleteContact');
+
+    await press('Delete contact');
+    await press('Delete');
+    await screen.findByText('No connection, try again');
+    await press('Delete');
+
+    expect(await screen.findByText('No clients yet')).toBeOnTheScreen();
+  });
+
+  it('explains that upcoming bookings prevent deletion', async () => {
+    const { server } = await openContactForm();
+    server.refuseWith('deleteContact', 'contact_has_bookings');
+
+    await press('Delete contact');
+    await press('Delete');
+
+    expect(await screen.findByText('Cancel their upcoming bookings first.')).toBeOnTheScreen();
+  });
+});

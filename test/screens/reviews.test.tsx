@@ -1,0 +1,113 @@
+import { buildReview } from '@dev/in-memory-server/features/DiscoveryFeature';
+import { BUSINESS_PATH, openBusiness } from '@test/fixtures/businessPage';
+import { enterText, press, screen } from '@test/renderApp';
+
+describe('Reviews', () => {
+  const REVIEW_TO_REPLACE = {
+    id: 'old-review',
+    businessId: 'other',
+    businessName: 'After Hours Cuts',
+  };
+
+  async function postReview() {
+    await press('Review');
+    await press('4 stars', 'radio');
+    await enterText('Comment (optional)', 'Great cut ');
+    await press('Post review');
+  }
+
+  it('acceptance 9: hides Review from a customer without a visit', async () => {
+    await openBusiness({ canReview: false });
+
+    await press('Reviews', 'tab');
+
+    expect(screen.queryByRole('button', { name: /review/i })).toBeNull();
+  });
+
+  it('shows the star distribution', async () => {
+    await openBusiness({ ratingAvg: 4.5, ratingCount: 4, starCounts: [0, 0, 1, 0, 3] });
+
+    await press('Reviews', 'tab');
+
+    expect(screen.getByLabelText('5 stars: 3 reviews')).toBeOnTheScreen();
+  });
+
+  it('lists every review on its own screen', async () => {
+    await openBusiness({ ratingCount: 12, reviews: [buildReview({ authorName: null })] });
+    await press('Reviews', 'tab');
+
+    await press('See all 12 reviews');
+
+    expect(screen).toHavePathname(`${BUSINESS_PATH}/reviews`);
+    expect(await screen.findByText('Verified visitor')).toBeOnTheScreen();
+  });
+
+  it('shows a posted review on the business page', async () => {
+    await openBusiness({ canReview: true });
+
+    await postReview();
+    await press('Reviews', 'tab');
+
+    expect(await screen.findByText('Great cut')).toBeOnTheScreen();
+  });
+
+  it('requires stars', async () => {
+    await openBusiness({ canReview: true });
+    await press('Review');
+
+    await press('Post review');
+
+    expect(await screen.findByText('Choose from 1 to 5 stars.')).toBeOnTheScreen();
+  });
+
+  it('keeps the comment after a lost response', async () => {
+    const app = await openBusiness({ canReview: true });
+    app.server.loseNextResponse('saveReview');
+
+    await postReview();
+
+    expect(await screen.findByText('No connection, try again')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Comment (optional)')).toHaveDisplayValue('Great cut ');
+  });
+
+  it('names the business whose review would be replaced', async () => {
+    await openBusiness({ canReview: true, reviewToReplace: REVIEW_TO_REPLACE });
+
+    await postReview();
+
+    expect(await screen.findByText('Replace your review of After Hours Cuts?')).toBeOnTheScreen();
+  });
+
+  it('replaces the other review once confirmed', async () => {
+    const app = await openBusiness({ canReview: true, reviewToReplace: REVIEW_TO_REPLACE });
+    await postReview();
+
+    await press('Replace review');
+
+    expect(await screen.findByText('Review saved')).toBeOnTheScreen();
+    expect(app.server.listRequests('saveReview').at(-1)?.body.replacesReviewId).toBe('old-review');
+  });
+
+  it("edits the stars and keeps the review's text", async () => {
+    const app = await openBusiness({ canReview: true, ownReview: buildReview({ isOwn: true }) });
+    await press('Edit review');
+    await press('3 stars', 'radio');
+
+    await press('Save changes');
+
+    expect(app.server.listRequests('saveReview')[0]?.body).toEqual({
+      stars: 3,
+      text: 'Sharp fade.',
+    });
+  });
+
+  it('deletes the review once confirmed', async () => {
+    await openBusiness({ canReview: true, ownReview: buildReview({ isOwn: true }) });
+    await press('Edit review');
+    await press('Delete review');
+
+    await press('Delete');
+
+    expect(await screen.findByRole('button', { name: 'Review' })).toBeOnTheScreen();
+  });
+});
