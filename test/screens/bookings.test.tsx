@@ -1,5 +1,4 @@
 import { act } from '@testing-library/react-native';
-import type { Booking } from '@/api/generated';
 import { buildBooking } from '@dev/in-memory-server/features/BookingsFeature';
 import {
   BUSINESS,

@@ -1,5 +1,4 @@
 import { fireEvent } from '@testing-library/react-native';
-import * as businessText from '@/components/businesses/businessText';
 import type { Coordinates } from '@/device/device';
 import { buildCard } from '@dev/in-memory-server/features/LoyaltyFeature';
 import { createAppWithBusinesses, openDiscover } from '@test/fixtures/discover';
