@@ -119,6 +119,7 @@ CREATE TABLE "invite_codes" (
 	"issuer_user_id" uuid,
 	"issuer_business_id" uuid,
 	"staff_id" uuid,
+	"request_id" uuid,
 	"expires_at" timestamp (3) with time zone,
 	"used_by" uuid,
 	"used_at" timestamp (3) with time zone,

@@ -244,6 +244,18 @@ describe('photos', () => {
     expect(await screen.findByRole('button', { name: 'Cover photo' })).toBeOnTheScreen();
   });
 
+  it('sends the same photo again after a failed connection', async () => {
+    const server = await openSettings('photos');
+    server.isReachable = false;
+    await press('Add a photo');
+    await screen.findByText('No connection, try again');
+    server.isReachable = true;
+
+    await press('Try again');
+
+    expect(await screen.findByRole('button', { name: 'Cover photo' })).toBeOnTheScreen();
+  });
+
   it('explains a refused upload', async () => {
     const server = await openSettings('photos');
     server.refuseWith('addBusinessPhoto', 'photo_invalid');

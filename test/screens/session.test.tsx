@@ -1,3 +1,5 @@
+import type { Card } from '@/api/generated';
+import { VALID_ONE_TIME_CODE } from '@dev/in-memory-server/features/AccountFeature';
 import { buildCard } from '@dev/in-memory-server/features/LoyaltyFeature';
 import {
   advanceTime,
@@ -9,8 +11,6 @@ import {
   screen,
   type TestApp,
 } from '@test/renderApp';
-import { VALID_ONE_TIME_CODE } from '@dev/in-memory-server/features/AccountFeature';
-import type { Card } from '@/api/generated';
 
 function createAppWithCard() {
   const app = createCustomerApp();

@@ -54,9 +54,9 @@ export class BusinessSettingsFeature {
       }),
     reorderServices: ({ body }) =>
       this.updateSettings({ services: reorderRecords(this.settings.services, body.serviceIds) }),
-    addBusinessPhoto: () =>
+    addBusinessPhoto: ({ id = 'upload' }) =>
       this.updateSettings({
-        photos: [...this.settings.photos, buildPhoto(`upload-${this.settings.photos.length}`)],
+        photos: [...this.settings.photos.filter((photo) => photo.id !== id), buildPhoto(id)],
       }),
     reorderBusinessPhotos: ({ body }) =>
       this.updateSettings({ photos: reorderRecords(this.settings.photos, body.photoIds) }),

@@ -1,7 +1,8 @@
-import { Body, Controller, Delete, Get, Patch, Post, Put } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Patch, Post, Put, Query } from '@nestjs/common';
 import { CurrentMember, type Member } from '../access/principals.js';
 import { Endpoint } from '../http/endpoint.decorator.js';
 import { ApiFileBody, UploadedBuffer } from '../http/file-upload.js';
+import { type CreateQuery, createQuerySchema } from '../http/idempotency.js';
 import { IdParam } from '../http/input-schemas.js';
 import { LIMITS } from '../http/limits.js';
 import {
@@ -94,9 +95,10 @@ export class BusinessSettingsController {
   })
   addBusinessPhoto(
     @CurrentMember() owner: Member,
+    @Query({ schema: createQuerySchema }) query: CreateQuery,
     @UploadedBuffer(LIMITS.photoBytes) upload: Buffer,
   ): Promise<BusinessSettings> {
-    return this.settings.addPhoto(owner.businessId, upload);
+    return this.settings.addPhoto(owner.businessId, upload, query.id);
   }
 
   @Put('photos/order')

@@ -97,17 +97,18 @@ export class BusinessSettingsService {
     });
   }
 
-  async addPhoto(businessId: string, upload: Buffer): Promise<BusinessSettings> {
+  async addPhoto(businessId: string, upload: Buffer, photoId?: string): Promise<BusinessSettings> {
     const images = await encodePhoto(upload, GALLERY_DIMENSIONS);
     return this.changeSettings(businessId, async () => {
       const { photoIds } = await this.repository.getSettings(businessId);
+      if (photoId && photoIds.includes(photoId)) return;
       if (photoIds.length >= LIMITS.photosPerBusiness) {
         throw new ProblemError(
           'photo_limit_reached',
           `businessId ${businessId} already has ${LIMITS.photosPerBusiness} photos`,
         );
       }
-      await this.repository.appendPhoto(businessId, await this.photos.storePhoto(images));
+      await this.repository.appendPhoto(businessId, await this.photos.storePhoto(images, photoId));
     });
   }
 

@@ -1,5 +1,13 @@
 import { hash } from 'node:crypto';
+import { z } from 'zod';
+import { idSchema } from './input-schemas.js';
 import { ProblemError } from './problem.js';
+
+/** For a create that has no JSON body to carry its id. */
+export const createQuerySchema = z.object({
+  id: idSchema.optional().describe('Repeating the request with the same id adds nothing.'),
+});
+export type CreateQuery = z.infer<typeof createQuerySchema>;
 
 /** Identifies a create request by its caller and its parsed body, whose key order the schema fixes. */
 export function hashRequest(callerId: string, body: object): string {

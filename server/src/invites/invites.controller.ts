@@ -1,6 +1,7 @@
-import { Body, Controller, Get, Ip, Post } from '@nestjs/common';
+import { Body, Controller, Get, Ip, Post, Query } from '@nestjs/common';
 import { CurrentMember, CurrentUser, type Member, type SessionUser } from '../access/principals.js';
 import { Endpoint } from '../http/endpoint.decorator.js';
+import { type CreateQuery, createQuerySchema } from '../http/idempotency.js';
 import {
   type Invite,
   type InviteList,
@@ -60,7 +61,10 @@ export class InvitesController {
     tags: ['invites'],
     response: inviteSchema,
   })
-  createBusinessInvite(@CurrentMember() member: Member): Promise<Invite> {
-    return this.invites.createBusinessInvite(member);
+  createBusinessInvite(
+    @CurrentMember() member: Member,
+    @Query({ schema: createQuerySchema }) query: CreateQuery,
+  ): Promise<Invite> {
+    return this.invites.createBusinessInvite(member, query.id);
   }
 }

@@ -98,6 +98,17 @@ export class InvitesRepository {
       .orderBy(inviteCodes.createdAt, inviteCodes.code);
   }
 
+  async findRequestedInvite(
+    businessId: string,
+    requestId: string,
+  ): Promise<InviteCodeRow | undefined> {
+    const [invite] = await this.database
+      .select()
+      .from(inviteCodes)
+      .where(and(isCustomerInviteOf(businessId), eq(inviteCodes.requestId, requestId)));
+    return invite;
+  }
+
   listUnusedBusinessInvites(businessId: string): Promise<InviteCodeRow[]> {
     return this.database
       .select()

@@ -116,7 +116,15 @@ export class InvitesService {
     return { items: invites.map(toInvite), usedCount };
   }
 
-  async createBusinessInvite({ businessId }: Member): Promise<Invite> {
-    return toInvite(await this.issueInvite({ issuerBusinessId: businessId }));
+  createBusinessInvite({ businessId, userId }: Member, requestId?: string): Promise<Invite> {
+    return this.transactions.runInTransaction(async () => {
+      await this.users.lockUser(userId);
+      const existingInvite = requestId
+        ? await this.repository.findRequestedInvite(businessId, requestId)
+        : undefined;
+      return toInvite(
+        existingInvite ?? (await this.issueInvite({ issuerBusinessId: businessId, requestId })),
+      );
+    });
   }
 }

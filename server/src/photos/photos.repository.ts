@@ -1,7 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { Database } from '../database/database.js';
-import { getOnlyRow } from '../database/query-helpers.js';
 import { photos } from '../database/tables/photos.js';
 import type { PhotoSize } from './encode-photo.js';
 
@@ -9,12 +8,10 @@ import type { PhotoSize } from './encode-photo.js';
 export class PhotosRepository {
   constructor(private readonly database: Database) {}
 
-  async insertPhoto(images: Record<PhotoSize, Buffer>, createdAt: Date): Promise<string> {
-    const rows = await this.database
-      .insert(photos)
-      .values({ ...images, createdAt })
-      .returning({ id: photos.id });
-    return getOnlyRow(rows).id;
+  /** Returns false when the id already exists. */
+  async insertPhoto(photo: typeof photos.$inferInsert): Promise<boolean> {
+    const { rowCount } = await this.database.insert(photos).values(photo).onConflictDoNothing();
+    return rowCount === 1;
   }
 
   async findImage(photoId: string, size: PhotoSize): Promise<Buffer | undefined> {

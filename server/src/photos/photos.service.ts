@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { Config } from '../config/config.js';
 import type { Person } from '../http/output-schemas.js';
-import { createNotFoundError } from '../http/problem.js';
+import { createNotFoundError, ProblemError } from '../http/problem.js';
 import { Clock } from '../time/clock.js';
 import type { PhotoSize } from './encode-photo.js';
 import { PhotosRepository } from './photos.repository.js';
@@ -15,8 +16,18 @@ export class PhotosService {
   ) {}
 
   /** Stores the result of `encodePhoto`, which is slow and belongs outside the transaction. */
-  storePhoto(images: Record<PhotoSize, Buffer>): Promise<string> {
-    return this.repository.insertPhoto(images, this.clock.getNow());
+  async storePhoto(
+    images: Record<PhotoSize, Buffer>,
+    photoId: string = randomUUID(),
+  ): Promise<string> {
+    const isInserted = await this.repository.insertPhoto({
+      id: photoId,
+      ...images,
+      createdAt: this.clock.getNow(),
+    });
+    if (!isInserted)
+      throw new ProblemError('id_conflict', `id ${photoId} is already used by another photo`);
+    return photoId;
   }
 
   deletePhoto(photoId: string): Promise<void> {

@@ -17,6 +17,34 @@ it('serves an uploaded photo as WebP', async () => {
   });
 });
 
+it('adds one photo when an upload is repeated with its id', async () => {
+  const business = await createBusinessFixture(server);
+  const photo = await createPhotoFixture(business);
+  const { rawBody } = await business.owner.api.get(photo.fullUrl);
+
+  const { body } = await business.owner.api.uploadFile(
+    'POST',
+    `/businesses/${business.id}/photos?id=${photo.id}`,
+    rawBody,
+  );
+
+  expect(body.photos).toEqual([photo]);
+});
+
+it("refuses the id of another business's photo", async () => {
+  const photo = await createPhotoFixture(await createBusinessFixture(server));
+  const { id, owner } = await createBusinessFixture(server);
+  const { rawBody } = await owner.api.get(photo.fullUrl);
+
+  const { body } = await owner.api.uploadFile(
+    'POST',
+    `/businesses/${id}/photos?id=${photo.id}`,
+    rawBody,
+  );
+
+  expect(body.code).toBe('id_conflict');
+});
+
 it('refuses a file that is not an image', async () => {
   const { id, owner } = await createBusinessFixture(server);
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
 import { createOperatorInvite, type DevAccount } from '../../dev/dev-accounts.js';
@@ -107,6 +108,18 @@ describe("a business's invites", () => {
     const response = await createAnonymousClient(server).post('/invites/redeem', { code });
 
     expect(response.body).toEqual({ code, isTeamInvite: false, businessName: 'Northside Barbers' });
+  });
+
+  it('returns the same code when a request is repeated with its id', async () => {
+    const { id, owner } = await createBusinessFixture(server);
+    const url = `/businesses/${id}/invites?id=${randomUUID()}`;
+
+    const [first, second] = await Promise.all([
+      requireBody(owner.api.post(url)),
+      requireBody(owner.api.post(url)),
+    ]);
+
+    expect(second).toEqual(first);
   });
 
   it('lists the unused codes and counts the used ones', async () => {

@@ -427,6 +427,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/businesses/${encodeURIComponent(String(queryArg.businessId))}/invites`,
           method: 'POST',
+          params: {
+            id: queryArg.id,
+          },
         }),
         invalidatesTags: ['invites'],
       }),
@@ -544,6 +547,9 @@ const injectedRtkApi = api
           url: `/businesses/${encodeURIComponent(String(queryArg.businessId))}/photos`,
           method: 'POST',
           body: queryArg.body,
+          params: {
+            id: queryArg.id,
+          },
         }),
         invalidatesTags: ['businesses'],
       }),
@@ -1208,6 +1214,8 @@ export type ListBusinessInvitesApiArg = {
 };
 export type CreateBusinessInviteApiResponse = /** status 200 Success */ Invite;
 export type CreateBusinessInviteApiArg = {
+  /** Repeating the request with the same id adds nothing. */
+  id?: string;
   businessId: string;
 };
 export type JoinTeamApiResponse = /** status 200 Success */ JoinedTeam;
@@ -1314,6 +1322,8 @@ export type ReorderServicesApiArg = {
 };
 export type AddBusinessPhotoApiResponse = /** status 200 Success */ BusinessSettings;
 export type AddBusinessPhotoApiArg = {
+  /** Repeating the request with the same id adds nothing. */
+  id?: string;
   businessId: string;
   body: {
     file: Blob;

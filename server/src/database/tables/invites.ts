@@ -12,6 +12,8 @@ export const inviteCodes = pgTable(
     issuerBusinessId: uuid().references(() => businesses.id),
     /** Set on team invites only, which also have both issuers. */
     staffId: uuid().references(() => staffMembers.id),
+    /** The client's id of the request that created a business's invite. */
+    requestId: uuid(),
     expiresAt: timestamp(INSTANT),
     usedBy: uuid().references(() => users.id),
     usedAt: timestamp(INSTANT),

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useCreateBusinessInviteMutation, useListBusinessInvitesQuery } from '@/api/generated';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/shared/Button';
@@ -9,6 +9,7 @@ import { QueryList } from '@/components/shared/QueryList';
 import { Text } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
 import { useToast } from '@/hooks/useToast';
+import { createId } from '@/utils/ids';
 import { formatCount } from '@/utils/text';
 
 export function BusinessInvitesScreen(): ReactElement {
@@ -16,12 +17,14 @@ export function BusinessInvitesScreen(): ReactElement {
   const { businessId, businessName } = useMembership();
   const invitesQuery = useListBusinessInvitesQuery({ businessId });
   const [createInvite, { isLoading }] = useCreateBusinessInviteMutation();
+  const [id, setId] = useState(createId);
   const usedCount = invitesQuery.currentData?.usedCount ?? 0;
 
   async function createCode(): Promise<void> {
-    const { data: invite, error } = await createInvite({ businessId });
-    if (invite) toast.showSuccess(`${formatInviteCode(invite.code)} is ready to share.`);
-    else toast.showError(error);
+    const { data: invite, error } = await createInvite({ businessId, id });
+    if (!invite) return toast.showError(error);
+    setId(createId());
+    toast.showSuccess(`${formatInviteCode(invite.code)} is ready to share.`);
   }
 
   const header = (

@@ -1,6 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { type BusinessPhoto, LIMITS, useAddBusinessPhotoMutation } from '@/api/generated';
+import { hasErrorCode } from '@/api/apiError';
+import {
+  type AddBusinessPhotoApiArg,
+  type BusinessPhoto,
+  LIMITS,
+  useAddBusinessPhotoMutation,
+} from '@/api/generated';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/shared/Button';
 import { MessageView } from '@/components/shared/MessageView';
@@ -12,6 +18,7 @@ import { Skeleton } from '@/components/shared/Skeleton';
 import { useDevice } from '@/config/dependencies';
 import { Column, createStyles, radius, Row, spacing, Text, Touchable } from '@/design-system';
 import { useToast } from '@/hooks/useToast';
+import { createId } from '@/utils/ids';
 import { PhotoSheet } from './PhotoSheet';
 import { type SettingsEditorProps, SettingsLoader } from './SettingsLoader';
 
@@ -49,17 +56,32 @@ function PhotosEditor({ title, settings, query }: SettingsEditorProps): ReactEle
   const { photos } = settings;
   const selectedPhoto = photos.find(({ id }) => id === selectedPhotoId);
 
+  // A lost response is no failure once the refetched gallery holds the photo.
+  const uploadError = photos.some(({ id }) => id === upload.originalArgs?.id)
+    ? undefined
+    : upload.error;
+  const interruptedUpload = hasErrorCode(uploadError, 'no_connection')
+    ? upload.originalArgs
+    : undefined;
+
+  async function sendPhoto(request: AddBusinessPhotoApiArg): Promise<void> {
+    const { data } = await addPhoto(request);
+    if (data) toast.showSuccess('Photo added');
+  }
+
   async function choosePhoto(): Promise<void> {
     const photo = await pickPhoto('original');
-    if (!photo) return;
-    const { data } = await addPhoto({ businessId: settings.id, body: { file: photo.file } });
-    if (data) toast.showSuccess('Photo added');
+    if (photo)
+      await sendPhoto({ businessId: settings.id, id: createId(), body: { file: photo.file } });
   }
 
   const footer =
     photos.length < LIMITS.photosPerBusiness ? (
       <>
-        <ErrorNotice error={upload.error} />
+        <ErrorNotice error={uploadError} />
+        {interruptedUpload && (
+          <Button label="Try again" variant="tinted" onPress={() => sendPhoto(interruptedUpload)} />
+        )}
         <Button
           label={upload.isLoading ? 'Uploading…' : 'Add a photo'}
           icon="image-plus"
