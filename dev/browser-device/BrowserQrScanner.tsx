@@ -52,7 +52,7 @@ export function BrowserQrScanner({ onScan }: QrScannerProps): ReactElement {
   }
 
   return (
-    <Row gap="sm" justify="center" style={styles.controls}>
+    <Row gap="sm" justify="center" wrap style={styles.controls}>
       <Button
         label="Scan other tab"
         variant="onGradient"

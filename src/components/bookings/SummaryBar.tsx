@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Service } from '@/api/generated';
 import { Button, type ButtonProps } from '@/components/shared/Button';
-import { Column, Row, Text } from '@/design-system';
+import { SplitRow } from '@/components/shared/SplitRow';
+import { Column, Text } from '@/design-system';
 import { formatMinutes } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
 import { sumServices } from '@/utils/serviceTotals';
@@ -20,18 +21,19 @@ interface SummaryBarProps {
 
 export function SummaryBar({ title, services, action }: SummaryBarProps): ReactElement {
   return (
-    <Row gap="md">
-      <Column flex={4} accessible aria-live="polite">
-        <Text variant="bodyStrong">{title}</Text>
-        {services.length > 0 && (
-          <Text variant="label" color="textSecondary">
-            {formatTotals(services)}
-          </Text>
-        )}
-      </Column>
-      <Column flex={3}>
-        <Button {...action} />
-      </Column>
-    </Row>
+    <SplitRow
+      widthRatio={1.5}
+      leading={
+        <Column accessible aria-live="polite">
+          <Text variant="bodyStrong">{title}</Text>
+          {services.length > 0 && (
+            <Text variant="label" color="textSecondary">
+              {formatTotals(services)}
+            </Text>
+          )}
+        </Column>
+      }
+      trailing={<Button {...action} />}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { IconButton } from '@/components/shared/IconButton';
-import { Column, Row, sizes, Text } from '@/design-system';
+import { Column, Row, sizes, Text, useHasLargeText } from '@/design-system';
 import { goBack } from './goBack';
 
 export interface TitleBarProps {
@@ -26,6 +26,7 @@ export function TitleBar({
   onLeadingPress = goBack,
   actions,
 }: TitleBarProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Row gap="md" style={{ minHeight: sizes.touchTarget }}>
       {leadingButton !== 'none' && (
@@ -42,7 +43,12 @@ export function TitleBar({
           </Text>
         ) : null}
         {typeof subtitle === 'string' ? (
-          <Text variant="label" color="textSecondary" numberOfLines={1}>
+          <Text
+            variant="label"
+            color="textSecondary"
+            numberOfLines={hasLargeText ? 2 : 1}
+            maxFontSizeMultiplier={1.5}
+          >
             {subtitle}
           </Text>
         ) : (

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { LIMITS, type Service } from '@/api/generated';
 import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
-import { Column, Row, Text } from '@/design-system';
+import { SplitRow } from '@/components/shared/SplitRow';
+import { Column, Text } from '@/design-system';
 import { formatMinutes } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
 import { sumServices } from '@/utils/serviceTotals';
@@ -40,19 +41,20 @@ export function BookingFooter({
           message={`One booking holds up to ${LIMITS.servicesPerBooking} services.`}
         />
       )}
-      <Row gap="md">
-        <Column accessible aria-live="polite" flex={1.2}>
-          <Text variant="heading" isTabular>
-            {title}
-          </Text>
-          <Text variant="label" color="textSecondary">
-            {subtitle}
-          </Text>
-        </Column>
-        <Column flex={1}>
-          <Button label={actionLabel} isDisabled={isDisabled} onPress={onBook} />
-        </Column>
-      </Row>
+      <SplitRow
+        widthRatio={1.2}
+        leading={
+          <Column accessible aria-live="polite">
+            <Text variant="heading" isTabular>
+              {title}
+            </Text>
+            <Text variant="label" color="textSecondary">
+              {subtitle}
+            </Text>
+          </Column>
+        }
+        trailing={<Button label={actionLabel} isDisabled={isDisabled} onPress={onBook} />}
+      />
     </>
   );
 }

@@ -19,7 +19,7 @@ export function InviteItem({
   const { shareText } = useDevice();
   const formattedCode = formatInviteCode(code);
   return (
-    <Row gap="md" paddingX="lg" paddingY="sm" justify="space-between" wrap>
+    <Row gap="md" paddingX="lg" paddingY="md" justify="space-between" wrap>
       <Text variant="heading" selectable style={{ letterSpacing: 1.5 }}>
         {formattedCode}
       </Text>

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { hasErrorCode } from '@/api/apiError';
 import { getErrorMessage } from '@/api/errorMessages';
 import { Column, type IconName, Text, type Tone } from '@/design-system';
 import { Button, type ButtonProps } from './Button';
 import { TintedIcon } from './TintedIcon';
+
+/** Below this window height, the spacing tightens so that the action stays in view. */
+const COMPACT_LAYOUT_HEIGHT = 640;
 
 interface MessageViewProps {
   icon: IconName;
@@ -24,13 +27,14 @@ export function MessageView({
   action,
   children,
 }: MessageViewProps): ReactElement {
+  const isCompact = useWindowDimensions().height < COMPACT_LAYOUT_HEIGHT;
   return (
     <Column
       align="center"
       justify="center"
-      gap="xl"
+      gap={isCompact ? 'md' : 'xl'}
       paddingX="lg"
-      paddingY="section"
+      paddingY={isCompact ? 'md' : 'section'}
       style={styles.container}
     >
       <TintedIcon name={icon} tone={tone} size="large" />

@@ -6,12 +6,13 @@ import { LightStatusBar } from '@/components/navigation/LightStatusBar';
 import { GradientFill } from '@/components/shared/GradientFill';
 import { BRAND_GRADIENT, Column, radius, spacing, Text } from '@/design-system';
 
-/** Below this window height, the illustration would push the invite field off the screen. */
+/** Below this window height per unit of font scale, the illustration would push the invite field off the screen. */
 const MIN_ILLUSTRATED_HEIGHT = 760;
 
 export function WelcomeHero(): ReactElement {
   const { top } = useSafeAreaInsets();
-  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const hasIllustration = height / fontScale >= MIN_ILLUSTRATED_HEIGHT;
   return (
     <Column
       gap="xxxl"

@@ -17,8 +17,7 @@ import {
 } from '@/design-system';
 import { formatWeekdayDate } from '@/utils/dates';
 
-/** Clears the floating buttons. */
-const HINT_BOTTOM_OFFSET = 88;
+const FLOATING_BUTTON_CLEARANCE = 88;
 const SKELETON_BLOCK_HEIGHTS = [
   [80, 54, 108],
   [54, 108, 80, 54],
@@ -52,7 +51,7 @@ interface ClosedDayProps {
 export function ClosedDayView({ agenda, date, onShowNextDay }: ClosedDayProps): ReactElement {
   const [closure] = agenda.closures;
   return (
-    <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+    <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE }}>
       <MessageView
         icon="store-off-outline"
         tone="neutral"
@@ -107,7 +106,7 @@ const useStyles = createStyles(({ colors, shadows }) => {
   return {
     hint: {
       ...floatingSurface,
-      bottom: HINT_BOTTOM_OFFSET,
+      bottom: FLOATING_BUTTON_CLEARANCE,
       alignSelf: 'center',
       maxWidth: '90%',
       borderRadius: radius.lg,

@@ -62,8 +62,8 @@ export function TimeGrid({
   const horizontalRef = useRef<FlatList<AgendaColumn>>(null);
   const hasScrolledRef = useRef(false);
 
-  const minuteHeight =
-    MODE_SIZES[mode].minuteHeight * clampNumber(fontScale, 1, MAX_GRID_FONT_SCALE);
+  const gridFontScale = clampNumber(fontScale, 1, MAX_GRID_FONT_SCALE);
+  const minuteHeight = MODE_SIZES[mode].minuteHeight * gridFontScale;
   const scale = useMemo(
     () => ({ ...getColumnsRange(columns), minuteHeight }),
     [columns, minuteHeight],
@@ -72,7 +72,7 @@ export function TimeGrid({
   const columnWidth = getColumnWidth(
     availableWidth,
     columns.length,
-    MODE_SIZES[mode].minColumnWidth,
+    MODE_SIZES[mode].minColumnWidth * gridFontScale,
   );
   const maxScrollX = Math.max(0, columns.length * columnWidth - availableWidth);
   const isTodayShown = columns.some(({ date }) => date === today);

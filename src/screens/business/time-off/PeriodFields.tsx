@@ -3,8 +3,8 @@ import { Field } from '@/components/form/Field';
 import { PickerField } from '@/components/form/PickerField';
 import { SwitchItem } from '@/components/form/SwitchItem';
 import { Panel } from '@/components/shared/Panel';
+import { SplitRow } from '@/components/shared/SplitRow';
 import { useDevice } from '@/config/dependencies';
-import { Column, Row } from '@/design-system';
 import { formatTimeOfDay, formatWeekdayDate } from '@/utils/dates';
 import { movePeriodStart, type PeriodValues, setAllDay } from './timeOffForm';
 
@@ -35,14 +35,23 @@ export function PeriodFields({ period, errorMessage, onChange }: PeriodFieldsPro
     const { label, mode } = FIELDS[name];
     const isDate = mode === 'date';
     return (
-      <Column flex={isDate ? 6 : 5}>
-        <PickerField
-          label={label}
-          value={isDate ? formatWeekdayDate(period[name]) : formatTimeOfDay(period[name])}
-          icon={isDate ? 'calendar-blank-outline' : 'clock-outline'}
-          onPress={() => setOpenFieldName(name)}
-        />
-      </Column>
+      <PickerField
+        label={label}
+        value={isDate ? formatWeekdayDate(period[name]) : formatTimeOfDay(period[name])}
+        icon={isDate ? 'calendar-blank-outline' : 'clock-outline'}
+        onPress={() => setOpenFieldName(name)}
+      />
+    );
+  }
+
+  function renderDateAndTime(dateName: FieldName, timeName: FieldName): ReactElement {
+    return (
+      <SplitRow
+        gap="sm"
+        widthRatio={1.2}
+        leading={renderField(dateName)}
+        trailing={!period.isAllDay && renderField(timeName)}
+      />
     );
   }
 
@@ -55,16 +64,8 @@ export function PeriodFields({ period, errorMessage, onChange }: PeriodFieldsPro
           onChange={(isAllDay) => onChange(setAllDay(period, isAllDay))}
         />
       </Panel>
-      <Row gap="sm" align="flex-start">
-        {renderField('startDate')}
-        {!period.isAllDay && renderField('startTime')}
-      </Row>
-      <Field errorMessage={errorMessage}>
-        <Row gap="sm" align="flex-start">
-          {renderField('endDate')}
-          {!period.isAllDay && renderField('endTime')}
-        </Row>
-      </Field>
+      {renderDateAndTime('startDate', 'startTime')}
+      <Field errorMessage={errorMessage}>{renderDateAndTime('endDate', 'endTime')}</Field>
       {openFieldName && (
         <DateTimePicker
           title={FIELDS[openFieldName].label}
