@@ -18,6 +18,9 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   heading: 1.7,
 };
 
+/** For text in a header or footer that does not scroll, where height is taken from the content. */
+export const MAX_PINNED_FONT_SCALE = 1.5;
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Service } from '@/api/generated';
 import { Button, type ButtonProps } from '@/components/shared/Button';
 import { SplitRow } from '@/components/shared/SplitRow';
-import { Column, Text } from '@/design-system';
+import { Column, MAX_PINNED_FONT_SCALE, Text } from '@/design-system';
 import { formatMinutes } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
 import { sumServices } from '@/utils/serviceTotals';
@@ -25,9 +25,15 @@ export function SummaryBar({ title, services, action }: SummaryBarProps): ReactE
       widthRatio={1.5}
       leading={
         <Column accessible aria-live="polite">
-          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+            {title}
+          </Text>
           {services.length > 0 && (
-            <Text variant="label" color="textSecondary">
+            <Text
+              variant="label"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            >
               {formatTotals(services)}
             </Text>
           )}

@@ -93,12 +93,17 @@ export function DayHoursEditor({
     <Column gap="xs" style={[styles.day, isOpen && styles.openDay]}>
       <Row gap="md" style={styles.header}>
         <Toggle label={dayName} value={isOpen} onChange={toggleDay} />
-        <Column flex={1}>
+        <Row flex={1} justify="space-between" wrap>
           <Text variant="bodyStrong" color={isOpen ? 'text' : 'textSecondary'}>
             {dayName}
           </Text>
-        </Column>
-        {isOpen ? (
+          {!isOpen && (
+            <Text color="textSecondary" style={styles.closedLabel}>
+              {closedLabel}
+            </Text>
+          )}
+        </Row>
+        {isOpen && (
           <IconButton
             icon="content-copy"
             label={`Copy ${dayName}'s hours`}
@@ -106,10 +111,6 @@ export function DayHoursEditor({
             color="textSecondary"
             onPress={onCopy}
           />
-        ) : (
-          <Text color="textSecondary" style={styles.closedLabel}>
-            {closedLabel}
-          </Text>
         )}
       </Row>
       {ranges.map((range, index) => (

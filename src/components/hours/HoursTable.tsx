@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { HoursInterval } from '@/api/generated';
 import { Panel } from '@/components/shared/Panel';
-import { Column, createStyles, radius, Row, Text } from '@/design-system';
+import { Column, createStyles, radius, Row, spacing, Text } from '@/design-system';
 import { getWallClockNow } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 import { formatRange, getDayRanges, WEEKDAYS } from './weeklyHours';
@@ -32,15 +32,16 @@ export function HoursTable({ hours, timeZone }: HoursTableProps): ReactElement {
             role="group"
             aria-label={joinDetails(name, isToday && 'Today', ...lines)}
             align="flex-start"
-            gap="md"
+            justify="space-between"
+            wrap
             paddingX="md"
             paddingY="sm"
-            style={isToday && styles.today}
+            style={[styles.day, isToday && styles.today]}
           >
             <Text variant={variant} color={isToday ? 'accent' : 'textSecondary'}>
               {name}
             </Text>
-            <Column flex={1}>
+            <Column>
               {lines.map((line, index) => (
                 <Text
                   key={index}
@@ -61,5 +62,6 @@ export function HoursTable({ hours, timeZone }: HoursTableProps): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  day: { columnGap: spacing.md },
   today: { borderRadius: radius.md, backgroundColor: colors.accentTint },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { IconButton } from '@/components/shared/IconButton';
-import { Column, Row, sizes, Text, useHasLargeText } from '@/design-system';
+import { Column, MAX_PINNED_FONT_SCALE, Row, sizes, Text, useHasLargeText } from '@/design-system';
 import { goBack } from './goBack';
 
 export interface TitleBarProps {
@@ -47,7 +47,7 @@ export function TitleBar({
             variant="label"
             color="textSecondary"
             numberOfLines={hasLargeText ? 2 : 1}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           >
             {subtitle}
           </Text>

@@ -3,7 +3,7 @@ import { LIMITS, type Service } from '@/api/generated';
 import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
 import { SplitRow } from '@/components/shared/SplitRow';
-import { Column, Text } from '@/design-system';
+import { Column, MAX_PINNED_FONT_SCALE, Text } from '@/design-system';
 import { formatMinutes } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
 import { sumServices } from '@/utils/serviceTotals';
@@ -45,10 +45,14 @@ export function BookingFooter({
         widthRatio={1.2}
         leading={
           <Column accessible aria-live="polite">
-            <Text variant="heading" isTabular>
+            <Text variant="heading" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} isTabular>
               {title}
             </Text>
-            <Text variant="label" color="textSecondary">
+            <Text
+              variant="label"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           </Column>

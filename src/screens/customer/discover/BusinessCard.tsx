@@ -16,7 +16,16 @@ import { describeCardProgress } from '@/components/loyalty/cardText';
 import { Panel } from '@/components/shared/Panel';
 import { Photo } from '@/components/shared/Photo';
 import { Skeleton } from '@/components/shared/Skeleton';
-import { CATEGORY_STYLES, Column, radius, Row, spacing, Text, Touchable } from '@/design-system';
+import {
+  CATEGORY_STYLES,
+  Column,
+  radius,
+  Row,
+  spacing,
+  Text,
+  Touchable,
+  useHasLargeText,
+} from '@/design-system';
 import { joinDetails } from '@/utils/text';
 
 const COVER_HEIGHT = 124;
@@ -37,6 +46,7 @@ export const BusinessCard = memo(function BusinessCard({
 }: {
   business: BusinessSummary;
 }): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Panel>
       <Touchable
@@ -49,7 +59,7 @@ export const BusinessCard = memo(function BusinessCard({
           {business.coverUrl && <Photo url={business.coverUrl} style={StyleSheet.absoluteFill} />}
         </Column>
         <Column gap="xxs" paddingX="lg" paddingY="md">
-          <Row gap="md" justify="space-between">
+          <Row gap="md" justify="space-between" wrap={hasLargeText}>
             <Text variant="button" numberOfLines={2}>
               {business.name}
             </Text>
