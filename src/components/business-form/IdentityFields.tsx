@@ -18,6 +18,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useHasLargeText,
   useTheme,
 } from '@/design-system';
 import type { DetailsControl } from './detailsSchema';
@@ -37,6 +38,7 @@ interface CategoryOptionProps {
 function CategoryOption({ category, isSelected, onPress }: CategoryOptionProps): ReactElement {
   const styles = useStyles();
   const { isDark } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { label, icon, gradient } = CATEGORY_STYLES[category];
   return (
     <Touchable
@@ -44,7 +46,7 @@ function CategoryOption({ category, isSelected, onPress }: CategoryOptionProps):
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.option, isSelected && styles.selectedOption]}
+      style={[styles.option, hasLargeText && styles.fullWidth, isSelected && styles.selectedOption]}
     >
       {isSelected && <GradientFill gradient={gradient} />}
       <Icon
@@ -131,6 +133,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  fullWidth: { flexBasis: '100%' },
   selectedOption: { borderColor: colors.transparent, backgroundColor: colors.ink },
   label: { flex: 1 },
 }));

@@ -7,7 +7,8 @@ import { Button } from '@/components/shared/Button';
 import { Chip, ScrollRow } from '@/components/shared/Chip';
 import { ErrorNotice } from '@/components/shared/Notice';
 import { Sheet } from '@/components/shared/Sheet';
-import { Column, Row, Text } from '@/design-system';
+import { SplitRow } from '@/components/shared/SplitRow';
+import { Text } from '@/design-system';
 import { formatMinutes } from '@/utils/dates';
 import { serviceSchema, toServiceValues } from './serviceSchema';
 import type { ServiceDraft } from './useServiceDraft';
@@ -64,8 +65,9 @@ export function ServiceSheet({
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('price')}
       />
-      <Row gap="md" align="flex-start">
-        <Column flex={1}>
+      <SplitRow
+        align="flex-start"
+        leading={
           <FormTextField
             control={control}
             name="price"
@@ -75,8 +77,8 @@ export function ServiceSheet({
             autoFocus={draft.isNew && draft.name !== undefined}
             leading={<Text color="textSecondary">$</Text>}
           />
-        </Column>
-        <Column flex={1}>
+        }
+        trailing={
           <FormTextField
             control={control}
             name="minutes"
@@ -84,8 +86,8 @@ export function ServiceSheet({
             keyboardType="number-pad"
             selectTextOnFocus
           />
-        </Column>
-      </Row>
+        }
+      />
       <ScrollRow>
         {COMMON_MINUTES.map((minutes) => (
           <Chip

@@ -17,6 +17,8 @@ import { formatTimeOfDay } from '@/utils/dates';
 import { addRange, DEFAULT_RANGE, isPastMidnight, type TimeRange } from './weeklyHours';
 
 const MAX_RANGES_PER_DAY = LIMITS.hoursIntervalsPerWeek / 7;
+/** The largest scale at which "10:30 AM" fits half a row. */
+const MAX_TIME_FONT_SCALE = 1.6;
 
 interface TimeButtonProps {
   label: string;
@@ -37,7 +39,12 @@ function TimeButton({ label, time, isNextDay, onChange }: TimeButtonProps): Reac
         onPress={() => setIsPicking(true)}
         style={styles.time}
       >
-        <Text variant="bodyStrong" align="center" isTabular>
+        <Text
+          variant="bodyStrong"
+          align="center"
+          isTabular
+          maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+        >
           {formatTimeOfDay(time)}
         </Text>
         {isNextDay && (

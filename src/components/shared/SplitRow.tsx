@@ -1,33 +1,26 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Column, Row, type Spacing, useHasLargeText } from '@/design-system';
+import { Column, type LayoutProps, useHasLargeText } from '@/design-system';
 
-interface SplitRowProps {
+interface SplitRowProps extends Pick<LayoutProps, 'gap' | 'align'> {
   leading: ReactNode;
   trailing?: ReactNode;
   /** The width of `leading` divided by the width of `trailing`. */
-  widthRatio: number;
-  gap?: Spacing;
+  widthRatio?: number;
 }
 
 /** Two parts side by side, or one above the other with large text. */
 export function SplitRow({
   leading,
   trailing,
-  widthRatio,
+  widthRatio = 1,
   gap = 'md',
+  align = 'center',
 }: SplitRowProps): ReactElement {
-  if (useHasLargeText()) {
-    return (
-      <Column gap={gap}>
-        <Column>{leading}</Column>
-        {trailing ? <Column>{trailing}</Column> : null}
-      </Column>
-    );
-  }
+  const isStacked = useHasLargeText();
   return (
-    <Row gap={gap}>
-      <Column flex={widthRatio}>{leading}</Column>
-      {trailing ? <Column flex={1}>{trailing}</Column> : null}
-    </Row>
+    <Column gap={gap} style={!isStacked && { flexDirection: 'row', alignItems: align }}>
+      <Column style={!isStacked && { flex: widthRatio }}>{leading}</Column>
+      {trailing ? <Column style={!isStacked && { flex: 1 }}>{trailing}</Column> : null}
+    </Column>
   );
 }

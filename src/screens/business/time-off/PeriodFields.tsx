@@ -48,6 +48,7 @@ export function PeriodFields({ period, errorMessage, onChange }: PeriodFieldsPro
     return (
       <SplitRow
         gap="sm"
+        align="flex-start"
         widthRatio={1.2}
         leading={renderField(dateName)}
         trailing={!period.isAllDay && renderField(timeName)}

@@ -15,6 +15,7 @@ import {
   Row,
   Text,
   Touchable,
+  useHasLargeText,
 } from '@/design-system';
 import { getBookAgainLink } from '@/utils/bookAgainLink';
 import { formatTime, toWallClock } from '@/utils/dates';
@@ -48,6 +49,7 @@ function DateTile({ booking, isPast }: BookingCardProps): ReactElement {
 }
 
 export function BookingCard({ booking, isPast }: BookingCardProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const { business, status } = booking;
   const startText = joinDetails(formatBookingDay(booking), formatTime(booking.start));
   const servicesText = describeServices(booking);
@@ -61,7 +63,7 @@ export function BookingCard({ booking, isPast }: BookingCardProps): ReactElement
         onPress={() => router.push(`/bookings/${booking.id}`)}
       >
         <Row gap="md" padding="lg">
-          <DateTile booking={booking} isPast={isPast} />
+          {!hasLargeText && <DateTile booking={booking} isPast={isPast} />}
           <Column flex={1} gap="xxs">
             <Text variant="labelStrong" color={isPast ? 'textSecondary' : 'accent'}>
               {startText}
