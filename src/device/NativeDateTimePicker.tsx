@@ -1,6 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { Sheet } from '@/components/shared/Sheet';
@@ -11,10 +11,61 @@ import type { DateTimePickerProps } from './device';
 const VALUE_FORMATS = { date: LOCAL_DATE_FORMAT, time: 'HH:mm' };
 const MINUTE_INTERVAL = 15;
 
-/** The picker works in the phone's zone. Times sit on a date without a daylight saving change. */
-function toPickerDate(mode: DateTimePickerProps['mode'], value: string): Date {
-  return dayjs(mode === 'date' ? value : `2001-01-15T${value}`).toDate();
+interface PickerOptions {
+  mode: DateTimePickerProps['mode'];
+  value: Date;
+  minuteInterval: typeof MINUTE_INTERVAL;
+  minimumDate?: Date;
+  maximumDate?: Date;
 }
+
+interface PlatformPickerProps {
+  title: string;
+  options: PickerOptions;
+  onConfirm: (date: Date) => void;
+  onClose: () => void;
+}
+
+/** Opens once per mount. The library's component would reset the user's choice on every render. */
+function AndroidPickerDialog({ options, onConfirm, onClose }: PlatformPickerProps): null {
+  const handleConfirm = useEffectEvent(onConfirm);
+  const handleClose = useEffectEvent(onClose);
+  const [initialOptions] = useState(options);
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...initialOptions,
+      onValueChange: (_event, date) => handleConfirm(date),
+      onDismiss: () => handleClose(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(initialOptions.mode);
+  }, [initialOptions]);
+  return null;
+}
+
+function IosPickerSheet({ title, options, onConfirm, onClose }: PlatformPickerProps): ReactElement {
+  const { colors } = useTheme();
+  const [date, setDate] = useState(options.value);
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<Button label="Done" onPress={() => onConfirm(date)} />}
+    >
+      <Column align="center">
+        <DateTimePicker
+          {...options}
+          value={date}
+          display={options.mode === 'date' ? 'inline' : 'spinner'}
+          accentColor={colors.accent}
+          onValueChange={(_event, pickedDate) => setDate(pickedDate)}
+        />
+      </Column>
+    </Sheet>
+  );
+}
+
+const PlatformPicker = Platform.OS === 'android' ? AndroidPickerDialog : IosPickerSheet;
 
 export function NativeDateTimePicker({
   title,
@@ -25,44 +76,21 @@ export function NativeDateTimePicker({
   onConfirm,
   onClose,
 }: DateTimePickerProps): ReactElement {
-  const { colors } = useTheme();
-  const [date, setDate] = useState(() => toPickerDate(mode, value));
-  const pickerProps = {
+  const options: PickerOptions = {
     mode,
-    value: date,
+    // The picker works in the phone's zone. Times sit on a date without a daylight saving change.
+    value: dayjs(mode === 'date' ? value : `2001-01-15T${value}`).toDate(),
     minuteInterval: MINUTE_INTERVAL,
     minimumDate: minimumDate ? dayjs(minimumDate).toDate() : undefined,
     maximumDate: maximumDate ? dayjs(maximumDate).endOf('day').toDate() : undefined,
-  } as const;
+  };
 
-  function confirmDate(pickedDate: Date): void {
-    onConfirm(dayjs(pickedDate).format(VALUE_FORMATS[mode]));
+  function confirmDate(date: Date): void {
+    onConfirm(dayjs(date).format(VALUE_FORMATS[mode]));
     onClose();
   }
 
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...pickerProps}
-        onValueChange={(_event, pickedDate) => confirmDate(pickedDate)}
-        onDismiss={onClose}
-      />
-    );
-  }
   return (
-    <Sheet
-      title={title}
-      onClose={onClose}
-      footer={<Button label="Done" onPress={() => confirmDate(date)} />}
-    >
-      <Column align="center">
-        <DateTimePicker
-          {...pickerProps}
-          display={mode === 'date' ? 'inline' : 'spinner'}
-          accentColor={colors.accent}
-          onValueChange={(_event, pickedDate) => setDate(pickedDate)}
-        />
-      </Column>
-    </Sheet>
+    <PlatformPicker title={title} options={options} onConfirm={confirmDate} onClose={onClose} />
   );
 }
