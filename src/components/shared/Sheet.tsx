@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -41,6 +42,8 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  // A modal would otherwise cover the screen that a link or a notification opens.
+  const isFocused = useIsFocused();
   const offset = useSharedValue(windowHeight);
   useEffect(() => offset.set(withTiming(0, SLIDE)), [offset]);
 
@@ -63,6 +66,7 @@ export function Sheet({
 
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

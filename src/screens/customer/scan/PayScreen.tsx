@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { validate as isUuid } from 'uuid';
 import { type Charge, useGetChargeQuery, usePayChargeMutation } from '@/api/generated';
 import { ChargeBreakdown } from '@/components/loyalty/ChargeBreakdown';
 import { Screen } from '@/components/navigation/Screen';
@@ -46,8 +47,7 @@ function ChargeSummary({ charge }: { charge: Charge }): ReactElement {
   );
 }
 
-export function PayScreen(): ReactElement {
-  const { chargeId } = useLocalSearchParams<{ chargeId: string }>();
+function ChargePayment({ chargeId }: { chargeId: string }): ReactElement {
   const chargeQuery = useGetChargeQuery({ chargeId });
   const [payCharge, payment] = usePayChargeMutation();
   const charge = chargeQuery.currentData;
@@ -83,4 +83,11 @@ export function PayScreen(): ReactElement {
       )}
     </Screen>
   );
+}
+
+export function PayScreen(): ReactElement {
+  const { chargeId } = useLocalSearchParams<{ chargeId: string }>();
+  if (!isUuid(chargeId)) return <RefusedChargeView refusal="not_found" />;
+  // A link from the phone's camera reuses an open pay screen, which can hold an earlier result.
+  return <ChargePayment key={chargeId} chargeId={chargeId} />;
 }

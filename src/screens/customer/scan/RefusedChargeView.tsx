@@ -1,7 +1,7 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { type ErrorCode, hasErrorCode } from '@/api/apiError';
 import type { ChargeStatus } from '@/api/generated';
-import { goBack } from '@/components/navigation/goBack';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/shared/Button';
 import { MessageView } from '@/components/shared/MessageView';
@@ -66,7 +66,13 @@ export function RefusedChargeView({ refusal }: { refusal: Refusal }): ReactEleme
   return (
     <Screen
       leadingButton="close"
-      footer={<Button label="Scan another code" icon="qrcode-scan" onPress={goBack} />}
+      footer={
+        <Button
+          label="Scan another code"
+          icon="qrcode-scan"
+          onPress={() => router.dismissTo('/scan')}
+        />
+      }
     >
       <MessageView tone="danger" {...REFUSALS[refusal]} />
     </Screen>
