@@ -7,6 +7,7 @@ const HAPTICS = {
   error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 };
 
+/** Ignores a failure: a phone can be without a vibrator, and the action itself has succeeded. */
 export function playHaptic(kind: keyof typeof HAPTICS): void {
-  void HAPTICS[kind]();
+  HAPTICS[kind]().catch(() => undefined);
 }

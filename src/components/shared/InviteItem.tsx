@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useDevice } from '@/config/dependencies';
 import { Row, Text } from '@/design-system';
+import { useToast } from '@/hooks/useToast';
 import { Button } from './Button';
 
 /** "K7QM-2XYZ" */
@@ -17,6 +18,7 @@ export function InviteItem({
   invitation: string;
 }): ReactElement {
   const { shareText } = useDevice();
+  const toast = useToast();
   const formattedCode = formatInviteCode(code);
   return (
     <Row gap="md" paddingX="lg" paddingY="md" justify="space-between" wrap>
@@ -29,7 +31,9 @@ export function InviteItem({
         icon="export-variant"
         variant="tinted"
         isCompact
-        onPress={() => void shareText(`${invitation} Your invite code: ${formattedCode}`)}
+        onPress={() =>
+          shareText(`${invitation} Your invite code: ${formattedCode}`).catch(toast.showError)
+        }
       />
     </Row>
   );
