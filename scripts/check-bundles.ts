@@ -4,6 +4,7 @@ import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'dist';
 const PLATFORMS = ['ios', 'android'];
+const MAX_BYTECODE_MEGABYTES = 6.5;
 const DEV_SOURCE = /^\/?(dev|test|e2e)\//;
 
 function checkBundle(platform: string): void {
@@ -21,6 +22,10 @@ function checkBundle(platform: string): void {
 
   const megabytes = statSync(sourceMapPath.replace(/\.map$/, '')).size / 1e6;
   console.log(`${platform}: ${megabytes.toFixed(2)} MB, ${sources.length} modules, none from dev/`);
+  if (sourceMapName.endsWith('.hbc.map') && megabytes > MAX_BYTECODE_MEGABYTES)
+    throw new Error(
+      `The ${platform} bundle must be at most ${MAX_BYTECODE_MEGABYTES} MB, received ${megabytes.toFixed(2)} MB`,
+    );
 }
 
 // The Hermes compiler ships no binary for Linux on Arm.
