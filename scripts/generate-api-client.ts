@@ -5,6 +5,12 @@ import { format, resolveConfig } from 'prettier';
 const SCHEMA_FILE = 'server/openapi.json';
 const OUTPUT_DIRECTORY = 'src/api/generated';
 
+/** The first page is short, to arrive soon. Later ones are full, so a long list takes few requests. */
+const PAGING_PARAMETER_VALUES: Record<string, string> = {
+  cursor: 'pageParam',
+  limit: 'queryArg.limit ?? (pageParam ? LIMITS.pageSize : undefined)',
+};
+
 interface Operation {
   operationId: string;
   tags: string[];
@@ -31,7 +37,7 @@ function renderPagedEndpoint(path: string, { operationId, tags, parameters }: Op
   const url = path.replaceAll(/\{(\w+)\}/g, '${queryArg.$1}');
   const params = parameters
     .filter((parameter) => parameter.in === 'query')
-    .map(({ name }) => (name === 'cursor' ? 'cursor: pageParam' : `${name}: queryArg.${name}`));
+    .map(({ name }) => `${name}: ${PAGING_PARAMETER_VALUES[name] ?? `queryArg.${name}`}`);
   return `${operationId}Pages: build.infiniteQuery<${typeName}Response, Omit<${typeName}Arg, 'cursor'>, string | null>({
     infiniteQueryOptions,
     query: ({ queryArg, pageParam }) => ({ url: \`${url}\`, params: { ${params.join(', ')} } }),
@@ -49,6 +55,7 @@ function renderPagedEndpoints({ paths }: OpenApiDocument): string {
   );
   return `import { endpointsApi } from './endpoints';
     import type * as Api from './endpoints';
+    import { LIMITS } from './limits';
 
     const infiniteQueryOptions = {
       initialPageParam: null,

@@ -107,6 +107,64 @@ describe('Discover', () => {
   });
 });
 
+describe('a long Discover list', () => {
+  /** 30 rows end within the paging threshold, so a list at its top also requests its second page. */
+  const INITIAL_CURSORS = ['first', '30'];
+
+  async function openThreePages() {
+    const app = createAppWithBusinesses(
+      ...Array.from({ length: 131 }, (_, index) => ({ id: `${index}`, name: `Shop ${index}` })),
+    );
+    await launchApp(app, '/discover');
+    await loadNextPage();
+    await loadNextPage();
+    return app;
+  }
+
+  async function loadNextPage() {
+    fireEvent(await screen.findByText('Shop 0'), 'endReached');
+    await advanceTime(100);
+  }
+
+  function listRequestedCursors({ server }: TestApp) {
+    return server.listRequests('listBusinesses').map(({ cursor }) => cursor ?? 'first');
+  }
+
+  it('requests 100 rows a page after the first page', async () => {
+    const app = await openThreePages();
+
+    expect(listRequestedCursors(app)).toEqual(['first', '30', '130']);
+  });
+
+  it('restarts from its first page when another tab is selected', async () => {
+    const app = await openThreePages();
+
+    await press('Cards', 'tab');
+    await advanceTime(100);
+
+    expect(listRequestedCursors(app).slice(3)).toEqual(INITIAL_CURSORS);
+  });
+
+  it('keeps its pages under a business page', async () => {
+    const app = await openThreePages();
+
+    await press(/^Shop 0 ·/);
+    await advanceTime(100);
+
+    expect(listRequestedCursors(app).slice(3)).toEqual([]);
+  });
+
+  it('restarts from its first page on a return from another category', async () => {
+    const app = await openThreePages();
+    await press('Spas', 'radio');
+
+    await press('All', 'radio');
+    await advanceTime(100);
+
+    expect(listRequestedCursors(app).slice(4)).toEqual(INITIAL_CURSORS);
+  });
+});
+
 describe('Discover location', () => {
   it('asks for the permission when it first opens', async () => {
     const app = createCustomerApp();

@@ -1,6 +1,7 @@
 // Generated from server/openapi.json by `npm run api:generate`.
 import { endpointsApi } from './endpoints';
 import type * as Api from './endpoints';
+import { LIMITS } from './limits';
 
 const infiniteQueryOptions = {
   initialPageParam: null,
@@ -17,7 +18,11 @@ export const api = endpointsApi.injectEndpoints({
       infiniteQueryOptions,
       query: ({ queryArg, pageParam }) => ({
         url: `/bookings`,
-        params: { cursor: pageParam, limit: queryArg.limit, period: queryArg.period },
+        params: {
+          cursor: pageParam,
+          limit: queryArg.limit ?? (pageParam ? LIMITS.pageSize : undefined),
+          period: queryArg.period,
+        },
       }),
       providesTags: ['bookings'],
     }),
@@ -29,7 +34,10 @@ export const api = endpointsApi.injectEndpoints({
       infiniteQueryOptions,
       query: ({ queryArg, pageParam }) => ({
         url: `/businesses/${queryArg.businessId}/staff/${queryArg.staffId}/bookings`,
-        params: { cursor: pageParam, limit: queryArg.limit },
+        params: {
+          cursor: pageParam,
+          limit: queryArg.limit ?? (pageParam ? LIMITS.pageSize : undefined),
+        },
       }),
       providesTags: ['bookings'],
     }),
@@ -47,7 +55,7 @@ export const api = endpointsApi.injectEndpoints({
           category: queryArg.category,
           searchText: queryArg.searchText,
           cursor: pageParam,
-          limit: queryArg.limit,
+          limit: queryArg.limit ?? (pageParam ? LIMITS.pageSize : undefined),
         },
       }),
       providesTags: ['businesses', 'cards', 'reviews', 'schedules'],
@@ -60,7 +68,11 @@ export const api = endpointsApi.injectEndpoints({
       infiniteQueryOptions,
       query: ({ queryArg, pageParam }) => ({
         url: `/notifications`,
-        params: { cursor: pageParam, limit: queryArg.limit, businessId: queryArg.businessId },
+        params: {
+          cursor: pageParam,
+          limit: queryArg.limit ?? (pageParam ? LIMITS.pageSize : undefined),
+          businessId: queryArg.businessId,
+        },
       }),
       providesTags: ['notifications'],
     }),
@@ -72,7 +84,10 @@ export const api = endpointsApi.injectEndpoints({
       infiniteQueryOptions,
       query: ({ queryArg, pageParam }) => ({
         url: `/cards/${queryArg.businessId}/history`,
-        params: { cursor: pageParam, limit: queryArg.limit },
+        params: {
+          cursor: pageParam,
+          limit: queryArg.limit ?? (pageParam ? LIMITS.pageSize : undefined),
+        },
       }),
       providesTags: ['cards'],
     }),
@@ -86,7 +101,7 @@ export const api = endpointsApi.injectEndpoints({
         url: `/businesses/${queryArg.businessId}/rewards`,
         params: {
           cursor: pageParam,
-          limit: queryArg.limit,
+          limit: queryArg.limit ?? (pageParam ? LIMITS.pageSize : undefined),
           searchText: queryArg.searchText,
           customerId: queryArg.customerId,
         },
@@ -101,7 +116,10 @@ export const api = endpointsApi.injectEndpoints({
       infiniteQueryOptions,
       query: ({ queryArg, pageParam }) => ({
         url: `/businesses/${queryArg.businessId}/charges/unpaid`,
-        params: { cursor: pageParam, limit: queryArg.limit },
+        params: {
+          cursor: pageParam,
+          limit: queryArg.limit ?? (pageParam ? LIMITS.pageSize : undefined),
+        },
       }),
       providesTags: ['charges'],
     }),
@@ -113,7 +131,12 @@ export const api = endpointsApi.injectEndpoints({
       infiniteQueryOptions,
       query: ({ queryArg, pageParam }) => ({
         url: `/favourites`,
-        params: { lat: queryArg.lat, lng: queryArg.lng, cursor: pageParam, limit: queryArg.limit },
+        params: {
+          lat: queryArg.lat,
+          lng: queryArg.lng,
+          cursor: pageParam,
+          limit: queryArg.limit ?? (pageParam ? LIMITS.pageSize : undefined),
+        },
       }),
       providesTags: ['favourites', 'businesses', 'cards', 'reviews', 'schedules'],
     }),
@@ -125,7 +148,10 @@ export const api = endpointsApi.injectEndpoints({
       infiniteQueryOptions,
       query: ({ queryArg, pageParam }) => ({
         url: `/businesses/${queryArg.businessId}/reviews`,
-        params: { cursor: pageParam, limit: queryArg.limit },
+        params: {
+          cursor: pageParam,
+          limit: queryArg.limit ?? (pageParam ? LIMITS.pageSize : undefined),
+        },
       }),
       providesTags: ['reviews'],
     }),
@@ -139,7 +165,7 @@ export const api = endpointsApi.injectEndpoints({
         url: `/businesses/${queryArg.businessId}/client-names`,
         params: {
           cursor: pageParam,
-          limit: queryArg.limit,
+          limit: queryArg.limit ?? (pageParam ? LIMITS.pageSize : undefined),
           searchText: queryArg.searchText,
           kind: queryArg.kind,
         },
@@ -156,7 +182,7 @@ export const api = endpointsApi.injectEndpoints({
         url: `/businesses/${queryArg.businessId}/clients`,
         params: {
           cursor: pageParam,
-          limit: queryArg.limit,
+          limit: queryArg.limit ?? (pageParam ? LIMITS.pageSize : undefined),
           searchText: queryArg.searchText,
           kind: queryArg.kind,
         },
@@ -171,7 +197,10 @@ export const api = endpointsApi.injectEndpoints({
       infiniteQueryOptions,
       query: ({ queryArg, pageParam }) => ({
         url: `/businesses/${queryArg.businessId}/clients/${queryArg.clientId}/visits`,
-        params: { cursor: pageParam, limit: queryArg.limit },
+        params: {
+          cursor: pageParam,
+          limit: queryArg.limit ?? (pageParam ? LIMITS.pageSize : undefined),
+        },
       }),
       providesTags: ['clients', 'charges'],
     }),
@@ -183,7 +212,10 @@ export const api = endpointsApi.injectEndpoints({
       infiniteQueryOptions,
       query: ({ queryArg, pageParam }) => ({
         url: `/businesses/${queryArg.businessId}/clients/${queryArg.clientId}/notes`,
-        params: { cursor: pageParam, limit: queryArg.limit },
+        params: {
+          cursor: pageParam,
+          limit: queryArg.limit ?? (pageParam ? LIMITS.pageSize : undefined),
+        },
       }),
       providesTags: ['notes'],
     }),
@@ -197,7 +229,7 @@ export const api = endpointsApi.injectEndpoints({
         url: `/businesses/${queryArg.businessId}/sales/charges`,
         params: {
           cursor: pageParam,
-          limit: queryArg.limit,
+          limit: queryArg.limit ?? (pageParam ? LIMITS.pageSize : undefined),
           period: queryArg.period,
           date: queryArg.date,
         },
@@ -212,7 +244,11 @@ export const api = endpointsApi.injectEndpoints({
       infiniteQueryOptions,
       query: ({ queryArg, pageParam }) => ({
         url: `/businesses/${queryArg.businessId}/time-off`,
-        params: { cursor: pageParam, limit: queryArg.limit, staffId: queryArg.staffId },
+        params: {
+          cursor: pageParam,
+          limit: queryArg.limit ?? (pageParam ? LIMITS.pageSize : undefined),
+          staffId: queryArg.staffId,
+        },
       }),
       providesTags: ['schedules'],
     }),
@@ -224,7 +260,10 @@ export const api = endpointsApi.injectEndpoints({
       infiniteQueryOptions,
       query: ({ queryArg, pageParam }) => ({
         url: `/businesses/${queryArg.businessId}/closures`,
-        params: { cursor: pageParam, limit: queryArg.limit },
+        params: {
+          cursor: pageParam,
+          limit: queryArg.limit ?? (pageParam ? LIMITS.pageSize : undefined),
+        },
       }),
       providesTags: ['schedules'],
     }),

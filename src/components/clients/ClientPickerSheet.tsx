@@ -9,7 +9,7 @@ import { Avatar } from '@/components/shared/Avatar';
 import { ListItem } from '@/components/shared/ListItem';
 import { MessageView } from '@/components/shared/MessageView';
 import { PanelList } from '@/components/shared/Panel';
-import { QueryList } from '@/components/shared/QueryList';
+import { QueryList, RESTART_FROM_FIRST_PAGE } from '@/components/shared/QueryList';
 import { Sheet } from '@/components/shared/Sheet';
 import { TintedIcon } from '@/components/shared/TintedIcon';
 import { Column } from '@/design-system';
@@ -44,7 +44,10 @@ export function ClientPickerSheet({
   const [typedText, setTypedText] = useState('');
   const [isCreatingContact, setIsCreatingContact] = useState(false);
   const searchText = useDebouncedValue(typedText.trim()) || undefined;
-  const query = useSearchClientNamesPagesInfiniteQuery({ businessId, kind, searchText });
+  const query = useSearchClientNamesPagesInfiniteQuery(
+    { businessId, kind, searchText },
+    RESTART_FROM_FIRST_PAGE,
+  );
   const listName = kind === 'contact' ? 'contacts' : 'clients';
 
   function selectClient(client: ClientName): void {

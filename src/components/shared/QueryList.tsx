@@ -1,16 +1,24 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useBottomClearance } from '@/components/navigation/useBottomClearance';
 import { Column, spacing, useTheme } from '@/design-system';
+import { useHiddenListReset } from '@/hooks/useHiddenListReset';
 import { type QueryResult, useQueryContent } from '@/hooks/useQueryContent';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { PanelSegment } from './Panel';
 import { OfflineNotice, QueryFallback } from './QueryView';
 
+/**
+ * Options of a `...Pages` hook or its `refetch`, for a list that is about to be shown from its top.
+ * Without them, every page in the cache is requested again, one after another.
+ */
+export const RESTART_FROM_FIRST_PAGE = { refetchCachedPages: false };
+
 type ListData<Item> = { items: Item[] } | { pages: { items: Item[] }[] };
 
 export interface ListQuery<Item> extends QueryResult<ListData<Item>> {
+  refetch: (options?: typeof RESTART_FROM_FIRST_PAGE) => PromiseLike<unknown>;
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
   fetchNextPage?: () => unknown;
@@ -48,7 +56,14 @@ export function QueryList<Item>({
   const { colors } = useTheme();
   const { data, offlineSinceMs } = useQueryContent(query);
   const items = useMemo(() => getListItems(data), [data]);
-  const refreshControl = useRefreshControl(query.refetch);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const refetchFirstPage = (): PromiseLike<unknown> => query.refetch(RESTART_FROM_FIRST_PAGE);
+  const refreshControl = useRefreshControl(refetchFirstPage);
+  useHiddenListReset({
+    pageCount: data && 'pages' in data ? data.pages.length : 1,
+    refetchFirstPage,
+    scrollToTop: () => listRef.current?.scrollToTop(),
+  });
   const bottomClearance = useBottomClearance();
   const isOffline = data !== undefined && offlineSinceMs !== undefined;
 
@@ -64,6 +79,7 @@ export function QueryList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={renderCell}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { type ClientSummary, useListClientsPagesInfiniteQuery } from '@/api/generated';
 import { CLIENT_KIND_LABELS } from '@/components/clients/clientText';
 import { SearchField } from '@/components/form/SearchField';
@@ -9,7 +9,7 @@ import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
 import { ListItem } from '@/components/shared/ListItem';
 import { MessageView } from '@/components/shared/MessageView';
-import { QueryList } from '@/components/shared/QueryList';
+import { QueryList, RESTART_FROM_FIRST_PAGE } from '@/components/shared/QueryList';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { useMembership } from '@/hooks/useAccount';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -28,7 +28,7 @@ function openNewContact(name?: string): void {
   router.push({ pathname: '/business/contacts/new', params: name ? { name } : {} });
 }
 
-function ClientItem({ client }: { client: ClientSummary }): ReactElement {
+const ClientItem = memo(function ClientItem({ client }: { client: ClientSummary }): ReactElement {
   const { id, name, photoUrl, kind, lastVisitAt } = client;
   return (
     <ListItem
@@ -41,7 +41,7 @@ function ClientItem({ client }: { client: ClientSummary }): ReactElement {
       onPress={() => router.push(`/business/clients/${id}`)}
     />
   );
-}
+});
 
 interface NoClientsViewProps {
   filter: ClientFilter;
@@ -93,7 +93,10 @@ export function ClientsScreen(): ReactElement {
   const [isFilesSheetOpen, setIsFilesSheetOpen] = useState(false);
   const searchText = useDebouncedValue(typedText.trim()) || undefined;
   const kind = filter === 'all' ? undefined : filter;
-  const clientsQuery = useListClientsPagesInfiniteQuery({ businessId, kind, searchText });
+  const clientsQuery = useListClientsPagesInfiniteQuery(
+    { businessId, kind, searchText },
+    RESTART_FROM_FIRST_PAGE,
+  );
 
   const actions = (
     <>

@@ -9,7 +9,7 @@ import {
 import { Screen } from '@/components/navigation/Screen';
 import { IconButton } from '@/components/shared/IconButton';
 import { MessageView } from '@/components/shared/MessageView';
-import { QueryList } from '@/components/shared/QueryList';
+import { QueryList, RESTART_FROM_FIRST_PAGE } from '@/components/shared/QueryList';
 import { QueryFallback } from '@/components/shared/QueryView';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { ListSkeleton, Skeleton } from '@/components/shared/Skeleton';
@@ -66,7 +66,10 @@ export function SalesScreen(): ReactElement {
   const [isExportOpen, setIsExportOpen] = useState(false);
 
   const summaryQuery = useGetSalesSummaryQuery({ businessId, period, date });
-  const salesQuery = useListSalesPagesInfiniteQuery({ businessId, period, date });
+  const salesQuery = useListSalesPagesInfiniteQuery(
+    { businessId, period, date },
+    RESTART_FROM_FIRST_PAGE,
+  );
   const currentSummary = useQueryContent(summaryQuery).data;
   // The last period stays, dimmed, while the next one loads, so that its arrows keep their place.
   const summary = currentSummary ?? (summaryQuery.isFetching ? summaryQuery.data : undefined);

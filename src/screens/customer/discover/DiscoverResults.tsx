@@ -1,5 +1,6 @@
 import { memo, type ReactElement, useState } from 'react';
 import { useListBusinessesPagesInfiniteQuery } from '@/api/generated';
+import { RESTART_FROM_FIRST_PAGE } from '@/components/shared/QueryList';
 import { useAppSelector } from '@/store/hooks';
 import { selectCoordinates } from '@/store/locationSlice';
 import { BusinessList } from './BusinessList';
@@ -14,11 +15,14 @@ export const DiscoverResults = memo(function DiscoverResults({
   ...filters
 }: DiscoverResultsProps): ReactElement {
   const coordinates = useAppSelector(selectCoordinates);
-  const query = useListBusinessesPagesInfiniteQuery({
-    ...coordinates,
-    category: filters.category,
-    searchText: filters.searchText || undefined,
-  });
+  const query = useListBusinessesPagesInfiniteQuery(
+    {
+      ...coordinates,
+      category: filters.category,
+      searchText: filters.searchText || undefined,
+    },
+    RESTART_FROM_FIRST_PAGE,
+  );
   // While the results of a new search text or location load, the previous rows replace the skeleton.
   const keepsPreviousRows = query.isFetching && !query.error && query.data?.pages[0]?.items.length;
   const [displayedSearchText, setDisplayedSearchText] = useState(filters.searchText);
