@@ -18,18 +18,29 @@ export function toWallClock(dateOrInstant: string): Dayjs {
   return dayjs.utc(dateOrInstant.slice(0, WALL_CLOCK_LENGTH));
 }
 
+/** By time zone. Constructing a format costs far more than using it, and renders read the clock. */
+const wallClockFormats = new Map<string, Intl.DateTimeFormat>();
+
+function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
+  const format =
+    wallClockFormats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hourCycle: 'h23',
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+    });
+  wallClockFormats.set(timeZone, format);
+  return format;
+}
+
 /** Returns the current wall clock of `timeZone`. dayjs's timezone plugin is unreliable on Hermes. */
 export function getWallClockNow(timeZone: string): Dayjs {
-  const format = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    hourCycle: 'h23',
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    hour: '2-digit',
-    minute: '2-digit',
-  });
-  const [month, day, year, hour, minute] = format.format(Date.now()).match(/\d+/g) ?? [];
+  const text = getWallClockFormat(timeZone).format(Date.now());
+  const [month, day, year, hour, minute] = text.match(/\d+/g) ?? [];
   return dayjs.utc(`${year}-${month}-${day}T${hour}:${minute}`);
 }
 

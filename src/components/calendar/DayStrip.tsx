@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 import { createStyles, radius, spacing, Text, Touchable } from '@/design-system';
 import { toWallClock } from '@/utils/dates';
@@ -13,6 +13,51 @@ export interface StripDay {
   /** Strikes the day out, and is read to screen readers: "Closed" or "Full". */
   unavailableLabel?: string;
 }
+
+interface DayButtonProps extends StripDay {
+  width: number;
+  isSelected: boolean;
+  onSelect: (date: string) => void;
+}
+
+const DayButton = memo(function DayButton({
+  date,
+  unavailableLabel,
+  width,
+  isSelected,
+  onSelect,
+}: DayButtonProps): ReactElement {
+  const styles = useStyles();
+  const day = toWallClock(date);
+  const isDimmed = unavailableLabel !== undefined;
+  const secondaryColor = isSelected ? 'onAccent' : 'textSecondary';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={joinDetails(day.format('dddd, MMMM D'), unavailableLabel)}
+      onPress={() => onSelect(date)}
+      style={[
+        styles.day,
+        { width },
+        isDimmed && styles.dimmedDay,
+        isSelected && styles.selectedDay,
+      ]}
+    >
+      <Text variant="caption" color={secondaryColor} maxFontSizeMultiplier={1.2}>
+        {day.format('ddd')}
+      </Text>
+      <Text
+        variant="heading"
+        color={isSelected || isDimmed ? secondaryColor : 'text'}
+        maxFontSizeMultiplier={1.2}
+        style={isDimmed && styles.dimmedNumber}
+      >
+        {day.format('D')}
+      </Text>
+    </Touchable>
+  );
+});
 
 interface DayStripProps {
   days: StripDay[];
@@ -33,51 +78,26 @@ export function DayStrip({ days, selectedDate, onSelect }: DayStripProps): React
     listRef.current?.scrollToOffset({ offset: Math.max(0, centredOffset) });
   }, [selectedIndex, stride, stripWidth]);
 
-  function renderDay({ item: { date, unavailableLabel } }: { item: StripDay }): ReactElement {
-    const day = toWallClock(date);
-    const isSelected = date === selectedDate;
-    const isDimmed = unavailableLabel !== undefined;
-    const secondaryColor = isSelected ? 'onAccent' : 'textSecondary';
-    return (
-      <Touchable
-        role="radio"
-        aria-checked={isSelected}
-        aria-label={joinDetails(day.format('dddd, MMMM D'), unavailableLabel)}
-        onPress={() => onSelect(date)}
-        style={[
-          styles.day,
-          { width: stride - DAY_GAP },
-          isDimmed && styles.dimmedDay,
-          isSelected && styles.selectedDay,
-        ]}
-      >
-        <Text variant="caption" color={secondaryColor} maxFontSizeMultiplier={1.2}>
-          {day.format('ddd')}
-        </Text>
-        <Text
-          variant="heading"
-          color={isSelected || isDimmed ? secondaryColor : 'text'}
-          maxFontSizeMultiplier={1.2}
-          style={isDimmed && styles.dimmedNumber}
-        >
-          {day.format('D')}
-        </Text>
-      </Touchable>
-    );
-  }
-
   return (
     <FlatList
       ref={listRef}
       horizontal
       data={days}
       keyExtractor={({ date }) => date}
-      renderItem={renderDay}
+      renderItem={({ item }) => (
+        <DayButton
+          {...item}
+          width={stride - DAY_GAP}
+          isSelected={item.date === selectedDate}
+          onSelect={onSelect}
+        />
+      )}
       getItemLayout={(_data, index) => ({
         index,
         length: stride,
         offset: spacing.gutter + index * stride,
       })}
+      windowSize={5}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.content}

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useGetBusinessProfileQuery, useListClosuresPagesInfiniteQuery } from '@/api/generated';
 import { DayStrip } from '@/components/calendar/DayStrip';
@@ -62,7 +62,7 @@ export function DateButton({
   );
 }
 
-export function DayToolbar({
+export const DayToolbar = memo(function DayToolbar({
   date,
   today,
   onChangeDate,
@@ -75,7 +75,7 @@ export function DayToolbar({
     [closurePages, date, hours, today],
   );
   return <DayStrip days={days} selectedDate={date} onSelect={onChangeDate} />;
-}
+});
 
 interface WeekToolbarProps extends DateProps {
   staffId: string;

@@ -137,7 +137,8 @@ export function TimeGrid({
               offset: index * columnWidth,
             })}
             initialNumToRender={Math.ceil(availableWidth / columnWidth)}
-            windowSize={5}
+            windowSize={3}
+            maxToRenderPerBatch={2}
             onScroll={handleScroll}
             snapToInterval={columnWidth}
             decelerationRate="fast"

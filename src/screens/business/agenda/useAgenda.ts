@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { type Agenda, api, useGetAgendaQuery } from '@/api/generated';
 import { useMembership } from '@/hooks/useAccount';
 import { type QueryResult, useQueryContent } from '@/hooks/useQueryContent';
@@ -38,9 +38,10 @@ export function useAgenda(weekStaffId: string | undefined): AgendaState {
   }, [businessId, date, prefetchAgenda, weekStaffId]);
 
   // Today is stored as no date, so that an agenda left open follows midnight.
-  function setDate(nextDate: string): void {
-    router.setParams({ date: nextDate === today ? undefined : nextDate });
-  }
+  const setDate = useCallback(
+    (nextDate: string) => router.setParams({ date: nextDate === today ? undefined : nextDate }),
+    [today],
+  );
 
   return { today, date, period, query, agenda, columns, setDate };
 }
