@@ -6,6 +6,7 @@ import { type AddressInfo, createServer } from 'node:net';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { migrateDatabase } from '../src/database/migrate-database.js';
+import { loadAppBenchmarkData } from './app-benchmark-data.js';
 import {
   createDatabase,
   dropDatabase,
@@ -49,13 +50,16 @@ async function findFreePort(): Promise<number> {
   return port;
 }
 
-const { values } = parseArgs({ options: { demo: { type: 'boolean' } } });
+const { values } = parseArgs({
+  options: { demo: { type: 'boolean' }, 'app-benchmark': { type: 'boolean' } },
+});
 const databaseName = `tenora_test_${randomBytes(4).toString('hex')}`;
 const databaseUrl = await createDatabase(
   databaseName,
   values.demo ? await prepareDemoTemplate(databaseName) : undefined,
 );
 await migrateDatabase(databaseUrl);
+if (values['app-benchmark']) await loadAppBenchmarkData(databaseUrl);
 
 const env = { ...process.env, DATABASE_URL: databaseUrl, PORT: String(await findFreePort()) };
 const server = spawn(process.execPath, ['dist-dev/dev/main.js'], { env, stdio: 'inherit' });
