@@ -38,7 +38,7 @@ export function NewContactForm({
         </Column>
       </ScrollView>
       <Row gap="md" paddingX="gutter" paddingY="md" wrap>
-        <Button label="Back" variant="secondary" onPress={onCancel} />
+        <Button label="Back" variant="secondary" isFlexible onPress={onCancel} />
         <Button label="Save contact" isFlexible isLoading={form.isSaving} onPress={form.submit} />
       </Row>
     </>

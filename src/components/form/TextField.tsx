@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
-import { spacing, typography, useTheme } from '@/design-system';
+import { spacing, typography, useHasLargeText, useTheme } from '@/design-system';
 import { Field, type FieldProps, useFieldStyles } from './Field';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
@@ -21,6 +21,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
+  const multilineStyle = useHasLargeText() ? styles.tallMultiline : styles.multiline;
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -39,7 +40,7 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
           maxFontSizeMultiplier={2}
-          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+          style={[styles.input, inputProps.multiline && multilineStyle, { color: colors.text }]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -96,4 +97,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
+  tallMultiline: { minHeight: 192, textAlignVertical: 'top' },
 });

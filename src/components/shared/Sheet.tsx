@@ -100,9 +100,11 @@ export function Sheet({
               <View collapsable={false}>
                 <View style={styles.handle} />
                 <Row gap="md" style={styles.header}>
-                  <Text role="heading" variant="title" numberOfLines={3} style={styles.fullHeight}>
-                    {title}
-                  </Text>
+                  <Column flex={1}>
+                    <Text role="heading" variant="title" numberOfLines={3}>
+                      {title}
+                    </Text>
+                  </Column>
                   <IconButton
                     icon="close"
                     label="Close"

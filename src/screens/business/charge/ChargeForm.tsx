@@ -29,7 +29,7 @@ interface ChargeFormProps extends TitleBarProps {
 
 export function ChargeForm({ booking, onCreated, ...titleBar }: ChargeFormProps): ReactElement {
   const { businessId } = useMembership();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const profileQuery = useGetBusinessProfileQuery({ businessId });
   const { data: profile } = useQueryContent(profileQuery);
   const form = useForm({ defaultValues: createChargeDraft(booking) });
@@ -77,7 +77,7 @@ export function ChargeForm({ booking, onCreated, ...titleBar }: ChargeFormProps)
             form={form}
             staff={profile?.staff ?? []}
             booking={booking}
-            isSingleRow={height / fontScale < SINGLE_ROW_OPTIONS_HEIGHT}
+            isSingleRow={height < SINGLE_ROW_OPTIONS_HEIGHT}
           />
           <Keypad
             onPressKey={(key) => form.setValue('amount', applyKey(form.getValues('amount'), key))}

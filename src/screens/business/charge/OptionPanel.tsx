@@ -7,6 +7,7 @@ import {
   createStyles,
   Icon,
   type IconName,
+  MAX_PINNED_FONT_SCALE,
   Row,
   sizes,
   spacing,
@@ -35,11 +36,11 @@ function OptionRow({ option }: { option: ChargeOption }): ReactElement {
     <Touchable role="button" onPress={onPress} style={styles.row}>
       <Icon name={icon} color={iconColor} />
       <Column flex={1}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="label" color={iconColor}>
+          <Text variant="label" color={iconColor} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}

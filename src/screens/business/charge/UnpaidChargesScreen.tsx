@@ -46,7 +46,7 @@ function ChargeLink({
           </Text>
         ) : null}
         {details && (
-          <Text variant="label" color="textSecondary" numberOfLines={1}>
+          <Text variant="label" color="textSecondary" numberOfLines={2}>
             {joinDetails(
               `${formatDate(details.createdAt)}, ${formatTime(details.createdAt)}`,
               `with ${details.staffName}`,

@@ -50,7 +50,7 @@ export function ContactPhonePanel({ contactId }: { contactId: string }): ReactEl
           <Text variant="caption" color="textSecondary">
             Phone
           </Text>
-          <Text variant="bodyStrong" selectable>
+          <Text variant="bodyStrong" selectable numberOfLines={1} adjustsFontSizeToFit>
             {formatPhone(phone)}
           </Text>
         </Column>

@@ -18,6 +18,7 @@ function ExampleRow({ cells, isHeader }: { cells: string[]; isHeader?: boolean }
           <Text
             variant={isHeader ? 'captionStrong' : 'caption'}
             color={isHeader ? 'accent' : 'textSecondary'}
+            maxFontSizeMultiplier={1.4}
           >
             {cell}
           </Text>
