@@ -7,7 +7,7 @@ test('a user switches between two businesses and the customer side', async ({ op
   const { owner } = await createBusiness();
   await joinTeam(await createBusiness({ name: 'Harbour Cuts' }), owner);
   const page = await openPhone({ user: owner, path: '/profile' });
-  await pressButton(page, /Northside Barbers/);
+  await pressButton(page, /Elm Street Barbers/);
 
   await openTab(page, 'More');
   await pressButton(page, /Harbour Cuts/);

@@ -96,7 +96,7 @@ test("deactivation hands a member's booking over and ends their access at once",
   await pressButton(ownerPage, 'Yes, deactivate');
 
   await expect(
-    memberPage.getByText("You're no longer on the Northside Barbers team."),
+    memberPage.getByText("You're no longer on the Elm Street Barbers team."),
   ).toBeVisible();
   await expect(memberPage).toHaveURL(/\/discover/);
   await expect(ownerPage.getByRole('heading', { name: 'Deactivated' })).toBeVisible();

@@ -100,11 +100,11 @@ test('a long name, a long menu and a replaced review', async ({ openPhone }) => 
   await customer.call('PUT', `/businesses/${otherBusiness.id}/review`, { stars: 3 });
 
   const page = await openPhone({ user: customer, path: '/discover' });
-  await page.getByLabel('Business or service').fill('Extraordinarily');
+  await page.getByLabel('Business or service').fill('Distinguished');
   await expect(page.getByText(LONG_NAME)).toBeVisible();
   await captureScreen(page, 'discover/long-name');
 
-  await pressButton(page, /^The Extraordinarily/);
+  await pressButton(page, /^The Extraordinarily Distinguished/);
   await expect(page.getByText('Treatment 3')).toBeVisible();
   await captureScreen(page, 'business-page/long-name');
 
