@@ -14,14 +14,14 @@ import { useEffect } from 'react';
 import { FakeCsvFiles } from './FakeCsvFiles';
 import { TextDateTimePicker } from './TextDateTimePicker';
 
-export class FakeStorage implements KeyValueStorage {
+class FakeStorage implements KeyValueStorage {
   readonly values = new Map<string, string>();
   getItem = async (key: string): Promise<string | null> => this.values.get(key) ?? null;
   setItem = async (key: string, value: string): Promise<void> => void this.values.set(key, value);
   removeItem = async (key: string): Promise<void> => void this.values.delete(key);
 }
 
-export class FakePermissionGate implements PermissionGate {
+class FakePermissionGate implements PermissionGate {
   permission: PermissionState = 'granted';
   /** What the user answers to the system's prompt. */
   promptAnswer: PermissionState = 'granted';

@@ -3,7 +3,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import type { Outbox } from './outbox.js';
 
-export interface LocalSmtpServer {
+interface LocalSmtpServer {
   url: string;
   close: () => Promise<void>;
 }

@@ -1,4 +1,4 @@
-export interface SentMessage {
+interface SentMessage {
   channel: 'email' | 'sms' | 'push';
   /** An e-mail address, a phone number or a user id. */
   recipient: string;

@@ -10,7 +10,7 @@ import { playHaptic } from '@/utils/haptics';
 
 const PRESSED_STYLE: ViewStyle = { opacity: 0.65 };
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   role: Role;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;

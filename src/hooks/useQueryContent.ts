@@ -13,7 +13,7 @@ export interface QueryResult<Data> {
   refetch: () => PromiseLike<unknown>;
 }
 
-export interface QueryContent<Data> {
+interface QueryContent<Data> {
   /** Fresh data or, until that arrives, the snapshot on the phone. Undefined after a refusal. */
   data?: Data;
   /** When `data` was fetched, if it cannot be refreshed for lack of a connection. */

@@ -5,7 +5,7 @@ import type { AppThunk, RootState } from './createStore';
 import { selectToken, sessionEnded } from './sessionSlice';
 import { toastShown } from './toastSlice';
 
-export type FavouriteTarget = Pick<BusinessSummary, 'id' | 'isFavourite'>;
+type FavouriteTarget = Pick<BusinessSummary, 'id' | 'isFavourite'>;
 
 interface FavouriteOverride {
   isFavourite: boolean;

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { sessionEnded } from './sessionSlice';
 
-export interface Toast {
+interface Toast {
   kind: 'success' | 'error' | 'info';
   title?: string;
   message: string;

@@ -9,7 +9,7 @@ export type CoordinatesProblem =
   | 'latitude_out_of_range'
   | 'longitude_out_of_range';
 
-export type ParsedCoordinates =
+type ParsedCoordinates =
   | { coordinates: Coordinates; problem?: undefined }
   | { coordinates?: undefined; problem: CoordinatesProblem };
 

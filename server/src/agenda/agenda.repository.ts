@@ -15,7 +15,7 @@ import { timeOff, type TimeOffRow } from '../database/tables/time-off.js';
 import { isTimeOffInPeriod, toPeriodParameters } from '../slots/calendar.repository.js';
 import type { TimeRange } from '../time/time-ranges.js';
 
-export interface AgendaBookingRow extends ClientFields {
+interface AgendaBookingRow extends ClientFields {
   booking: BookingCoreFields;
   isPaid: boolean;
 }

@@ -11,7 +11,7 @@ import {
 } from '../database/tables/businesses.js';
 import type { UpdateBusinessRequest, UpdateServiceRequest } from './business-settings.schemas.js';
 
-export type SettingsRow = BusinessRow & { isCategoryLocked: boolean; photoIds: string[] };
+type SettingsRow = BusinessRow & { isCategoryLocked: boolean; photoIds: string[] };
 
 // Paid charges stand for visits, which are indexed by business only when counted. A review
 // outlives the voiding of its visit, and stores the category.

@@ -16,7 +16,7 @@ export const hoursIntervalSchema = z
 export type HoursInterval = z.infer<typeof hoursIntervalSchema>;
 
 /** Wall-clock minutes since the start of the interval's weekday. `closeMinute` can exceed one day. */
-export interface MinuteRange {
+interface MinuteRange {
   weekday: number;
   openMinute: number;
   closeMinute: number;
@@ -42,7 +42,7 @@ export function toMinuteRange({ weekday, open, close }: HoursInterval): MinuteRa
 }
 
 /** Sorts the intervals, and merges those of one weekday that overlap or touch. */
-export function mergeHours(hours: HoursInterval[]): HoursInterval[] {
+function mergeHours(hours: HoursInterval[]): HoursInterval[] {
   const ranges = hours
     .map(toMinuteRange)
     .toSorted(

@@ -8,7 +8,7 @@ import type { StoredCard, ZonedBusinessLabel } from './card-mappers.js';
 import type { CardState } from './loyalty-rules.js';
 
 export type CardKey = { businessId: string; customerId: string };
-export type CardWithBusiness = StoredCard & { business: ZonedBusinessLabel };
+type CardWithBusiness = StoredCard & { business: ZonedBusinessLabel };
 
 /** Selects a `StoredCard` from `cards`. */
 export const storedCardColumns = {

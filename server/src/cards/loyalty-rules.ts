@@ -57,10 +57,7 @@ interface VisitResult {
   earnedCapCents?: number;
 }
 
-export function calculateExpiresAt(
-  lastVisitAt: Date,
-  { category, timeZone }: Visit['business'],
-): Date {
+function calculateExpiresAt(lastVisitAt: Date, { category, timeZone }: Visit['business']): Date {
   return toZonedDateTime(lastVisitAt, timeZone)
     .plus({ months: INACTIVITY_MONTHS[category] })
     .endOf('day')

@@ -8,7 +8,7 @@ import { createNotFoundError } from '../http/problem.js';
 import type { CardKey } from './cards.repository.js';
 import type { RedeemableRewardsQuery } from './cards.schemas.js';
 
-export type RedeemableRewardRow = Pick<RewardRow, 'id' | 'capCents' | 'earnedAt'> & {
+type RedeemableRewardRow = Pick<RewardRow, 'id' | 'capCents' | 'earnedAt'> & {
   customer: { id: string; name: string; photoId: string | null };
 };
 

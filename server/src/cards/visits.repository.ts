@@ -8,7 +8,7 @@ import type { CardKey } from './cards.repository.js';
 import type { CardHistoryQuery } from './cards.schemas.js';
 import type { PayOutcome } from './loyalty-rules.js';
 
-export type CardHistoryRow = Pick<ChargeRow, 'services' | 'amountCents' | 'discountCents'> & {
+type CardHistoryRow = Pick<ChargeRow, 'services' | 'amountCents' | 'discountCents'> & {
   chargeId: string;
   paidAt: Date;
   outcome: PayOutcome;

@@ -6,7 +6,7 @@ import { businessCustomers, contacts, customerProfiles } from '../database/table
 import { charges } from '../database/tables/loyalty.js';
 import type { ClientKind, ClientsQuery, NameKey } from './clients.schemas.js';
 
-export interface ClientListRow {
+interface ClientListRow {
   kind: ClientKind;
   id: string;
   searchName: string;

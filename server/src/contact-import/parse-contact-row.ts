@@ -14,7 +14,7 @@ export interface ParsedRow {
   refusalReason: RefusalReason | null;
 }
 
-export interface RowFormat extends Pick<ContactTable, 'headers' | 'delimiter'> {
+interface RowFormat extends Pick<ContactTable, 'headers' | 'delimiter'> {
   columns: ContactColumns;
   regionCode?: string;
 }

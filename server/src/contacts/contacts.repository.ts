@@ -5,7 +5,7 @@ import { getOnlyRow } from '../database/query-helpers.js';
 import { clientNotes, type ContactRow, contacts } from '../database/tables/clients.js';
 import { createNotFoundError } from '../http/problem.js';
 
-export type NewContact = typeof contacts.$inferInsert;
+type NewContact = typeof contacts.$inferInsert;
 type ContactChanges = Partial<Omit<NewContact, 'id' | 'businessId' | 'createdAt'>>;
 
 /** `requestHash` is erased too: it derives from the phone. */

@@ -16,7 +16,7 @@ import { isCallersCard, summaryColumns, type SummaryRow } from './summary-column
 
 const LATEST_REVIEW_COUNT = 5;
 
-export interface DetailRow extends SummaryRow, ReviewContext {
+interface DetailRow extends SummaryRow, ReviewContext {
   starCounts: number[];
   photoIds: string[];
   services: ServiceSnapshot[];

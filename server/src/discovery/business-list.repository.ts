@@ -8,7 +8,7 @@ import { LIMITS } from '../http/limits.js';
 import type { DiscoverQuery } from './discovery.schemas.js';
 import { isCallersCard, summaryColumns, type SummaryRow } from './summary-columns.js';
 
-export type SortedSummaryRow = SummaryRow & { sortValue: number | string };
+type SortedSummaryRow = SummaryRow & { sortValue: number | string };
 
 interface ListVariant {
   hasOrigin: boolean;

@@ -6,7 +6,7 @@ export const PHOTO_SIZES = ['full', 'thumbnail'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
 
 /** The length of the longest edge in pixels, for each size. */
-export type PhotoDimensions = Record<PhotoSize, number>;
+type PhotoDimensions = Record<PhotoSize, number>;
 export const AVATAR_DIMENSIONS: PhotoDimensions = { full: 512, thumbnail: 192 };
 export const GALLERY_DIMENSIONS: PhotoDimensions = { full: 1600, thumbnail: 720 };
 

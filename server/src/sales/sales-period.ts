@@ -2,7 +2,7 @@ import type { DateTime } from 'luxon';
 import { getStartOfLocalDate, toZonedDateTime } from '../time/zoned-time.js';
 
 export const PERIOD_UNITS = ['day', 'week', 'month'] as const;
-export type PeriodUnit = (typeof PERIOD_UNITS)[number];
+type PeriodUnit = (typeof PERIOD_UNITS)[number];
 
 /** Includes `start` and excludes `end`. */
 export interface InstantRange {

@@ -19,7 +19,7 @@ export type SaleRow = Pick<ChargeRow, ChargeField> & {
   contact: { id: string; name: string } | null;
 };
 
-export type SaleDetailRow = SaleRow &
+type SaleDetailRow = SaleRow &
   Pick<ChargeRow, 'bookingId' | 'outcome' | 'voidedAt'> & {
     enteredByName: string;
     voidedByName: string | null;

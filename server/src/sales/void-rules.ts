@@ -12,7 +12,7 @@ export const VOID_REFUSALS = [
   'void_period_expired',
   'charge_not_latest',
 ] as const;
-export type VoidRefusal = (typeof VOID_REFUSALS)[number];
+type VoidRefusal = (typeof VOID_REFUSALS)[number];
 
 /** Returns why `member` cannot void a paid sale, or null when they can. */
 export function getVoidRefusal(

@@ -15,13 +15,13 @@ const EXPECTED_REFUSAL_CODES = new Set([
   'charge_not_latest',
 ]);
 
-export interface AcknowledgedBooking {
+interface AcknowledgedBooking {
   status: string;
   startMs: number;
   staffId: string;
 }
 
-export interface AcknowledgedCharge {
+interface AcknowledgedCharge {
   status: 'paid' | 'unpaid' | 'voided';
   businessId: string;
   amountCents: number;

@@ -40,7 +40,7 @@ export const serviceSchema = z
   })
   .transform(({ name, price, minutes }) => ({ name, priceCents: price, minutes }));
 
-export type ServiceValues = z.input<typeof serviceSchema>;
+type ServiceValues = z.input<typeof serviceSchema>;
 
 export function toServiceValues({
   name = '',

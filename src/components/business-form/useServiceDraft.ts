@@ -5,7 +5,7 @@ import { createId } from '@/utils/ids';
 /** An existing service, or the id and any suggested values of a new one. */
 export type ServiceDraft = Pick<Service, 'id'> & Partial<Service> & { isNew: boolean };
 
-export interface ServiceDraftControl {
+interface ServiceDraftControl {
   draft?: ServiceDraft;
   isOpen: boolean;
   startAdding: (suggestion?: Pick<Service, 'name' | 'minutes'>) => void;

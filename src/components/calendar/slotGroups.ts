@@ -8,7 +8,7 @@ const DAY_PARTS = [
   { title: 'Evening', startHour: 17, endHour: 24 },
 ];
 
-export interface SlotGroup {
+interface SlotGroup {
   title: string;
   slots: Slot[];
 }

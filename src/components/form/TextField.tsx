@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { spacing, typography, useHasLargeText, useTheme } from '@/design-system';
 import { Field, type FieldProps, useFieldStyles } from './Field';
 
-export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   leading?: ReactNode;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;

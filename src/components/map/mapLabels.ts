@@ -16,7 +16,7 @@ export interface Size {
 /** `x` and `y` are its centre, relative to the pin's tip. */
 type Box = Point & Size;
 
-export interface MapLabel extends Box {
+interface MapLabel extends Box {
   name: string;
 }
 

@@ -6,7 +6,7 @@ import { TintedIcon } from '@/components/shared/TintedIcon';
 import { Column, type IconName, Text, type Tone } from '@/design-system';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-export interface ResultText {
+interface ResultText {
   title: string;
   message: string;
   icon: IconName;

@@ -46,7 +46,7 @@ const REFUSALS = {
   },
 } satisfies Partial<Record<ErrorCode, { icon: IconName; title: string; message: string }>>;
 
-export type Refusal = keyof typeof REFUSALS;
+type Refusal = keyof typeof REFUSALS;
 
 export const REFUSALS_BY_STATUS: Record<ChargeStatus, Refusal | undefined> = {
   pending: undefined,
