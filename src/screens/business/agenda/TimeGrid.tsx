@@ -19,8 +19,8 @@ import { AXIS_WIDTH, HourAxis, NowLine } from './HourAxis';
 
 /** A week has narrower columns and shorter hours, to show more of it at once. */
 const MODE_SIZES = {
-  day: { minColumnWidth: 100, minuteHeight: 1.8 },
-  week: { minColumnWidth: 44, minuteHeight: 1.3 },
+  day: { minColumnWidth: 100, maxColumnScale: 1.3, minuteHeight: 1.8 },
+  week: { minColumnWidth: 44, maxColumnScale: 1, minuteHeight: 1.3 },
 };
 const MINUTES_SHOWN_BEFORE_NOW = 90;
 /** How much of the next column shows when not all of them fit, as a hint to scroll. */
@@ -72,7 +72,7 @@ export function TimeGrid({
   const columnWidth = getColumnWidth(
     availableWidth,
     columns.length,
-    MODE_SIZES[mode].minColumnWidth * gridFontScale,
+    MODE_SIZES[mode].minColumnWidth * clampNumber(fontScale, 1, MODE_SIZES[mode].maxColumnScale),
   );
   const maxScrollX = Math.max(0, columns.length * columnWidth - availableWidth);
   const isTodayShown = columns.some(({ date }) => date === today);
