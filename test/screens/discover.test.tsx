@@ -108,9 +108,6 @@ describe('Discover', () => {
 });
 
 describe('a long Discover list', () => {
-  /** 30 rows end within the paging threshold, so a list at its top also requests its second page. */
-  const INITIAL_CURSORS = ['first', '30'];
-
   async function openThreePages() {
     const app = createAppWithBusinesses(
       ...Array.from({ length: 131 }, (_, index) => ({ id: `${index}`, name: `Shop ${index}` })),
@@ -142,7 +139,7 @@ describe('a long Discover list', () => {
     await press('Cards', 'tab');
     await advanceTime(100);
 
-    expect(listRequestedCursors(app).slice(3)).toEqual(INITIAL_CURSORS);
+    expect(listRequestedCursors(app).slice(3)).toEqual(['first']);
   });
 
   it('keeps its pages under a business page', async () => {
@@ -161,7 +158,8 @@ describe('a long Discover list', () => {
     await press('All', 'radio');
     await advanceTime(100);
 
-    expect(listRequestedCursors(app).slice(4)).toEqual(INITIAL_CURSORS);
+    // The first 30 rows end within the paging threshold, so the list also requests its second page.
+    expect(listRequestedCursors(app).slice(4)).toEqual(['first', '30']);
   });
 });
 

@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useNavigation } from 'expo-router';
 import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useBottomClearance } from '@/components/navigation/useBottomClearance';
@@ -54,6 +55,7 @@ export function QueryList<Item>({
   skeleton,
 }: QueryListProps<Item>): ReactElement {
   const { colors } = useTheme();
+  const navigation = useNavigation();
   const { data, offlineSinceMs } = useQueryContent(query);
   const items = useMemo(() => getListItems(data), [data]);
   const listRef = useRef<FlashListRef<Item>>(null);
@@ -66,6 +68,11 @@ export function QueryList<Item>({
   });
   const bottomClearance = useBottomClearance();
   const isOffline = data !== undefined && offlineSinceMs !== undefined;
+
+  // A hidden list can have no height, and then reaches its end after every page.
+  function loadNextPage(): void {
+    if (navigation.isFocused() && query.hasNextPage && !query.isFetching) query.fetchNextPage?.();
+  }
 
   function renderCell({ item, index }: { item: Item; index: number }): ReactElement {
     const content = renderItem(item, index, items);
@@ -84,7 +91,7 @@ export function QueryList<Item>({
       keyExtractor={getKey}
       renderItem={renderCell}
       refreshControl={refreshControl}
-      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
+      onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
