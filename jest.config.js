@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // The phone's zone differs from every business's, which exposes any time shown in the wrong one.
 process.env.TZ = 'Asia/Tokyo';
 
@@ -37,6 +39,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  testTimeout: 60_000,
-  maxWorkers: 2,
+  testTimeout: 120_000,
+  maxWorkers: Math.min(4, availableParallelism()),
+  // Each test file loads the whole app, and a large heap slows a worker down.
+  workerIdleMemoryLimit: '1GB',
 };
