@@ -10,6 +10,7 @@ export const SNAPSHOT_ENDPOINTS: ReadonlySet<string> = new Set<keyof typeof api.
   'getBooking',
   'getBusiness',
   'getBusinessProfile',
+  'getSalesSummary',
   'listBusinessesPages',
   'listCards',
   'listCardHistoryPages',
@@ -18,4 +19,6 @@ export const SNAPSHOT_ENDPOINTS: ReadonlySet<string> = new Set<keyof typeof api.
   'listMyBookingsPages',
   'listMyInvites',
   'listNotificationsPages',
+  'listSalesPages',
+  'listTeam',
 ]);

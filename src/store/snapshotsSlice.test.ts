@@ -38,7 +38,7 @@ it('keeps at most 600,000 characters', () => {
   );
 });
 
-it('never drops the account', () => {
+it('keeps the account while another query fills the cache', () => {
   const snapshots = receiveResponses([
     ['getAccount', undefined, {}],
     ...createBookingResponses(100, {}),

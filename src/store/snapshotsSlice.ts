@@ -1,4 +1,4 @@
-import { createSlice, isFulfilled, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isFulfilled, original, type PayloadAction } from '@reduxjs/toolkit';
 import { sessionEnded } from './sessionSlice';
 import { SNAPSHOT_ENDPOINTS } from './snapshotEndpoints';
 
@@ -9,6 +9,7 @@ const MAX_TOTAL_LENGTH = 600_000;
 /** The last successful response of a query. It is shown until, or instead of, a fresh one. */
 export interface Snapshot {
   key: string;
+  endpointName?: string;
   data: unknown;
   savedAtMs: number;
   jsonLength: number;
@@ -37,14 +38,25 @@ function keepFirstPage(data: unknown): unknown {
   return pages ? { pages: pages.slice(0, 1), pageParams: [null] } : data;
 }
 
-function dropOldestSnapshots(snapshots: Snapshot[]): Snapshot[] {
+/**
+ * Keeps the newest response of every endpoint before the second newest of any, so that browsing
+ * many agenda days cannot evict the account or the client list.
+ */
+function evictSnapshots(snapshots: Snapshot[]): Snapshot[] {
+  const getRank = (snapshot: Snapshot): number =>
+    snapshots
+      .filter(({ endpointName }) => endpointName === snapshot.endpointName)
+      .indexOf(snapshot);
   let totalLength = 0;
   return snapshots
+    .map((snapshot) => ({ snapshot, rank: getRank(snapshot) }))
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ snapshot }) => snapshot)
     .slice(0, MAX_SNAPSHOT_COUNT)
     .filter(({ jsonLength }) => (totalLength += jsonLength) <= MAX_TOTAL_LENGTH);
 }
 
-/** Ordered newest first. */
+/** The snapshots of one endpoint are ordered newest first. */
 const initialState: Snapshot[] = [];
 
 export const snapshotsSlice = createSlice({
@@ -62,18 +74,15 @@ export const snapshotsSlice = createSlice({
         const data = keepFirstPage(payload);
         const snapshot = {
           key,
+          endpointName: meta.arg.endpointName,
           data,
           savedAtMs: meta.fulfilledTimeStamp,
           jsonLength: JSON.stringify(data).length,
         };
         if (snapshot.jsonLength > MAX_TOTAL_LENGTH / 2) return snapshots;
-        // Every launch needs the account, so it is never the snapshot that gets dropped.
-        const others = snapshots.filter((other) => other.key !== key);
-        const isAccount = (other: Snapshot): boolean => other.key.startsWith('getAccount{');
-        return dropOldestSnapshots([
-          ...others.filter(isAccount),
+        return evictSnapshots([
           snapshot,
-          ...others.filter((other) => !isAccount(other)),
+          ...(original(snapshots) ?? []).filter((other) => other.key !== key),
         ]);
       }),
 });
