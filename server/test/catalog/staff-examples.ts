@@ -37,11 +37,11 @@ export const OWNER_EXAMPLES: ExampleTable = {
   }),
   updateService: { body: { priceCents: 3000 } },
   reorderServices: ({ ids }) => ({ body: { serviceIds: [ids.serviceId] } }),
-  addBusinessPhoto: { file: PHOTO },
+  addBusinessPhoto: () => ({ query: { id: randomUUID() }, file: PHOTO }),
   reorderBusinessPhotos: ({ ids }) => ({ body: { photoIds: [ids.photoId] } }),
   deleteBusinessPhoto: {},
   listBusinessInvites: {},
-  createBusinessInvite: {},
+  createBusinessInvite: () => ({ query: { id: randomUUID() } }),
   'listNotifications of a business': ({ ids }) => ({ query: { businessId: ids.businessId } }),
   'countUnreadNotifications of a business': ({ ids }) => ({
     query: { businessId: ids.businessId },
