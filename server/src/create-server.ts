@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
-import { StandardSchemaSerializerInterceptor, StandardSchemaValidationPipe } from '@nestjs/common';
-import { NestFactory, Reflector } from '@nestjs/core';
+import { StandardSchemaValidationPipe } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import {
   type FastifyReply,
@@ -10,7 +9,8 @@ import {
   type FastifyServerOptions,
   LogController,
 } from 'fastify';
-import type { z } from 'zod';
+import helmet from 'helmet';
+import { z } from 'zod';
 import { AppModule, type ServerDependencies } from './app.module.js';
 import type { Config } from './config/config.js';
 import { LIMITS } from './http/limits.js';
@@ -36,6 +36,14 @@ function logResponse(request: FastifyRequest, reply: FastifyReply, done: () => v
   done();
 }
 
+// Photos are loaded by the app, whose origin is never this server's.
+const setSecurityHeaders = helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } });
+
+/** @fastify/helmet would build the same middleware again for every request. */
+function addSecurityHeaders(request: FastifyRequest, reply: FastifyReply, done: () => void): void {
+  setSecurityHeaders(request.raw, reply.raw, done);
+}
+
 function addResponseHeaders(
   request: FastifyRequest,
   reply: FastifyReply,
@@ -51,6 +59,12 @@ function addResponseHeaders(
 
 function toTrustProxyOption({ trustProxy }: Config): FastifyServerOptions['trustProxy'] {
   return typeof trustProxy === 'number' ? (_address, hop) => hop < trustProxy : trustProxy;
+}
+
+/** Parsing removes every field that `schema` does not declare. */
+function compileSerializer({ schema }: { schema: z.ZodType }): (body: unknown) => string {
+  const compiledSchema = z.compile(schema);
+  return (body) => JSON.stringify(compiledSchema.parse(body));
 }
 
 function createValidationPipe(): StandardSchemaValidationPipe {
@@ -87,17 +101,16 @@ export async function createServer(
     { logger, abortOnError: false },
   );
 
-  // An earlier hook would lose the context while the body is read.
   adapter
     .getInstance()
-    .addHook('preHandler', (request, _reply, done) => logger.runWithRequestId(request.id, done));
-  adapter.getInstance().addHook('onSend', addResponseHeaders);
-  adapter.getInstance().addHook('onResponse', logResponse);
-  // Photos are loaded by the app, whose origin is never this server's.
-  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+    .setSerializerCompiler(compileSerializer)
+    .addHook('onRequest', addSecurityHeaders)
+    // An earlier hook would lose the context while the body is read.
+    .addHook('preHandler', (request, _reply, done) => logger.runWithRequestId(request.id, done))
+    .addHook('onSend', addResponseHeaders)
+    .addHook('onResponse', logResponse);
   await app.register(multipart);
   app.useGlobalPipes(createValidationPipe());
-  app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));
   app.useGlobalFilters(new ProblemFilter());
   return app;
 }

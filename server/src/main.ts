@@ -1,3 +1,4 @@
+import { destination } from 'pino';
 import { GatewaySmsSender } from './auth/sms-sender.js';
 import { runCommand } from './commands/run-command.js';
 import { loadConfig } from './config/config.js';
@@ -7,11 +8,14 @@ import { JobScheduler } from './jobs/job-scheduler.js';
 import { AppLogger } from './logging/app-logger.js';
 import { SystemClock } from './time/clock.js';
 
+/** Log lines are written in batches, at least every 200 ms and at exit. */
+const LOG_BUFFER_OPTIONS = { sync: false, minLength: 4096, periodicFlush: 200 };
+
 await runCommand(async () => {
   const config = loadConfig(process.env);
   await assertMigrated(config.databaseUrl);
 
-  const logger = new AppLogger('info');
+  const logger = new AppLogger('info', destination(LOG_BUFFER_OPTIONS));
   const app = await createServer({
     config,
     logger,

@@ -1,4 +1,5 @@
-import { applyDecorators, HttpCode, SerializeOptions } from '@nestjs/common';
+import { applyDecorators, HttpCode } from '@nestjs/common';
+import { RouteSchema } from '@nestjs/platform-fastify';
 import {
   ApiBearerAuth,
   ApiExtension,
@@ -49,7 +50,7 @@ function declareResponse(response: EndpointOptions['response']): MethodDecorator
     return ApiResponse({ ...success, content: { [response]: { schema: { type: 'string' } } } });
   }
   return applyDecorators(
-    SerializeOptions({ schema: response }),
+    RouteSchema({ response: { 200: response } }),
     ApiResponse({ ...success, standardSchema: response }),
   );
 }
