@@ -2,8 +2,7 @@ import { type CanActivate, type ExecutionContext, Injectable } from '@nestjs/com
 import { Reflector } from '@nestjs/core';
 import { idSchema } from '../http/input-schemas.js';
 import { createInvalidInputError } from '../http/problem.js';
-import { Access, type AccessRule } from './access-rule.js';
-import { MembershipsService } from './memberships.service.js';
+import { Access, type AccessRule, requireMember } from './access-rule.js';
 import type { AuthorizedRequest } from './principals.js';
 import { SessionsService } from './sessions.service.js';
 
@@ -14,7 +13,6 @@ export class AccessGuard implements CanActivate {
   constructor(
     private readonly reflector: Reflector,
     private readonly sessions: SessionsService,
-    private readonly memberships: MembershipsService,
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
@@ -24,13 +22,17 @@ export class AccessGuard implements CanActivate {
 
     const request = context.switchToHttp().getRequest<AuthorizedRequest>();
     const token = request.headers.authorization?.match(BEARER_HEADER)?.[1];
-    request.user = await this.sessions.authenticateToken(token);
-    if (rule === 'user') return true;
+    if (rule === 'user') {
+      request.user = await this.sessions.authenticateToken(token);
+      return true;
+    }
 
     const businessId = idSchema.safeParse(request.params.businessId).data;
+    const session = await this.sessions.authenticateToken(token, businessId);
     if (!businessId)
       throw createInvalidInputError([{ path: 'businessId', message: 'must be a UUID' }]);
-    request.member = await this.memberships.authorizeMember(request.user.id, businessId, rule);
+    request.user = session;
+    request.member = requireMember(session.member, businessId, rule);
     return true;
   }
 }

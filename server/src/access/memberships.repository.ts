@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { Database } from '../database/database.js';
+import { buildJsonObject } from '../database/query-helpers.js';
 import { businesses } from '../database/tables/businesses.js';
 import { staffMembers } from '../database/tables/staff.js';
 import type { Member } from './principals.js';
@@ -16,21 +17,28 @@ const memberColumns = {
   timeZone: businesses.timeZone,
 };
 
-const isActiveMembership = and(
-  eq(staffMembers.userId, sql.placeholder('userId')),
-  eq(staffMembers.active, true),
-  isNull(businesses.closedAt),
-);
+function isActiveMembershipOf(userId: SQLWrapper): SQL | undefined {
+  return and(
+    eq(staffMembers.userId, userId),
+    eq(staffMembers.active, true),
+    isNull(businesses.closedAt),
+  );
+}
 
-/** Selects the memberships of the `userId` placeholder as JSON, oldest first. */
+const isAtBusiness = eq(staffMembers.businessId, sql.placeholder('businessId'));
+
+const selectMemberJson = sql`SELECT ${buildJsonObject<Member>(memberColumns)}
+  FROM ${staffMembers} JOIN ${businesses} ON ${eq(businesses.id, staffMembers.businessId)}`;
+
+/** Selects the memberships of the `userId` placeholder, oldest first. */
 export const membershipsColumn = sql<Member[]>`to_json(ARRAY(
-  SELECT json_build_object(${sql.join(
-    Object.entries(memberColumns).map(([name, column]) => sql`${sql.raw(`'${name}'`)}, ${column}`),
-    sql`, `,
-  )})
-  FROM ${sql`${staffMembers} JOIN ${businesses} ON ${eq(businesses.id, staffMembers.businessId)}`}
-  WHERE ${isActiveMembership}
+  ${selectMemberJson} WHERE ${isActiveMembershipOf(sql.placeholder('userId'))}
   ORDER BY staff_members.created_at, staff_members.id))`;
+
+/** Selects the membership of `userId` at the `businessId` placeholder. */
+export function createMembershipColumn(userId: SQLWrapper): SQL<Member | null> {
+  return sql`(${selectMemberJson} WHERE ${and(isActiveMembershipOf(userId), isAtBusiness)})`;
+}
 
 @Injectable()
 export class MembershipsRepository {
@@ -38,7 +46,7 @@ export class MembershipsRepository {
     .select(memberColumns)
     .from(staffMembers)
     .innerJoin(businesses, eq(businesses.id, staffMembers.businessId))
-    .where(and(isActiveMembership, eq(staffMembers.businessId, sql.placeholder('businessId'))))
+    .where(and(isActiveMembershipOf(sql.placeholder('userId')), isAtBusiness))
     .prepare('select_member');
 
   constructor(private readonly database: Database) {}

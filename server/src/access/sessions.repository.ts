@@ -1,28 +1,34 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import { Database } from '../database/database.js';
 import { sessions, users } from '../database/tables/users.js';
-import type { SessionUser } from './principals.js';
+import { createMembershipColumn } from './memberships.repository.js';
+import type { Member, SessionUser } from './principals.js';
+
+export interface Session extends SessionUser {
+  lastUsedAt: Date;
+  /** The user's membership at the requested business. */
+  member: Member | null;
+}
+
+interface SessionQuery {
+  execute: (parameters: Record<string, unknown>) => Promise<Session[]>;
+}
 
 @Injectable()
 export class SessionsRepository {
-  private readonly selectSession = this.database
-    .select({
-      id: users.id,
-      name: users.name,
-      tokenHash: sessions.tokenHash,
-      lastUsedAt: sessions.lastUsedAt,
-    })
-    .from(sessions)
-    // A sign-in that races the account's deletion can leave a session behind.
-    .innerJoin(users, and(eq(users.id, sessions.userId), isNull(users.deletedAt)))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('select_session');
+  private readonly selectSession = this.prepareQuery('select_session', sql`NULL`);
+
+  private readonly selectMemberSession = this.prepareQuery(
+    'select_member_session',
+    createMembershipColumn(users.id),
+  );
 
   constructor(private readonly database: Database) {}
 
-  async findSession(tokenHash: string): Promise<(SessionUser & { lastUsedAt: Date }) | undefined> {
-    const [session] = await this.selectSession.execute({ tokenHash });
+  async findSession(tokenHash: string, businessId?: string): Promise<Session | undefined> {
+    const query = businessId ? this.selectMemberSession : this.selectSession;
+    const [session] = await query.execute({ tokenHash, businessId });
     return session;
   }
 
@@ -41,5 +47,17 @@ export class SessionsRepository {
 
   async deleteSession(tokenHash: string): Promise<void> {
     await this.database.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+  }
+
+  private prepareQuery(name: string, member: SQL<Member | null>): SessionQuery {
+    const { tokenHash, lastUsedAt } = sessions;
+    // A sign-in that races the account's deletion can leave a session behind.
+    const joinsExistingUser = and(eq(users.id, sessions.userId), isNull(users.deletedAt));
+    return this.database
+      .select({ id: users.id, name: users.name, tokenHash, lastUsedAt, member })
+      .from(sessions)
+      .innerJoin(users, joinsExistingUser)
+      .where(eq(tokenHash, sql.placeholder('tokenHash')))
+      .prepare(name);
   }
 }

@@ -4,7 +4,7 @@ import { ProblemError } from '../http/problem.js';
 import { Clock } from '../time/clock.js';
 import { DAY_MS } from '../time/durations.js';
 import type { SessionUser } from './principals.js';
-import { SessionsRepository } from './sessions.repository.js';
+import { type Session, SessionsRepository } from './sessions.repository.js';
 
 const TOKEN_BYTES = 32;
 export const SESSION_IDLE_TIMEOUT_MS = 180 * DAY_MS;
@@ -28,8 +28,11 @@ export class SessionsService {
     return token;
   }
 
-  async authenticateToken(token: string | undefined): Promise<SessionUser> {
-    const session = token ? await this.repository.findSession(hashToken(token)) : undefined;
+  /** With `businessId`, the same statement reads the user's membership there. */
+  async authenticateToken(token: string | undefined, businessId?: string): Promise<Session> {
+    const session = token
+      ? await this.repository.findSession(hashToken(token), businessId)
+      : undefined;
     const now = this.clock.getNow();
     const idleMs = session ? now.getTime() - session.lastUsedAt.getTime() : Infinity;
     if (!session || idleMs >= SESSION_IDLE_TIMEOUT_MS) {

@@ -8,6 +8,19 @@ export function getOnlyRow<Row>(rows: Row[]): Row {
   return row;
 }
 
+/** Selects an instant as epoch milliseconds, which JSON carries without parsing a date. */
+export function toEpochMs(instant: SQLWrapper): SQL<number> {
+  return sql`(date_part('epoch', ${instant}) * 1000)::bigint`;
+}
+
+/** Builds one JSON object from `columns`, with the same keys. */
+export function buildJsonObject<Row>(columns: Record<keyof Row, SQLWrapper>): SQL<Row> {
+  const pairs = Object.entries<SQLWrapper>(columns).map(
+    ([key, column]) => sql`${sql.raw(`'${key}'`)}, ${column}`,
+  );
+  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
+}
+
 /** Matches a `searchName` column against typed text, ignoring case and accents. */
 export function containsSearchText(searchName: SQLWrapper, searchText: string | Placeholder): SQL {
   return sql`${searchName} LIKE to_search_pattern(${searchText})`;
