@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, gte, type SQL } from 'drizzle-orm';
+import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import { Database } from '../database/database.js';
 import { containsSearchText, getOnlyRow, isBeforeKey } from '../database/query-helpers.js';
-import { customerProfiles } from '../database/tables/clients.js';
+import { businessCustomers } from '../database/tables/clients.js';
 import { cards, type RewardRow, rewards } from '../database/tables/loyalty.js';
 import { createNotFoundError } from '../http/problem.js';
 import type { CardKey } from './cards.repository.js';
@@ -12,8 +12,22 @@ type RedeemableRewardRow = Pick<RewardRow, 'id' | 'capCents' | 'earnedAt'> & {
   customer: { id: string; name: string; photoId: string | null };
 };
 
+const holderColumn = sql<RedeemableRewardRow['customer']>`(
+  SELECT json_build_object('id', holder.id, 'name', holder.name, 'photoId', holder.photo_id)
+  FROM customer_profiles AS holder
+  WHERE holder.business_id = rewards.business_id AND holder.id = rewards.customer_id)`;
+
+const cardExpiresAtColumn = sql`(SELECT ${cards.expiresAt} FROM ${cards} WHERE ${isOnCard(cards)})`;
+
 function isOnCard({ businessId, customerId }: CardKey | typeof cards): SQL | undefined {
   return and(eq(rewards.businessId, businessId), eq(rewards.customerId, customerId));
+}
+
+function hasHolderNamed(businessId: string, searchText: string): SQL {
+  return sql`${rewards.customerId} IN (
+    SELECT ${businessCustomers.customerId} FROM ${businessCustomers}
+    WHERE ${eq(businessCustomers.businessId, businessId)}
+      AND ${containsSearchText(businessCustomers.searchName, searchText)})`;
 }
 
 @Injectable()
@@ -51,6 +65,7 @@ export class RewardsRepository {
       .where(and(isOnCard(key), eq(rewards.status, 'available')));
   }
 
+  /** With joins instead of subqueries, PostgreSQL reads every reward of a large business and sorts. */
   listRedeemableRewards(
     businessId: string,
     now: Date,
@@ -61,28 +76,16 @@ export class RewardsRepository {
         id: rewards.id,
         capCents: rewards.capCents,
         earnedAt: rewards.earnedAt,
-        customer: {
-          id: customerProfiles.id,
-          name: customerProfiles.name,
-          photoId: customerProfiles.photoId,
-        },
+        customer: holderColumn,
       })
       .from(rewards)
-      .innerJoin(cards, isOnCard(cards))
-      .innerJoin(
-        customerProfiles,
-        and(
-          eq(customerProfiles.businessId, rewards.businessId),
-          eq(customerProfiles.id, rewards.customerId),
-        ),
-      )
       .where(
         and(
           eq(rewards.businessId, businessId),
           eq(rewards.status, 'available'),
-          gte(cards.expiresAt, now),
+          sql`${cardExpiresAtColumn} >= ${now}`,
           customerId ? eq(rewards.customerId, customerId) : undefined,
-          searchText ? containsSearchText(customerProfiles.searchName, searchText) : undefined,
+          searchText ? hasHolderNamed(businessId, searchText) : undefined,
           isBeforeKey(rewards.earnedAt, rewards.id, cursor),
         ),
       )

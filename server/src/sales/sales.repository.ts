@@ -76,20 +76,22 @@ export class SalesRepository {
     { start, end }: InstantRange,
     { cursor, limit }: PageQuery<InstantKey>,
   ): Promise<SaleRow[]> {
+    const isInPage = and(
+      eq(charges.businessId, businessId),
+      gte(charges.paidAt, start.toJSDate()),
+      lt(charges.paidAt, end.toJSDate()),
+      isBeforeKey(charges.paidAt, charges.id, cursor),
+    );
+    // In the index's exact order. With `id` as well, PostgreSQL may join and sort the whole range.
+    const selectPageIds = sql`SELECT id FROM ${charges} WHERE ${isInPage}
+      ORDER BY paid_at DESC FETCH FIRST (${limit + 1}) ROWS WITH TIES`;
     return this.database
       .select(saleColumns)
       .from(charges)
       .innerJoin(staffMembers, eq(staffMembers.id, charges.staffId))
       .leftJoin(customerProfiles, joinsChargeCustomer)
       .leftJoin(contacts, eq(contacts.id, charges.contactId))
-      .where(
-        and(
-          eq(charges.businessId, businessId),
-          gte(charges.paidAt, start.toJSDate()),
-          lt(charges.paidAt, end.toJSDate()),
-          isBeforeKey(charges.paidAt, charges.id, cursor),
-        ),
-      )
+      .where(sql`${charges.id} IN (${selectPageIds})`)
       .orderBy(desc(charges.paidAt), desc(charges.id))
       .limit(limit + 1);
   }
