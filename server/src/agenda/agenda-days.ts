@@ -1,4 +1,4 @@
-import type { TimeOffRow } from '../database/tables/time-off.js';
+import type { TimeOffFields } from '../schedules/time-off-mapper.js';
 import { buildCalendar, type BusyRanges, type CalendarInput } from '../slots/calendar.js';
 import { MINUTE_MS, MINUTES_PER_DAY } from '../time/durations.js';
 import { intersectRanges, type TimeRange, toTimeRange } from '../time/time-ranges.js';
@@ -8,7 +8,7 @@ import type { AgendaDay, AgendaRange } from './agenda.schemas.js';
 
 interface AgendaDaysInput extends Pick<CalendarInput, 'business' | 'members'> {
   dates: DateRange;
-  timeOffRows: TimeOffRow[];
+  timeOffRows: TimeOffFields[];
 }
 
 export function buildAgendaDays({
@@ -18,10 +18,10 @@ export function buildAgendaDays({
   timeOffRows,
 }: AgendaDaysInput): AgendaDay[] {
   const { timeZone } = business;
-  const busyRanges = timeOffRows.map((row): BusyRanges => ({
+  const busyRanges = [null, ...members.map(({ id }) => id)].map((staffId): BusyRanges => ({
     kind: 'time_off',
-    staffId: row.staffId,
-    ranges: [toTimeRange(row)],
+    staffId,
+    ranges: timeOffRows.filter((row) => row.staffId === staffId).map(toTimeRange),
   }));
   const calendar = buildCalendar({
     business,

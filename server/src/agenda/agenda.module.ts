@@ -1,12 +1,11 @@
 import { Module } from '@nestjs/common';
 import { BookingsModule } from '../bookings/bookings.module.js';
-import { SlotsModule } from '../slots/slots.module.js';
 import { AgendaController } from './agenda.controller.js';
 import { AgendaRepository } from './agenda.repository.js';
 import { AgendaService } from './agenda.service.js';
 
 @Module({
-  imports: [BookingsModule, SlotsModule],
+  imports: [BookingsModule],
   controllers: [AgendaController],
   providers: [AgendaRepository, AgendaService],
 })

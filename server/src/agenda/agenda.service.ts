@@ -6,7 +6,6 @@ import { LIMITS } from '../http/limits.js';
 import { createNotFoundError } from '../http/problem.js';
 import { PhotosService } from '../photos/photos.service.js';
 import { toTimeOff } from '../schedules/time-off-mapper.js';
-import { CalendarRepository } from '../slots/calendar.repository.js';
 import { Clock } from '../time/clock.js';
 import { toPeriod } from '../time/wall-clock.js';
 import { formatLocalDate, formatZonedInstant } from '../time/zoned-time.js';
@@ -18,7 +17,6 @@ import type { Agenda, AgendaQuery } from './agenda.schemas.js';
 export class AgendaService {
   constructor(
     private readonly repository: AgendaRepository,
-    private readonly calendars: CalendarRepository,
     private readonly bookingPresenter: BookingPresenter,
     private readonly photos: PhotosService,
     private readonly clock: Clock,
@@ -32,15 +30,15 @@ export class AgendaService {
     assertDayCount(dates, LIMITS.agendaRangeDays);
 
     const period = toPeriod(dates, timeZone);
-    const [business, bookingRows, timeOffRows] = await Promise.all([
-      this.calendars.getBusiness(businessId),
-      this.repository.listBookings(businessId, period, staffId),
-      this.repository.listTimeOff(businessId, period),
-    ]);
+    const { bookingRows, timeOffRows, ...business } = await this.repository.getAgenda(
+      businessId,
+      period,
+      staffId,
+    );
     if (staffId && !business.members.some(({ id }) => id === staffId))
       throw createNotFoundError('staffId', staffId);
 
-    const bookedStaffIds = new Set(bookingRows.map(({ booking }) => booking.staffId));
+    const bookedStaffIds = new Set(bookingRows.map((row) => row.staffId));
     const members = business.members.filter(({ id, active }) => active || bookedStaffIds.has(id));
     const timeOff = timeOffRows.map((row) => toTimeOff(row, timeZone));
     return {
@@ -56,11 +54,13 @@ export class AgendaService {
         acceptsBookings,
       })),
       days: buildAgendaDays({ business, members, dates, timeOffRows }),
-      bookings: bookingRows.map((row) => ({
-        ...toBookingCore(row.booking, timeZone),
-        client: this.bookingPresenter.toClient(row),
-        isPaid: row.isPaid,
-      })),
+      // A spread here would make each row several times as expensive to build and to serialize.
+      bookings: bookingRows.map((row) =>
+        Object.assign(toBookingCore(row, timeZone), {
+          client: this.bookingPresenter.toClient(row, row),
+          isPaid: row.isPaid,
+        }),
+      ),
       timeOff: timeOff.filter((entry) => entry.staffId !== null),
       closures: timeOff.filter((entry) => entry.staffId === null),
     };

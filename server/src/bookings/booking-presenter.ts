@@ -5,6 +5,7 @@ import { type Page, toPage } from '../http/pagination.js';
 import { PhotosService } from '../photos/photos.service.js';
 import { sumMinutes } from '../slots/slot-rules.js';
 import { Clock } from '../time/clock.js';
+import type { InstantBounds } from '../time/time-ranges.js';
 import { formatZonedInstant } from '../time/zoned-time.js';
 import type { BookingRecord, ClientFields } from './booking-records.repository.js';
 import {
@@ -18,8 +19,9 @@ import type { Booking, BookingClient, BookingCore } from './bookings.schemas.js'
 
 export type BookingCoreFields = Pick<
   BookingRow,
-  'id' | 'staffId' | 'start' | 'end' | 'status' | 'services' | 'customerId' | 'contactId'
->;
+  'id' | 'staffId' | 'status' | 'services' | 'customerId' | 'contactId'
+> &
+  InstantBounds;
 
 export function toBookingCore(booking: BookingCoreFields, timeZone: string): BookingCore {
   const { id, staffId, status, services } = booking;
@@ -65,15 +67,13 @@ export class BookingPresenter {
     });
   }
 
-  toClient({
-    booking,
-    clientName,
-    clientPhotoId,
-  }: ClientFields & { booking: BookingCoreFields }): BookingClient {
+  toClient(booking: BookingCoreFields, { clientName, clientPhotoId }: ClientFields): BookingClient {
     const id = booking.customerId ?? booking.contactId;
     if (!id) throw new Error(`bookingId ${booking.id} must have a customerId or a contactId`);
     return {
-      ...this.photos.toPerson({ id, name: clientName, photoId: clientPhotoId }),
+      id,
+      name: clientName,
+      photoUrl: this.photos.getThumbnailUrl(clientPhotoId),
       kind: booking.customerId ? 'customer' : 'contact',
     };
   }
@@ -85,7 +85,7 @@ export class BookingPresenter {
     const isPaid = charge?.status === 'paid';
     const isChargeable = !isPaid && (isScheduled(booking) || booking.status === 'done');
     return {
-      client: this.toClient(record),
+      client: this.toClient(booking, record),
       charge: charge && { id: charge.id, status: getChargeStatus(charge, now) },
       canCharge: isChargeable && caller.member.permissions.includes('charge'),
       settableStatuses: canManageAgenda(caller) ? listSettableStatuses(booking, isPaid, now) : [],

@@ -4,7 +4,6 @@ import type { ActiveStaffRow } from '../businesses/businesses.repository.js';
 import { photoIdsColumn } from '../businesses/photo-ids-column.js';
 import { Database } from '../database/database.js';
 import { businesses, type ServiceSnapshot } from '../database/tables/businesses.js';
-import { cards } from '../database/tables/loyalty.js';
 import { createNotFoundError } from '../http/problem.js';
 import {
   createLatestReviewsColumn,
@@ -12,7 +11,7 @@ import {
   reviewContextColumns,
   type ReviewRecord,
 } from '../reviews/review-columns.js';
-import { isCallersCard, summaryColumns, type SummaryRow } from './summary-columns.js';
+import { summaryColumns, type SummaryRow } from './summary-columns.js';
 
 const LATEST_REVIEW_COUNT = 5;
 
@@ -49,7 +48,6 @@ export class BusinessDetailRepository {
       reviews: createLatestReviewsColumn(LATEST_REVIEW_COUNT),
     })
     .from(businesses)
-    .leftJoin(cards, isCallersCard)
     .where(and(eq(businesses.id, sql.placeholder('businessId')), isNull(businesses.closedAt)))
     .prepare('select_business_detail');
 

@@ -1,12 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import { Database } from '../database/database.js';
-import { containsSearchText } from '../database/query-helpers.js';
+import { buildJsonObject, containsSearchText } from '../database/query-helpers.js';
 import { businesses } from '../database/tables/businesses.js';
-import { cards } from '../database/tables/loyalty.js';
 import { LIMITS } from '../http/limits.js';
 import type { DiscoverQuery } from './discovery.schemas.js';
-import { isCallersCard, summaryColumns, type SummaryRow } from './summary-columns.js';
+import { summaryColumns, type SummaryRow } from './summary-columns.js';
 
 type SortedSummaryRow = SummaryRow & { sortValue: number | string };
 
@@ -17,7 +16,7 @@ interface ListVariant {
 }
 
 interface ListStatement {
-  execute(parameters: Record<string, unknown>): Promise<SortedSummaryRow[]>;
+  execute(parameters: Record<string, unknown>): Promise<{ row: SortedSummaryRow }[]>;
 }
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
@@ -32,6 +31,12 @@ const UNNAMED_STATEMENT = '';
 
 /** A constant bound on every page. With only a parameter, PostgreSQL would not reuse the plan. */
 const MAX_ROW_COUNT = sql.raw(String(LIMITS.pageSize + 1));
+
+/** One JSON value is cheaper to receive than a value for each column. */
+const rowJson = buildJsonObject<SortedSummaryRow>({
+  ...summaryColumns,
+  sortValue: sql`page.sort_value`,
+});
 
 /** Selects the ids and sort values of one page. */
 function buildPageQuery({ hasOrigin, hasCategory, hasSearchText }: ListVariant): SQL {
@@ -62,15 +67,20 @@ export class BusinessListRepository {
   constructor(private readonly database: Database) {}
 
   /** Returns up to `limit + 1` rows: nearest first with `lat` and `lng`, otherwise by name. */
-  listBusinesses(customerId: string, query: DiscoverQuery, now: Date): Promise<SortedSummaryRow[]> {
+  async listBusinesses(
+    customerId: string,
+    query: DiscoverQuery,
+    now: Date,
+  ): Promise<SortedSummaryRow[]> {
     const hasOrigin = query.lat !== undefined;
     const [afterSortValue, afterId] =
       query.cursor ?? (hasOrigin ? KEY_BEFORE_NEAREST : KEY_BEFORE_FIRST_NAME);
-    return this.getStatement({
+    const rows = await this.getStatement({
       hasOrigin,
       hasCategory: query.category !== undefined,
       hasSearchText: Boolean(query.searchText),
     }).execute({ ...query, customerId, now, afterSortValue, afterId, rowCount: query.limit + 1 });
+    return rows.map(({ row }) => row);
   }
 
   private getStatement(variant: ListVariant): ListStatement {
@@ -78,10 +88,9 @@ export class BusinessListRepository {
     const statement =
       this.statementsByName.get(name) ??
       this.database
-        .select({ ...summaryColumns, sortValue: sql<number | string>`page.sort_value` })
+        .select({ row: rowJson })
         .from(businesses)
         .innerJoin(sql`(${buildPageQuery(variant)}) AS page`, sql`page.id = businesses.id`)
-        .leftJoin(cards, isCallersCard)
         .orderBy(sql`page.sort_value, page.id`)
         .prepare(variant.hasSearchText ? UNNAMED_STATEMENT : name);
     this.statementsByName.set(name, statement);

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { calculateDistanceMeters, type Coordinates } from '../businesses/coordinates.js';
-import { toCard } from '../cards/card-mappers.js';
+import { fromCardSnapshot, toCard } from '../cards/card-mappers.js';
 import { PhotosService } from '../photos/photos.service.js';
 import type { BusinessSummary } from './discovery.schemas.js';
 import { calculateOpenStatus } from './open-status.js';
@@ -21,7 +21,7 @@ export class SummaryPresenter {
       distanceMeters: origin ? calculateDistanceMeters(origin, row) : null,
       openStatus: calculateOpenStatus(row, now),
       coverUrl: this.photos.getThumbnailUrl(row.coverPhotoId),
-      card: row.cardState && toCard({ state: row.cardState, rewards: row.cardRewards }, row, now),
+      card: row.card && toCard(fromCardSnapshot(row.card), row, now),
       isFavourite: row.isFavourite,
     };
   }

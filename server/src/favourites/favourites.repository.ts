@@ -4,8 +4,7 @@ import { Database } from '../database/database.js';
 import { isBeforeKey } from '../database/query-helpers.js';
 import { businesses } from '../database/tables/businesses.js';
 import { favourites } from '../database/tables/favourites.js';
-import { cards } from '../database/tables/loyalty.js';
-import { isCallersCard, summaryColumns, type SummaryRow } from '../discovery/summary-columns.js';
+import { summaryColumns, type SummaryRow } from '../discovery/summary-columns.js';
 import type { FavouriteListQuery } from './favourites.schemas.js';
 
 @Injectable()
@@ -21,7 +20,6 @@ export class FavouritesRepository {
       .select({ ...summaryColumns, savedAt: favourites.createdAt })
       .from(favourites)
       .innerJoin(businesses, eq(businesses.id, favourites.businessId))
-      .leftJoin(cards, isCallersCard)
       .where(
         and(
           eq(favourites.customerId, customerId),

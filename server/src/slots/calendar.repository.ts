@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, gt, isNull, lt, type SQL, sql } from 'drizzle-orm';
 import { holdsBookedRange, overlapsPeriod } from '../bookings/booking-conditions.js';
 import { Database } from '../database/database.js';
+import { toEpochMs } from '../database/query-helpers.js';
 import { type BookingRow, bookings } from '../database/tables/bookings.js';
 import { businesses, type ServiceSnapshot } from '../database/tables/businesses.js';
 import type { StaffMemberRow } from '../database/tables/staff.js';
@@ -49,11 +50,19 @@ const requestedServicesJson = sql<CalendarBusiness['services']>`(
   FROM services
   WHERE services.business_id = businesses.id AND services.id = ANY(${sql.placeholder('serviceIds')}))`;
 
-export function aggregateRanges({
-  start,
-  end,
-}: typeof bookings | typeof timeOff): SQL<TimeRange[]> {
-  return sql`to_json(array_agg(ARRAY[date_part('epoch', ${start}) * 1000, date_part('epoch', ${end}) * 1000]::bigint[]))`;
+/** Selects a `CalendarBusiness` without its services from `businesses`. */
+export const calendarBusinessColumns = {
+  id: businesses.id,
+  timeZone: businesses.timeZone,
+  hours: businesses.hours,
+  members: membersJson,
+};
+
+/** Merges adjacent rows in the database, which more than halves a busy month's ranges. */
+function aggregateRanges({ start, end }: typeof bookings | typeof timeOff): SQL<TimeRange[]> {
+  return sql`to_json(ARRAY(
+    SELECT ARRAY[${toEpochMs(sql`lower(merged)`)}, ${toEpochMs(sql`upper(merged)`)}]
+    FROM unnest(range_agg(tstzrange(${start}, ${end}))) AS merged))`;
 }
 
 export const isTimeOffInPeriod = and(
@@ -72,13 +81,7 @@ export function toPeriodParameters([startMs, endMs]: TimeRange): {
 @Injectable()
 export class CalendarRepository {
   private readonly selectBusiness = this.database
-    .select({
-      id: businesses.id,
-      timeZone: businesses.timeZone,
-      hours: businesses.hours,
-      members: membersJson,
-      services: requestedServicesJson,
-    })
+    .select({ ...calendarBusinessColumns, services: requestedServicesJson })
     .from(businesses)
     .where(and(eq(businesses.id, businessIdPlaceholder), isNull(businesses.closedAt)))
     .prepare('select_calendar_business');
@@ -115,7 +118,7 @@ export class CalendarRepository {
   constructor(private readonly database: Database) {}
 
   /** Throws 404 for a closed business. */
-  async getBusiness(businessId: string, serviceIds: string[] = []): Promise<CalendarBusiness> {
+  async getBusiness(businessId: string, serviceIds: string[]): Promise<CalendarBusiness> {
     const [business] = await this.selectBusiness.execute({ businessId, serviceIds });
     if (!business) throw createNotFoundError('businessId', businessId);
     return business;

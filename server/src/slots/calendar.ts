@@ -27,15 +27,14 @@ export interface Calendar {
 export interface CalendarInput {
   business: OpeningHours;
   members: { id: string; hours: HoursInterval[] | null }[];
+  /** At most one entry for each kind and `staffId`. */
   busyRanges: BusyRanges[];
   period: TimeRange;
 }
 
 export function buildCalendar({ business, members, busyRanges, period }: CalendarInput): Calendar {
   const getBusyRanges = (kind: BusyRanges['kind'], staffId: string | null): TimeRange[] =>
-    busyRanges
-      .filter((busy) => busy.kind === kind && busy.staffId === staffId)
-      .flatMap((busy) => busy.ranges);
+    busyRanges.find((busy) => busy.kind === kind && busy.staffId === staffId)?.ranges ?? [];
   const openRanges = subtractRanges(
     expandWeeklyHours(business, period),
     getBusyRanges('time_off', null),

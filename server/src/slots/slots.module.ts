@@ -7,6 +7,6 @@ import { SlotsService } from './slots.service.js';
 @Module({
   controllers: [SlotsController],
   providers: [CalendarRepository, SlotSearchService, SlotsService],
-  exports: [CalendarRepository, SlotSearchService],
+  exports: [SlotSearchService],
 })
 export class SlotsModule {}

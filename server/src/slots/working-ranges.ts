@@ -16,7 +16,6 @@ export function expandWeeklyHours(
 ): TimeRange[] {
   const getDayIndex = (instantMs: number): number =>
     Math.floor((instantMs + getOffsetMs(instantMs, timeZone)) / DAY_MS);
-  const minuteRanges = hours.map(toMinuteRange);
   // An interval of the previous day can run past midnight into the period.
   const firstDayIndex = getDayIndex(period[0]) - 1;
   const lastDayIndex = getDayIndex(period[1]);
@@ -25,8 +24,9 @@ export function expandWeeklyHours(
   for (let dayIndex = firstDayIndex; dayIndex <= lastDayIndex; dayIndex += 1) {
     const midnightMs = dayIndex * DAY_MS;
     const currentWeekday = new Date(midnightMs).getUTCDay();
-    for (const { weekday, openMinute, closeMinute } of minuteRanges) {
-      if (weekday !== currentWeekday) continue;
+    for (const interval of hours) {
+      if (interval.weekday !== currentWeekday) continue;
+      const { openMinute, closeMinute } = toMinuteRange(interval);
       ranges.push([
         toInstantMs(midnightMs + openMinute * MINUTE_MS, timeZone),
         toInstantMs(midnightMs + closeMinute * MINUTE_MS, timeZone),

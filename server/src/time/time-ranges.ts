@@ -1,8 +1,11 @@
 /** A half-open range of epoch milliseconds. */
 export type TimeRange = [startMs: number, endMs: number];
 
-export function toTimeRange({ start, end }: { start: Date; end: Date }): TimeRange {
-  return [start.getTime(), end.getTime()];
+/** A row's `start` and `end`: dates from columns, or epoch milliseconds from JSON. */
+export type InstantBounds = Record<'start' | 'end', Date | number>;
+
+export function toTimeRange({ start, end }: InstantBounds): TimeRange {
+  return [start.valueOf(), end.valueOf()];
 }
 
 /** Sorts the ranges, drops empty ones, and merges those that overlap or touch. */

@@ -1,6 +1,6 @@
 import { DAY_MS, QUARTER_HOUR_MS } from './durations.js';
 import type { TimeRange } from './time-ranges.js';
-import { getOffsetMs } from './zoned-time.js';
+import { formatDayIndex, getOffsetMs } from './zoned-time.js';
 
 /** Local dates (YYYY-MM-DD), both inclusive. */
 export interface DateRange {
@@ -32,7 +32,7 @@ export function parseDateTime(dateTime: string, timeZone: string): number {
 }
 
 export function addDays(localDate: string, dayCount: number): string {
-  return new Date(Date.parse(localDate) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return formatDayIndex(Date.parse(localDate) / DAY_MS + dayCount);
 }
 
 export function countDays({ startDate, endDate }: DateRange): number {

@@ -22,6 +22,17 @@ const zonesByName = new LRUCache<string, CachedZone>({
   memoMethod: (timeZone) => new CachedZone(timeZone),
 });
 
+// Lists format two instants a row, and those repeat the same few dates, quarter hours and offsets.
+const datesByDayIndex = new LRUCache<number, string>({
+  max: 2000,
+  memoMethod: (dayIndex) => new Date(dayIndex * DAY_MS).toISOString().replace(/T.*/, ''),
+});
+
+const timesByMsOfDay = new LRUCache<number, string>({
+  max: 2000,
+  memoMethod: (msOfDay) => new Date(msOfDay).toISOString().replace(/^.*T|(\.000)?Z$/g, ''),
+});
+
 const offsetSuffixes = new LRUCache<number, string>({
   max: 100,
   memoMethod: (offsetMinutes) => FixedOffsetZone.instance(offsetMinutes).formatOffset(0, 'short'),
@@ -42,15 +53,21 @@ export function getStartOfLocalDate(localDate: string, timeZone: string): DateTi
   return DateTime.fromISO(localDate, { zone: zonesByName.memo(timeZone) }) as DateTime<true>;
 }
 
+/** Returns the date (YYYY-MM-DD) that is `dayIndex` days after 1970-01-01. */
+export function formatDayIndex(dayIndex: number): string {
+  return datesByDayIndex.memo(dayIndex);
+}
+
 /** Formats as ISO 8601 with the zone's offset, such as `2027-03-15T10:00:00-04:00`. */
 export function formatZonedInstant(instant: Date | number, timeZone: string): string {
-  const zone = zonesByName.memo(timeZone);
-  const offsetMinutes = zone.offset(instant.valueOf());
-  const wallClock = new Date(instant.valueOf() + offsetMinutes * MINUTE_MS).toISOString();
-  // A luxon DateTime costs several times as much, and lists format two instants a row.
-  return wallClock.replace(/(\.000)?Z$/, offsetSuffixes.memo(offsetMinutes));
+  const offsetMinutes = zonesByName.memo(timeZone).offset(instant.valueOf());
+  const wallClockMs = instant.valueOf() + offsetMinutes * MINUTE_MS;
+  const dayIndex = Math.floor(wallClockMs / DAY_MS);
+  const time = timesByMsOfDay.memo(wallClockMs - dayIndex * DAY_MS);
+  return `${formatDayIndex(dayIndex)}T${time}${offsetSuffixes.memo(offsetMinutes)}`;
 }
 
 export function formatLocalDate(instant: Date | number, timeZone: string): string {
-  return toZonedDateTime(instant, timeZone).toISODate();
+  const wallClockMs = instant.valueOf() + getOffsetMs(instant.valueOf(), timeZone);
+  return formatDayIndex(Math.floor(wallClockMs / DAY_MS));
 }
