@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { Client } from 'pg';
+import { runWithClient } from '../src/database/migrate-database.js';
 import { encodePhoto, GALLERY_DIMENSIONS } from '../src/photos/encode-photo.js';
 import { drawGalleryPictures } from './demo/gallery-pictures.js';
 
@@ -9,14 +9,10 @@ export async function loadAppBenchmarkData(databaseUrl: string): Promise<void> {
   if (!picture) throw new Error('drawGalleryPictures must return at least one picture');
   const { thumbnail } = await encodePhoto(picture, GALLERY_DIMENSIONS);
 
-  const client = new Client({ connectionString: databaseUrl });
-  await client.connect();
-  try {
+  await runWithClient(databaseUrl, async (client) => {
     await client.query('CREATE TEMPORARY TABLE cover AS SELECT $1::bytea AS thumbnail', [
       thumbnail,
     ]);
     await client.query(readFileSync('dev/app-benchmark-data.sql', 'utf8'));
-  } finally {
-    await client.end();
-  }
+  });
 }

@@ -45,7 +45,7 @@ interface PlanInputs {
   reservedIntervals: StaffInterval[];
 }
 
-/** Trade grows towards today, and the days ahead are less booked the further away they are. */
+/** The count grows towards today, and the days ahead are less booked the further away they are. */
 function getAppointmentCount(timeline: Timeline, dayOffset: number): number {
   if (dayOffset === 0) return TODAYS_APPOINTMENT_COUNT;
   const trendCount = dayOffset < 0 ? 19 + dayOffset / 7 : 23 - dayOffset;
@@ -109,7 +109,7 @@ function planDay(
   return appointments;
 }
 
-/** Plans who is in which chair, from three months ago to next week. */
+/** Plans each member's appointments, from three months ago to next week. */
 export function planAppointments(inputs: PlanInputs): Appointment[] {
   return Array.from({ length: HISTORY_DAY_COUNT + 1 + FUTURE_DAY_COUNT }, (_value, dayIndex) =>
     planDay(inputs, dayIndex - HISTORY_DAY_COUNT),

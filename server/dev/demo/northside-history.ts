@@ -104,7 +104,7 @@ export class NorthsideHistory {
     }
 
     const regularIndex = this.regulars.indexOf(customer);
-    // Every other regular saves their rewards, so that staff always have some to redeem.
+    // Every other regular keeps their rewards, so that staff always have some to redeem.
     const isRedeeming = regularIndex % 2 === 0 && dayOffset >= FIRST_REDEMPTION_DAY_OFFSET;
     const reward = isRedeeming ? this.cardsByCustomerId.get(customer.id)?.rewards[0] : undefined;
     const { card } = await this.shop.chargeCustomer(customer, serviceNames, {

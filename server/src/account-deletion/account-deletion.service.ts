@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { BookingCancellationService } from '../bookings/booking-cancellation.service.js';
+import { BusinessEvents } from '../businesses/business-events.js';
 import { BusinessLock } from '../businesses/business-lock.js';
 import { ChargeEvents } from '../charges/charge-events.js';
 import { TransactionManager } from '../database/transaction-manager.js';
@@ -21,6 +22,7 @@ export class AccountDeletionService {
     private readonly closure: BusinessClosureService,
     private readonly users: UsersRepository,
     private readonly businessLock: BusinessLock,
+    private readonly businessEvents: BusinessEvents,
     private readonly chargeEvents: ChargeEvents,
     private readonly bookings: BookingCancellationService,
     private readonly reviews: ReviewsService,
@@ -68,9 +70,7 @@ export class AccountDeletionService {
 
   private async anonymizeStaffMembers(userId: string): Promise<string[]> {
     const members = await this.repository.anonymizeStaffMembers(userId);
-    for (const { businessId } of members) {
-      this.realtime.emitAfterCommit([`business:${businessId}`], 'schedule:changed', { businessId });
-    }
+    for (const { businessId } of members) this.businessEvents.emitScheduleChanged(businessId);
     return members.map(({ id }) => id);
   }
 }

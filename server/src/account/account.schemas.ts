@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { nameSchema } from '../http/input-schemas.js';
+import { EMPTY_BODY_MESSAGE, hasAnyField } from '../http/partial-body.js';
 import { roleSchema, userSchema } from '../users/users.schemas.js';
 
 export const accountSchema = userSchema
@@ -10,8 +11,5 @@ export type Account = z.infer<typeof accountSchema>;
 export const updateAccountSchema = z
   .object({ name: nameSchema, role: roleSchema, remindersEnabled: z.boolean() })
   .partial()
-  .refine(
-    (changes) => Object.keys(changes).length > 0,
-    'one of name, role and remindersEnabled is required',
-  );
+  .refine(hasAnyField, EMPTY_BODY_MESSAGE);
 export type UpdateAccountRequest = z.infer<typeof updateAccountSchema>;

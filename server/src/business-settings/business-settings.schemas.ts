@@ -10,6 +10,7 @@ import {
 import { hasCompleteCoordinates, INCOMPLETE_COORDINATES_ISSUE } from '../businesses/coordinates.js';
 import { createIdListSchema, idSchema } from '../http/input-schemas.js';
 import { LIMITS } from '../http/limits.js';
+import { EMPTY_BODY_MESSAGE, hasAnyField } from '../http/partial-body.js';
 
 export const businessSettingsSchema = businessFieldsSchema
   .extend({
@@ -21,11 +22,6 @@ export const businessSettingsSchema = businessFieldsSchema
   })
   .meta({ id: 'BusinessSettings' });
 export type BusinessSettings = z.infer<typeof businessSettingsSchema>;
-
-function hasAnyField(body: object): boolean {
-  return Object.keys(body).length > 0;
-}
-const EMPTY_BODY_MESSAGE = 'body must contain at least one field';
 
 export const updateBusinessSchema = createBusinessSchema
   .omit({ id: true, services: true })

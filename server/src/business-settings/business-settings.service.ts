@@ -1,9 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import type { Member } from '../access/principals.js';
+import { BusinessEvents } from '../businesses/business-events.js';
 import { BusinessLock } from '../businesses/business-lock.js';
 import { BusinessesRepository } from '../businesses/businesses.repository.js';
 import { findCoordinates } from '../businesses/coordinates.js';
+import { reorderIds } from '../businesses/ordering.js';
 import { TransactionManager } from '../database/transaction-manager.js';
 import { assertSameRequest, hashRequest } from '../http/idempotency.js';
 import { LIMITS } from '../http/limits.js';
@@ -17,7 +19,6 @@ import type {
   UpdateBusinessRequest,
   UpdateServiceRequest,
 } from './business-settings.schemas.js';
-import { reorderIds } from './reorder-ids.js';
 
 @Injectable()
 export class BusinessSettingsService {
@@ -25,6 +26,7 @@ export class BusinessSettingsService {
     private readonly repository: BusinessSettingsRepository,
     private readonly businesses: BusinessesRepository,
     private readonly businessLock: BusinessLock,
+    private readonly businessEvents: BusinessEvents,
     private readonly photos: PhotosService,
     private readonly transactions: TransactionManager,
   ) {}
@@ -51,7 +53,8 @@ export class BusinessSettingsService {
       const hasPinMoved = pin && (pin.lat !== current.lat || pin.lng !== current.lng);
       const timeZone =
         changes.timeZone ?? (hasPinMoved ? lookUpTimeZone(pin.lat, pin.lng) : current.timeZone);
-      await this.repository.updateBusiness(businessId, { ...changes, timeZone });
+      await this.businesses.updateBusiness(businessId, { ...changes, timeZone });
+      this.businessEvents.emitScheduleChanged(businessId);
     });
   }
 
@@ -71,7 +74,7 @@ export class BusinessSettingsService {
         );
       }
       const service = { ...request, businessId, position: services.length, requestHash };
-      const isInserted = await this.repository.insertService(service);
+      const isInserted = await this.businesses.insertService(service);
       if (!isInserted) throw new ProblemError('id_conflict', `id ${request.id} is already used`);
     });
   }
@@ -82,7 +85,7 @@ export class BusinessSettingsService {
     changes: UpdateServiceRequest,
   ): Promise<BusinessSettings> {
     return this.changeSettings(businessId, async () => {
-      const isUpdated = await this.repository.updateService(businessId, serviceId, changes);
+      const isUpdated = await this.businesses.updateService(businessId, serviceId, changes);
       if (!isUpdated) throw createNotFoundError('serviceId', serviceId);
     });
   }
@@ -90,7 +93,7 @@ export class BusinessSettingsService {
   reorderServices(businessId: string, serviceIds: string[]): Promise<BusinessSettings> {
     return this.changeSettings(businessId, async () => {
       const currentIds = (await this.businesses.listServices(businessId)).map(({ id }) => id);
-      await this.repository.setServiceOrder(
+      await this.businesses.setServiceOrder(
         businessId,
         reorderIds(currentIds, serviceIds, 'serviceId'),
       );

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { StaffModule } from '../staff/staff.module.js';
 import { UsersModule } from '../users/users.module.js';
+import { BusinessEvents } from './business-events.js';
 import { BusinessLock } from './business-lock.js';
 import { BusinessesController } from './businesses.controller.js';
 import { BusinessesRepository } from './businesses.repository.js';
@@ -9,7 +10,7 @@ import { BusinessesService } from './businesses.service.js';
 @Module({
   imports: [StaffModule, UsersModule],
   controllers: [BusinessesController],
-  providers: [BusinessLock, BusinessesRepository, BusinessesService],
-  exports: [BusinessLock, BusinessesRepository, BusinessesService],
+  providers: [BusinessEvents, BusinessLock, BusinessesRepository, BusinessesService],
+  exports: [BusinessEvents, BusinessLock, BusinessesRepository, BusinessesService],
 })
 export class BusinessesModule {}

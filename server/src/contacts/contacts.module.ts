@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { BusinessesModule } from '../businesses/businesses.module.js';
 import { ClientsModule } from '../clients/clients.module.js';
+import { ClientNotesModule } from '../notes/client-notes.module.js';
 import { NotificationsModule } from '../notifications/notifications.module.js';
 import { ContactExportRepository } from './contact-export.repository.js';
 import { ContactExportService } from './contact-export.service.js';
@@ -9,7 +10,7 @@ import { ContactsRepository } from './contacts.repository.js';
 import { ContactsService } from './contacts.service.js';
 
 @Module({
-  imports: [BusinessesModule, ClientsModule, NotificationsModule],
+  imports: [BusinessesModule, ClientNotesModule, ClientsModule, NotificationsModule],
   controllers: [ContactsController],
   providers: [ContactExportRepository, ContactExportService, ContactsRepository, ContactsService],
   exports: [ContactsRepository],

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { Database } from '../database/database.js';
 import { getOnlyRow } from '../database/query-helpers.js';
-import { clientNotes, type ContactRow, contacts } from '../database/tables/clients.js';
+import { type ContactRow, contacts } from '../database/tables/clients.js';
 import { createNotFoundError } from '../http/problem.js';
 
 type NewContact = typeof contacts.$inferInsert;
@@ -79,6 +79,5 @@ export class ContactsRepository {
   /** Keeps the row for its sales and bookings. */
   async eraseContact(businessId: string, contactId: string, deletedAt: Date): Promise<void> {
     await this.updateContact(businessId, contactId, { ...ERASED_CONTACT_FIELDS, deletedAt });
-    await this.database.delete(clientNotes).where(eq(clientNotes.contactId, contactId));
   }
 }

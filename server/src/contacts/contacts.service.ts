@@ -8,6 +8,7 @@ import { assertSameRequest, hashRequest } from '../http/idempotency.js';
 import type { EmptyResponse } from '../http/output-schemas.js';
 import { parsePhoneNumber } from '../http/phone-number.js';
 import { ProblemError } from '../http/problem.js';
+import { NotesRepository } from '../notes/notes.repository.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { Clock } from '../time/clock.js';
 import { ContactsRepository } from './contacts.repository.js';
@@ -23,6 +24,7 @@ export class ContactsService {
   constructor(
     private readonly repository: ContactsRepository,
     private readonly clients: ClientsRepository,
+    private readonly notes: NotesRepository,
     private readonly notifications: NotificationsService,
     private readonly businessLock: BusinessLock,
     private readonly transactions: TransactionManager,
@@ -83,6 +85,7 @@ export class ContactsService {
         );
       }
       await this.repository.eraseContact(businessId, contactId, now);
+      await this.notes.deleteClientNotes(client);
       await this.notifications.eraseNotificationsOfContact(businessId, contactId);
       return {};
     });

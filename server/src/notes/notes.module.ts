@@ -3,13 +3,13 @@ import { BusinessesModule } from '../businesses/businesses.module.js';
 import { ClientsModule } from '../clients/clients.module.js';
 import { ContactsModule } from '../contacts/contacts.module.js';
 import { UsersModule } from '../users/users.module.js';
+import { ClientNotesModule } from './client-notes.module.js';
 import { NotesController } from './notes.controller.js';
-import { NotesRepository } from './notes.repository.js';
 import { NotesService } from './notes.service.js';
 
 @Module({
-  imports: [BusinessesModule, ClientsModule, ContactsModule, UsersModule],
+  imports: [BusinessesModule, ClientNotesModule, ClientsModule, ContactsModule, UsersModule],
   controllers: [NotesController],
-  providers: [NotesRepository, NotesService],
+  providers: [NotesService],
 })
 export class NotesModule {}

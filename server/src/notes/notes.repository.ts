@@ -54,6 +54,10 @@ export class NotesRepository {
     if (rowCount === 0) throw createNotFoundError('noteId', noteId);
   }
 
+  async deleteClientNotes(client: ClientKey): Promise<void> {
+    await this.database.delete(clientNotes).where(belongsToClient(clientNotes, client));
+  }
+
   private selectNotes(condition: SQL | undefined, rowCount: number): Promise<NoteRow[]> {
     return this.database
       .select({ ...getTableColumns(clientNotes), authorName: staffMembers.displayName })

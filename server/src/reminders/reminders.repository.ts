@@ -4,7 +4,6 @@ import {
   between,
   eq,
   gt,
-  inArray,
   isNull,
   notExists,
   or,
@@ -12,6 +11,7 @@ import {
   sql,
   type SQLWrapper,
 } from 'drizzle-orm';
+import { isScheduledBooking } from '../bookings/booking-conditions.js';
 import { Database } from '../database/database.js';
 import { type BookingRow, bookings } from '../database/tables/bookings.js';
 import { businesses } from '../database/tables/businesses.js';
@@ -77,7 +77,7 @@ export class RemindersRepository {
       .where(
         and(
           between(bookings.start, window.start, window.end),
-          inArray(bookings.status, ['booked', 'rescheduled']),
+          isScheduledBooking,
           this.needsReminder(bookings.id, window),
         ),
       )

@@ -79,15 +79,4 @@ export class ReviewsRepository {
       .delete(reviews)
       .where(and(eq(reviews.customerId, customerId), inArray(reviews.businessId, businessIds)));
   }
-
-  async recomputeRatings(businessIds: string[]): Promise<void> {
-    await this.database.execute(sql`
-      UPDATE businesses SET (rating_avg, rating_count, star_counts) = (
-        SELECT coalesce(avg(stars), 0), count(*), ARRAY[
-          count(*) FILTER (WHERE stars = 1), count(*) FILTER (WHERE stars = 2),
-          count(*) FILTER (WHERE stars = 3), count(*) FILTER (WHERE stars = 4),
-          count(*) FILTER (WHERE stars = 5)]
-        FROM reviews WHERE reviews.business_id = businesses.id)
-      WHERE ${inArray(businesses.id, businessIds)}`);
-  }
 }

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { BusinessLock } from '../businesses/business-lock.js';
+import { BusinessesRepository } from '../businesses/businesses.repository.js';
 import { TransactionManager } from '../database/transaction-manager.js';
 import type { EmptyResponse } from '../http/output-schemas.js';
 import { type Page, toPage } from '../http/pagination.js';
@@ -17,6 +18,7 @@ export class ReviewsService {
     private readonly repository: ReviewsRepository,
     private readonly presenter: ReviewPresenter,
     private readonly users: UsersRepository,
+    private readonly businesses: BusinessesRepository,
     private readonly businessLock: BusinessLock,
     private readonly transactions: TransactionManager,
     private readonly clock: Clock,
@@ -106,7 +108,7 @@ export class ReviewsService {
   ): Promise<void> {
     await this.businessLock.lockBusinesses(businessIds);
     await writeReviews();
-    await this.repository.recomputeRatings(businessIds);
+    await this.businesses.recomputeRatings(businessIds);
   }
 
   private async getOwnReview(customerId: string, businessId: string): Promise<Review> {

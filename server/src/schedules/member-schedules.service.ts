@@ -5,19 +5,18 @@ import {
   type BookingRecord,
   BookingRecordsRepository,
 } from '../bookings/booking-records.repository.js';
+import { BusinessEvents } from '../businesses/business-events.js';
 import { BusinessLock } from '../businesses/business-lock.js';
 import { BusinessesRepository } from '../businesses/businesses.repository.js';
 import type { BookingRow } from '../database/tables/bookings.js';
 import { TransactionManager } from '../database/transaction-manager.js';
 import { createNotFoundError, ProblemError } from '../http/problem.js';
-import { RealtimeGateway } from '../realtime/realtime.gateway.js';
 import { performsServices } from '../slots/slot-rules.js';
 import { expandWeeklyHours, restrictToMemberHours } from '../slots/working-ranges.js';
 import { StaffRepository } from '../staff/staff.repository.js';
 import { canEditMember } from '../team/team-rules.js';
 import { Clock } from '../time/clock.js';
 import { containsRange, toTimeRange } from '../time/time-ranges.js';
-import { SchedulesRepository } from './schedules.repository.js';
 import type {
   MemberSchedule,
   MemberScheduleResult,
@@ -39,13 +38,12 @@ function fitsSchedule(booking: BookingRow, schedule: MemberSchedule, timeZone: s
 @Injectable()
 export class MemberSchedulesService {
   constructor(
-    private readonly repository: SchedulesRepository,
     private readonly bookingRecords: BookingRecordsRepository,
     private readonly bookingPresenter: BookingPresenter,
     private readonly businesses: BusinessesRepository,
     private readonly staff: StaffRepository,
     private readonly businessLock: BusinessLock,
-    private readonly realtime: RealtimeGateway,
+    private readonly businessEvents: BusinessEvents,
     private readonly transactions: TransactionManager,
     private readonly clock: Clock,
   ) {}
@@ -87,8 +85,8 @@ export class MemberSchedulesService {
       if (request.serviceIds) await this.assertServicesExist(businessId, request.serviceIds);
 
       const { hours = currentSchedule.hours, serviceIds = currentSchedule.serviceIds } = request;
-      await this.repository.updateMemberSchedule(staffId, { hours, serviceIds });
-      this.realtime.emitAfterCommit([`business:${businessId}`], 'schedule:changed', { businessId });
+      await this.staff.updateStaffMember(staffId, { hours, serviceIds });
+      this.businessEvents.emitScheduleChanged(businessId);
 
       const schedule = { ...currentSchedule, hours, serviceIds };
       const records = await this.listConflictingRecords(member, schedule);

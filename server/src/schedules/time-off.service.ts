@@ -2,17 +2,17 @@ import { Injectable } from '@nestjs/common';
 import type { Member } from '../access/principals.js';
 import { BookingPresenter } from '../bookings/booking-presenter.js';
 import { BookingRecordsRepository } from '../bookings/booking-records.repository.js';
+import { BusinessEvents } from '../businesses/business-events.js';
 import { BusinessLock } from '../businesses/business-lock.js';
 import { TransactionManager } from '../database/transaction-manager.js';
 import { assertSameRequest, hashRequest } from '../http/idempotency.js';
 import type { EmptyResponse } from '../http/output-schemas.js';
 import { type Page, toPage } from '../http/pagination.js';
 import { createInvalidInputError, createNotFoundError } from '../http/problem.js';
-import { RealtimeGateway } from '../realtime/realtime.gateway.js';
 import { StaffRepository } from '../staff/staff.repository.js';
 import { Clock } from '../time/clock.js';
 import { parseDateTime, toPeriod } from '../time/wall-clock.js';
-import { SchedulesRepository, type TimeOffKind } from './schedules.repository.js';
+
 import type {
   CreateClosureRequest,
   TimeOff,
@@ -20,6 +20,7 @@ import type {
   TimeOffResult,
 } from './schedules.schemas.js';
 import { toTimeOff } from './time-off-mapper.js';
+import { type TimeOffKind, TimeOffRepository } from './time-off.repository.js';
 
 function resolveRange(request: CreateClosureRequest, timeZone: string): { start: Date; end: Date } {
   const { startDate, endDate, startTime, endTime } = request;
@@ -39,12 +40,12 @@ function resolveRange(request: CreateClosureRequest, timeZone: string): { start:
 @Injectable()
 export class TimeOffService {
   constructor(
-    private readonly repository: SchedulesRepository,
+    private readonly repository: TimeOffRepository,
     private readonly bookingRecords: BookingRecordsRepository,
     private readonly bookingPresenter: BookingPresenter,
     private readonly staff: StaffRepository,
     private readonly businessLock: BusinessLock,
-    private readonly realtime: RealtimeGateway,
+    private readonly businessEvents: BusinessEvents,
     private readonly transactions: TransactionManager,
     private readonly clock: Clock,
   ) {}
@@ -73,7 +74,7 @@ export class TimeOffService {
         createdAt: this.clock.getNow(),
       });
       assertSameRequest(row, requestHash);
-      this.emitScheduleChanged(businessId);
+      this.businessEvents.emitScheduleChanged(businessId);
 
       const records = await this.bookingRecords.listOverlappingRecords(row);
       return {
@@ -105,11 +106,7 @@ export class TimeOffService {
   ): Promise<EmptyResponse> {
     const isDeleted = await this.repository.deleteTimeOff(businessId, kind, id);
     if (!isDeleted) throw createNotFoundError(kind === 'closure' ? 'closureId' : 'timeOffId', id);
-    this.emitScheduleChanged(businessId);
+    this.businessEvents.emitScheduleChanged(businessId);
     return {};
-  }
-
-  private emitScheduleChanged(businessId: string): void {
-    this.realtime.emitAfterCommit([`business:${businessId}`], 'schedule:changed', { businessId });
   }
 }

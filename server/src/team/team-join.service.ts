@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { MembershipsService } from '../access/memberships.service.js';
+import { BusinessEvents } from '../businesses/business-events.js';
 import { BusinessLock } from '../businesses/business-lock.js';
 import { TransactionManager } from '../database/transaction-manager.js';
 import { ProblemError } from '../http/problem.js';
@@ -7,7 +8,6 @@ import { InvitesService } from '../invites/invites.service.js';
 import { StaffRepository } from '../staff/staff.repository.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { UsersService } from '../users/users.service.js';
-import { TeamWriter } from './team-writer.js';
 import type { JoinedTeam } from './team.schemas.js';
 
 @Injectable()
@@ -19,7 +19,7 @@ export class TeamJoinService {
     private readonly usersRepository: UsersRepository,
     private readonly users: UsersService,
     private readonly businessLock: BusinessLock,
-    private readonly writer: TeamWriter,
+    private readonly businessEvents: BusinessEvents,
     private readonly transactions: TransactionManager,
   ) {}
 
@@ -60,7 +60,7 @@ export class TeamJoinService {
       await this.staff.updateStaffMember(staffId, { userId });
       const { role } = await this.usersRepository.getUser(userId);
       if (role === null) await this.usersRepository.updateUser(userId, { role: 'staff' });
-      this.writer.emitTeamChanged(businessId);
+      this.businessEvents.emitScheduleChanged(businessId);
       return { businessId, wasMember: false };
     });
   }

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { MemberRule } from '../access/access-rule.js';
 import { MembershipsService } from '../access/memberships.service.js';
 import type { Member } from '../access/principals.js';
+import { BusinessEvents } from '../businesses/business-events.js';
 import { BusinessLock } from '../businesses/business-lock.js';
 import { TransactionManager } from '../database/transaction-manager.js';
 import { RealtimeGateway } from '../realtime/realtime.gateway.js';
@@ -11,6 +12,7 @@ export class TeamWriter {
   constructor(
     private readonly businessLock: BusinessLock,
     private readonly memberships: MembershipsService,
+    private readonly businessEvents: BusinessEvents,
     private readonly realtime: RealtimeGateway,
     private readonly transactions: TransactionManager,
   ) {}
@@ -27,13 +29,9 @@ export class TeamWriter {
     return this.transactions.runInTransaction(async () => {
       await this.businessLock.lockBusiness(businessId);
       const result = await change(await this.memberships.authorizeMember(userId, businessId, rule));
-      this.emitTeamChanged(businessId);
+      this.businessEvents.emitScheduleChanged(businessId);
       return result;
     });
-  }
-
-  emitTeamChanged(businessId: string): void {
-    this.realtime.emitAfterCommit([`business:${businessId}`], 'schedule:changed', { businessId });
   }
 
   /** The user's sockets reconnect, and each of their rooms is authorized again. */

@@ -3,6 +3,7 @@ import { PERMISSIONS, permissionSchema } from '../access/permissions.js';
 import { createIdListSchema, idSchema, nameSchema } from '../http/input-schemas.js';
 import { LIMITS } from '../http/limits.js';
 import { createListSchema, idOutput, instantOutput } from '../http/output-schemas.js';
+import { EMPTY_BODY_MESSAGE, hasAnyField } from '../http/partial-body.js';
 import { userSchema } from '../users/users.schemas.js';
 
 const teamInviteSchema = z
@@ -51,7 +52,7 @@ export const updateTeamMemberSchema = z
       .optional()
       .describe('The complete new set. The caller must hold each one that it adds.'),
   })
-  .refine((changes) => Object.keys(changes).length > 0, 'at least one field is required');
+  .refine(hasAnyField, EMPTY_BODY_MESSAGE);
 export type UpdateTeamMemberRequest = z.infer<typeof updateTeamMemberSchema>;
 
 export const orderTeamSchema = z.object({

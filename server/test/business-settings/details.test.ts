@@ -13,6 +13,7 @@ import {
   payNewCharge,
 } from '../support/loyalty-fixtures.js';
 import { useTestServer } from '../support/test-server.js';
+import { connectSocket, joinRoom, waitForEvent } from '../support/test-socket.js';
 
 const server = useTestServer();
 const MADRID = { lat: 40.42, lng: -3.7 };
@@ -56,6 +57,17 @@ it('returns 403 for a member who has every permission', async () => {
   const member = await createMemberFixture(server, business, [...PERMISSIONS]);
 
   expect((await member.api.patch(`/businesses/${business.id}`, { name: 'Mine' })).status).toBe(403);
+});
+
+it('tells open agendas that the hours changed', async () => {
+  const business = await createBusinessFixture(server);
+  const socket = await connectSocket(server, business.owner.token);
+  await joinRoom(socket, `business:${business.id}`);
+  const event = waitForEvent(socket, 'schedule:changed');
+
+  await updateBusiness(business, { hours: [] });
+
+  expect(await event).toEqual({ businessId: business.id });
 });
 
 describe('time zone', () => {

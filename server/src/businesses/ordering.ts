@@ -1,3 +1,4 @@
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { createNotFoundError } from '../http/problem.js';
 
 /** Puts `requestedIds` first. The rest follow, so a list that predates an addition still works. */
@@ -9,4 +10,9 @@ export function reorderIds(
   const unknownId = requestedIds.find((id) => !currentIds.includes(id));
   if (unknownId) throw createNotFoundError(parameterName, unknownId);
   return [...new Set([...requestedIds, ...currentIds])];
+}
+
+/** The zero-based index of each row's `idColumn` in `orderedIds`. */
+export function getPositionIn(orderedIds: string[], idColumn: SQLWrapper): SQL {
+  return sql`array_position(${sql.param(orderedIds)}::uuid[], ${idColumn}) - 1`;
 }

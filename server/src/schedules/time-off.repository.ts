@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, gt, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 import { Database } from '../database/database.js';
 import { getOnlyRow } from '../database/query-helpers.js';
-import { type StaffMemberRow, staffMembers } from '../database/tables/staff.js';
 import { timeOff, type TimeOffRow } from '../database/tables/time-off.js';
 import type { TimeOffQuery } from './schedules.schemas.js';
 
@@ -16,15 +15,8 @@ function hasKind(businessId: string, kind: TimeOffKind): SQL | undefined {
 }
 
 @Injectable()
-export class SchedulesRepository {
+export class TimeOffRepository {
   constructor(private readonly database: Database) {}
-
-  async updateMemberSchedule(
-    staffId: string,
-    schedule: Pick<StaffMemberRow, 'hours' | 'serviceIds'>,
-  ): Promise<void> {
-    await this.database.update(staffMembers).set(schedule).where(eq(staffMembers.id, staffId));
-  }
 
   /** Returns the stored row, which is an earlier one when the id exists. */
   async insertTimeOff(row: TimeOffRow): Promise<TimeOffRow> {
