@@ -11,6 +11,7 @@ import { AccountDeletionController } from './account-deletion.controller.js';
 import { AccountDeletionService } from './account-deletion.service.js';
 import { BusinessClosureRepository } from './business-closure.repository.js';
 import { BusinessClosureService } from './business-closure.service.js';
+import { DeletionPreviewRepository } from './deletion-preview.repository.js';
 import { DeletionPreviewService } from './deletion-preview.service.js';
 import { UserErasureRepository } from './user-erasure.repository.js';
 
@@ -30,6 +31,7 @@ import { UserErasureRepository } from './user-erasure.repository.js';
     AccountDeletionService,
     BusinessClosureRepository,
     BusinessClosureService,
+    DeletionPreviewRepository,
     DeletionPreviewService,
     UserErasureRepository,
   ],

@@ -1,4 +1,4 @@
-import { and, gt, isNull, or, type SQL, sql } from 'drizzle-orm';
+import { and, gt, isNull, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { inviteCodes } from '../database/tables/invites.js';
 
 /**
@@ -13,7 +13,7 @@ const isTeamInviteAuthorized = sql`EXISTS (
   WHERE invitee.id = invite_codes.staff_id AND invitee.active AND invitee.user_id IS NULL
     AND issuer.active AND issuer.permissions @> array_append(invitee.permissions, 'team'))`;
 
-export function isUsableInvite(now: Date): SQL | undefined {
+export function isUsableInvite(now: Date | Placeholder): SQL | undefined {
   return and(
     isNull(inviteCodes.usedAt),
     or(isNull(inviteCodes.expiresAt), gt(inviteCodes.expiresAt, now)),

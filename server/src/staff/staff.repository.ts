@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
+import { getPositionIn } from '../businesses/ordering.js';
 import { Database } from '../database/database.js';
 import { getOnlyRow } from '../database/query-helpers.js';
 import { type StaffMemberRow, staffMembers } from '../database/tables/staff.js';
@@ -36,9 +37,7 @@ export class StaffRepository {
   async setPositions(staffIds: string[]): Promise<void> {
     await this.database
       .update(staffMembers)
-      .set({
-        position: sql`array_position(${sql.param(staffIds)}::uuid[], ${staffMembers.id}) - 1`,
-      })
+      .set({ position: getPositionIn(staffIds, staffMembers.id) })
       .where(inArray(staffMembers.id, staffIds));
   }
 

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, count, desc, eq, gt, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, type SQL, sql } from 'drizzle-orm';
 import { isScheduledBooking } from '../bookings/booking-conditions.js';
 import { Database } from '../database/database.js';
 import { getOnlyRow } from '../database/query-helpers.js';
@@ -21,12 +21,57 @@ export type TeamMemberRow = Pick<
   invite: Pick<InviteCodeRow, 'code' | 'issuerUserId' | 'expiresAt'> | null;
 };
 
+interface TeamQuery {
+  execute(parameters: Record<string, unknown>): Promise<TeamMemberRow[]>;
+}
+
+/** Active members by position, then deactivated ones. */
+const TEAM_ORDER = [desc(staffMembers.active), staffMembers.position, staffMembers.id];
+
 @Injectable()
 export class TeamRepository {
+  private readonly selectTeam = this.prepareTeamQuery('select_team');
+  private readonly selectMember = this.prepareTeamQuery(
+    'select_team_member',
+    eq(staffMembers.id, sql.placeholder('staffId')),
+  );
+
   constructor(private readonly database: Database) {}
 
-  /** Lists active members in team order, then deactivated ones. `staffId` narrows it to one. */
-  listTeam(businessId: string, now: Date, staffId?: string): Promise<TeamMemberRow[]> {
+  listTeam(businessId: string, now: Date): Promise<TeamMemberRow[]> {
+    return this.selectTeam.execute({ businessId, now });
+  }
+
+  /** In the order of `listTeam`, without the cost of counting bookings. */
+  async listStaffIds(businessId: string): Promise<string[]> {
+    const rows = await this.database
+      .select({ id: staffMembers.id })
+      .from(staffMembers)
+      .where(eq(staffMembers.businessId, businessId))
+      .orderBy(...TEAM_ORDER);
+    return rows.map(({ id }) => id);
+  }
+
+  async getTeamMember(businessId: string, staffId: string, now: Date): Promise<TeamMemberRow> {
+    const [teamMember] = await this.selectMember.execute({ businessId, staffId, now });
+    if (!teamMember) throw createNotFoundError('staffId', staffId);
+    return teamMember;
+  }
+
+  async getTeamSize(businessId: string): Promise<{ activeCount: number; nextPosition: number }> {
+    const rows = await this.database
+      .select({
+        activeCount: sql`count(*) FILTER (WHERE ${staffMembers.active})`.mapWith(Number),
+        nextPosition: sql`max(${staffMembers.position}) + 1`.mapWith(Number),
+      })
+      .from(staffMembers)
+      .where(eq(staffMembers.businessId, businessId));
+    return getOnlyRow(rows);
+  }
+
+  private prepareTeamQuery(name: string, condition?: SQL): TeamQuery {
+    const businessId = sql.placeholder('businessId');
+    const now = sql.placeholder('now');
     const upcoming = this.database
       .select({ staffId: bookings.staffId, bookingCount: count().as('booking_count') })
       .from(bookings)
@@ -55,29 +100,8 @@ export class TeamRepository {
       .leftJoin(users, and(eq(users.id, staffMembers.userId), eq(staffMembers.active, true)))
       .leftJoin(upcoming, eq(upcoming.staffId, staffMembers.id))
       .leftJoin(inviteCodes, and(eq(inviteCodes.staffId, staffMembers.id), isUsableInvite(now)))
-      .where(
-        and(
-          eq(staffMembers.businessId, businessId),
-          staffId ? eq(staffMembers.id, staffId) : undefined,
-        ),
-      )
-      .orderBy(desc(staffMembers.active), staffMembers.position, staffMembers.id);
-  }
-
-  async getTeamMember(businessId: string, staffId: string, now: Date): Promise<TeamMemberRow> {
-    const [teamMember] = await this.listTeam(businessId, now, staffId);
-    if (!teamMember) throw createNotFoundError('staffId', staffId);
-    return teamMember;
-  }
-
-  async getTeamSize(businessId: string): Promise<{ activeCount: number; nextPosition: number }> {
-    const rows = await this.database
-      .select({
-        activeCount: sql`count(*) FILTER (WHERE ${staffMembers.active})`.mapWith(Number),
-        nextPosition: sql`max(${staffMembers.position}) + 1`.mapWith(Number),
-      })
-      .from(staffMembers)
-      .where(eq(staffMembers.businessId, businessId));
-    return getOnlyRow(rows);
+      .where(and(eq(staffMembers.businessId, businessId), condition))
+      .orderBy(...TEAM_ORDER)
+      .prepare(name);
   }
 }

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { Member } from '../access/principals.js';
+import { reorderIds } from '../businesses/ordering.js';
 import { assertSameRequest, hashRequest } from '../http/idempotency.js';
 import { LIMITS } from '../http/limits.js';
 import type { EmptyResponse, List } from '../http/output-schemas.js';
-import { createNotFoundError, ProblemError } from '../http/problem.js';
+import { ProblemError } from '../http/problem.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { StaffRepository } from '../staff/staff.repository.js';
 import { Clock } from '../time/clock.js';
@@ -59,10 +60,8 @@ export class TeamService {
 
   orderTeam(member: Member, { staffIds }: OrderTeamRequest): Promise<List<TeamMember>> {
     return this.writer.runChange(member, 'team', async (caller) => {
-      const currentIds = (await this.listTeam(caller)).items.map(({ id }) => id);
-      const unknownId = staffIds.find((staffId) => !currentIds.includes(staffId));
-      if (unknownId) throw createNotFoundError('staffId', unknownId);
-      await this.staff.setPositions([...new Set([...staffIds, ...currentIds])]);
+      const currentIds = await this.repository.listStaffIds(caller.businessId);
+      await this.staff.setPositions(reorderIds(currentIds, staffIds, 'staffId'));
       return this.listTeam(caller);
     });
   }
