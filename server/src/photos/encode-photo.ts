@@ -19,6 +19,13 @@ sharp.unblock({
   operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
 });
 
+// No upload is read twice, so libvips's operation cache would only retain its buffers.
+sharp.cache(false);
+// sharp otherwise uses a thread per core when MALLOC_ARENA_MAX is set, each with its own buffers.
+sharp.concurrency(1);
+
+let latestEncoding: Promise<unknown> = Promise.resolve();
+
 function resizeToWebp(image: Sharp, edgePixels: number): Promise<Buffer> {
   return image
     .resize(edgePixels, edgePixels, { fit: 'inside', withoutEnlargement: true })
@@ -26,8 +33,7 @@ function resizeToWebp(image: Sharp, edgePixels: number): Promise<Buffer> {
     .toBuffer();
 }
 
-/** Re-encodes an upload upright and without metadata. */
-export async function encodePhoto(
+async function encodeSizes(
   upload: Buffer,
   dimensions: PhotoDimensions,
 ): Promise<Record<PhotoSize, Buffer>> {
@@ -43,4 +49,20 @@ export async function encodePhoto(
       `file must be a JPEG, PNG or WebP image of at most ${LIMITS.photoPixels} pixels`,
     );
   }
+}
+
+/**
+ * Re-encodes an upload upright and without metadata. Uploads wait for each other, so that peak
+ * memory is that of one photo however many arrive at once.
+ */
+export function encodePhoto(
+  upload: Buffer,
+  dimensions: PhotoDimensions,
+): Promise<Record<PhotoSize, Buffer>> {
+  const encoding = latestEncoding.then(() => encodeSizes(upload, dimensions));
+  latestEncoding = encoding.then(
+    () => undefined,
+    () => undefined,
+  );
+  return encoding;
 }
