@@ -45,7 +45,9 @@ export const contactImportSchema = z
     refusedCount: z.int(),
     ignoredColumns: z
       .array(z.string())
-      .describe('Headers whose data is left out. Notes are, without the notes permission.'),
+      .describe(
+        'Headers whose data is left out. Without the notes permission, that includes notes and further phone numbers.',
+      ),
     rows: z.array(importedRowSchema).describe('Every row that is not empty, in file order.'),
   })
   .meta({ id: 'ContactImport' });

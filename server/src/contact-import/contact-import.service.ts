@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { satisfiesRule } from '../access/access-rule.js';
 import type { Member } from '../access/principals.js';
@@ -6,11 +5,11 @@ import { BusinessLock } from '../businesses/business-lock.js';
 import { ContactsRepository } from '../contacts/contacts.repository.js';
 import { TransactionManager } from '../database/transaction-manager.js';
 import { Clock } from '../time/clock.js';
-import { findContactColumns, listColumnIndexes } from './contact-columns.js';
 import { ContactImportRepository } from './contact-import.repository.js';
 import type { ContactImport, ImportedRow } from './contact-import.schemas.js';
-import { parseContactRow, type ParsedRow } from './parse-contact-row.js';
-import { readContactTable } from './read-contact-table.js';
+import { parseContactFile } from './parse-contact-file.js';
+import type { ParsedRow } from './parse-contact-row.js';
+
 import { RowClassifier } from './row-classifier.js';
 
 const BATCH_SIZE = 500;
@@ -52,10 +51,8 @@ export class ContactImportService {
       this.transactions.runInTransaction(async () => {
         await this.businessLock.lockBusiness(businessId);
         const rows = await this.classifyBatch(businessId, batch, classifier);
-        await this.insertRows(
-          businessId,
-          batch.filter((_row, index) => rows[index]?.status === 'added'),
-        );
+        const addedRows = batch.filter((_row, index) => rows[index]?.status === 'added');
+        await this.contacts.insertContacts(businessId, addedRows, this.clock.getNow());
         return rows;
       }),
     );
@@ -66,24 +63,18 @@ export class ContactImportService {
     { file, regionCode }: Upload,
     processBatch: (batch: ParsedRow[]) => Promise<ImportedRow[]>,
   ): Promise<ContactImport> {
-    const { headers, delimiter, rows: tableRows } = readContactTable(file);
-    const fileColumns = findContactColumns(headers);
-    const columns = satisfiesRule(member, 'notes') ? fileColumns : { ...fileColumns, notes: [] };
-    const format = { headers, delimiter, columns, regionCode };
+    const includesNotes = satisfiesRule(member, 'notes');
+    const parsedFile = await parseContactFile(file, { regionCode, includesNotes });
 
     const rows: ImportedRow[] = [];
-    for (let offset = 0; offset < tableRows.length; offset += BATCH_SIZE) {
-      const batch = tableRows.slice(offset, offset + BATCH_SIZE);
-      rows.push(...(await processBatch(batch.map((row) => parseContactRow(row, format)))));
+    for (let offset = 0; offset < parsedFile.rows.length; offset += BATCH_SIZE) {
+      rows.push(...(await processBatch(parsedFile.rows.slice(offset, offset + BATCH_SIZE))));
     }
-    const usedIndexes = new Set(listColumnIndexes(columns));
     return {
       addedCount: countRows(rows, 'added'),
       duplicateCount: countRows(rows, 'duplicate'),
       refusedCount: countRows(rows, 'refused'),
-      ignoredColumns: headers
-        .map((header) => header.trim())
-        .filter((header, index) => header !== '' && !usedIndexes.has(index)),
+      ignoredColumns: parsedFile.ignoredColumns,
       rows,
     };
   }
@@ -95,18 +86,5 @@ export class ContactImportService {
   ): Promise<ImportedRow[]> {
     const matchedRows = await this.repository.matchExistingContacts(businessId, batch);
     return matchedRows.map((row) => classifier.classifyRow(row));
-  }
-
-  private insertRows(businessId: string, rows: ParsedRow[]): Promise<void> {
-    const sharedFields = { businessId, requestHash: '', createdAt: this.clock.getNow() };
-    return this.contacts.insertContacts(
-      rows.map(({ name, phone, notes }) => ({
-        ...sharedFields,
-        id: randomUUID(),
-        name,
-        phone,
-        notes,
-      })),
-    );
   }
 }

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import { Database } from '../database/database.js';
 import { getOnlyRow } from '../database/query-helpers.js';
 import { type ContactRow, contacts } from '../database/tables/clients.js';
@@ -41,8 +41,16 @@ export class ContactsRepository {
     );
   }
 
-  async insertContacts(newContacts: NewContact[]): Promise<void> {
-    if (newContacts.length > 0) await this.database.insert(contacts).values(newContacts);
+  /** Sends the rows as one JSON parameter: building a `VALUES` list takes longer than inserting it. */
+  async insertContacts(
+    businessId: string,
+    rows: Pick<ContactRow, 'name' | 'phone' | 'notes'>[],
+    createdAt: Date,
+  ): Promise<void> {
+    await this.database.execute(sql`
+      INSERT INTO contacts (id, business_id, name, phone, notes, request_hash, created_at)
+      SELECT gen_random_uuid(), ${businessId}, name, phone, notes, '', ${createdAt}
+      FROM json_to_recordset(${JSON.stringify(rows)}) AS contact (name text, phone text, notes text)`);
   }
 
   async findContactByPhone(businessId: string, phone: string): Promise<ContactRow | undefined> {

@@ -17,6 +17,7 @@ import { useTestServer } from '../support/test-server.js';
 const server = useTestServer();
 
 const CLEAN_FILE = 'Name,Phone\nPepa Núñez,+12125550142\nWalter Reed,\n';
+const TWO_PHONES_FILE = 'Name,Home Phone,Mobile\nAva,212 555 0100,212 555 0142';
 
 function requestPreview(business: BusinessFixture, file: string | Buffer) {
   const url = `/businesses/${business.id}/contacts/import/preview?regionCode=US`;
@@ -83,6 +84,7 @@ describe('reading a file', () => {
     ['name_too_long', `${'a'.repeat(101)},,`],
     ['notes_too_long', `Ava,,${'a'.repeat(2001)}`],
     ['phone_invalid', 'Ava,555,'],
+    ['phone_invalid', 'Ava,ask her mother,'],
     ['phone_rounded', 'Ava,2.13E+09,'],
     ['cells_misaligned', 'Reed, Walter,2125550142,Pays cash'],
     ['cells_misaligned', '"Ava,,\nEli,,\nIvy",,'],
@@ -177,6 +179,31 @@ describe('importing', () => {
     await requestImport(business, 'Name,Notes\nAva,Pays cash');
 
     expect((await getExportLines(business))[1]).toBe('Ava,,Pays cash,');
+  });
+
+  it('keeps a second phone number in the notes', async () => {
+    const business = await createBusinessFixture(server);
+
+    await requestImport(business, TWO_PHONES_FILE);
+
+    expect((await getExportLines(business))[1]).toBe("Ava,'+12125550142,Home Phone: 212 555 0100,");
+  });
+
+  it('names the column of a second phone number for a member without notes', async () => {
+    const business = await createBusinessFixture(server);
+    const member = await createMemberFixture(server, business, ['clients']);
+
+    const { body } = await requestImport(business, TWO_PHONES_FILE, member);
+
+    expect(body.ignoredColumns).toEqual(['Home Phone']);
+  });
+
+  it('stores nothing from a file that is malformed after its first batch', async () => {
+    const business = await createBusinessFixture(server);
+
+    await requestImport(business, `${buildContactsFile(2000)}\n"Ava`);
+
+    expect(await listClientNames(business)).toEqual([]);
   });
 
   it('leaves notes out, and says so, for a member without notes', async () => {
