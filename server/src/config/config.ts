@@ -31,6 +31,9 @@ const trustProxySchema = z.union(
   'must be a hop count from 0 to 9, or a comma-separated list of IP addresses and CIDR ranges',
 );
 
+/** `fetch` rejects such a URL. */
+const URL_WITH_CREDENTIALS = /^https?:\/\/[^/?#]*@/i;
+
 const PORT_MESSAGE = 'must be an integer between 0 and 65535';
 
 const environmentSchema = databaseEnvironmentSchema.extend({
@@ -47,6 +50,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
   SMS_GATEWAY_URL: z
     .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
+    .refine((url) => !URL_WITH_CREDENTIALS.test(url), 'must not contain a user name or password')
     .optional(),
   TRUST_PROXY: trustProxySchema.optional(),
 });

@@ -6,6 +6,7 @@ import { createUniqueEmail } from '../support/fixtures.js';
 import { createEmptyDatabase, startSmsGateway, WAIT_OPTIONS } from '../support/instances.js';
 import { useProductionBuild } from '../support/production-build.js';
 import { createAnonymousClient, useTestServer } from '../support/test-server.js';
+import { PRODUCTION_ENVIRONMENT } from './production-environment.js';
 
 const server = useTestServer();
 const { runScript, startServer } = useProductionBuild();
@@ -14,13 +15,13 @@ async function buildEnvironment(overrides = {}) {
   const smtpServer = await startLocalSmtpServer(server.outbox);
   onTestFinished(smtpServer.close);
   return {
+    ...PRODUCTION_ENVIRONMENT,
     DATABASE_URL: server.databaseUrl,
     HOST: '127.0.0.1',
     PORT: '0',
-    PUBLIC_URL: 'https://api.tenora.example',
-    AUTH_CODE_SECRET: 'a-secret-of-at-least-32-characters',
+
     SMTP_URL: smtpServer.url,
-    MAIL_FROM: 'hello@tenora.example',
+
     ...overrides,
   };
 }
