@@ -1,5 +1,4 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
 import { HOUR_MS } from '../../src/time/durations.js';
@@ -18,6 +17,7 @@ import {
   payNewCharge,
 } from '../support/loyalty-fixtures.js';
 import { listNotifications } from '../support/notification-fixtures.js';
+import { PHOTO } from '../support/photo-fixtures.js';
 import { listTablesContaining } from '../support/table-search.js';
 import { createAnonymousClient, runJob, useTestServer } from '../support/test-server.js';
 import { connectSocket, waitForEvent } from '../support/test-socket.js';
@@ -57,10 +57,7 @@ async function useEveryFeature(fixture: LoyaltyFixture & { name: string }) {
       text: `${name} likes a fade`,
     }),
   );
-  const image = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
-  const { photoUrl } = await requireBody(customer.api.uploadFile('PUT', '/me/photo', image));
+  const { photoUrl } = await requireBody(customer.api.uploadFile('PUT', '/me/photo', PHOTO));
   return photoUrl.split('/')[2];
 }
 

@@ -2,13 +2,10 @@ import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
 import { createUserFixture } from '../support/fixtures.js';
+import { createJpegImage, PHOTO } from '../support/photo-fixtures.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
-
-function createImage() {
-  return sharp({ create: { width: 40, height: 20, channels: 3, background: 'teal' } }).jpeg();
-}
 
 describe('/me', () => {
   it("returns the caller's own e-mail address", async () => {
@@ -41,7 +38,7 @@ describe('/me', () => {
 describe('/me/photo', () => {
   async function uploadPhotoTakenSideways() {
     const { api } = await createUserFixture(server);
-    const upload = await createImage()
+    const upload = await createJpegImage(40, 20)
       .withMetadata({ orientation: 6 })
       .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '40/1 43/1 0/1' } })
       .toBuffer();
@@ -59,18 +56,16 @@ describe('/me/photo', () => {
 
   it('deletes the photo that it replaces', async () => {
     const { api } = await createUserFixture(server);
-    const { photoUrl } = await requireBody(
-      api.uploadFile('PUT', '/me/photo', await createImage().toBuffer()),
-    );
+    const { photoUrl } = await requireBody(api.uploadFile('PUT', '/me/photo', PHOTO));
 
-    await requireBody(api.uploadFile('PUT', '/me/photo', await createImage().toBuffer()));
+    await requireBody(api.uploadFile('PUT', '/me/photo', PHOTO));
 
     expect((await api.get(photoUrl)).status).toBe(404);
   });
 
   it('removes the photo on request', async () => {
     const { api } = await createUserFixture(server);
-    await requireBody(api.uploadFile('PUT', '/me/photo', await createImage().toBuffer()));
+    await requireBody(api.uploadFile('PUT', '/me/photo', PHOTO));
 
     expect((await requireBody(api.delete('/me/photo'))).photoUrl).toBeNull();
   });

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { requireBody } from '../../dev/api-client.js';
 import {
   createBookedScenario,
   createBookingFixture,
@@ -11,6 +12,8 @@ import { createMemberFixture, createStaffFixture, createUserFixture } from '../s
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
+
+const OUTSIDE_HOURS = { start: toInstant('19:00'), allowOutsideHours: true };
 
 describe('moving', () => {
   it("follows the business's clock for a phone in Tokyo", async () => {
@@ -92,12 +95,16 @@ describe('moving', () => {
     expect(body).toMatchObject({ staffId, start: booking.start });
   });
 
-  it('allows a time outside hours for staff only', async () => {
-    const { business, customer, bookingUrl } = await createBookedScenario(server);
-    const request = { start: toInstant('19:00'), allowOutsideHours: true };
+  it('lets staff choose a time outside hours', async () => {
+    const { business, bookingUrl } = await createBookedScenario(server);
 
-    expect((await customer.api.patch(bookingUrl, request)).status).toBe(403);
-    expect((await business.owner.api.patch(bookingUrl, request)).status).toBe(200);
+    expect((await business.owner.api.patch(bookingUrl, OUTSIDE_HOURS)).status).toBe(200);
+  });
+
+  it('returns 403 to a customer for a time outside hours', async () => {
+    const { customer, bookingUrl } = await createBookedScenario(server);
+
+    expect((await customer.api.patch(bookingUrl, OUTSIDE_HOURS)).status).toBe(403);
   });
 
   it('refuses a cancelled booking', async () => {
@@ -121,13 +128,19 @@ describe('cancelling', () => {
     });
   });
 
-  it('is left to staff from the start time', async () => {
-    const { business, customer, bookingUrl } = await createBookedScenario(server);
+  it('is refused for the customer from the start time', async () => {
+    const { customer, bookingUrl } = await createBookedScenario(server);
     server.clock.setNow(toInstant('10:00'));
 
     expect((await customer.api.post(`${bookingUrl}/cancel`)).body.code).toBe(
       'booking_already_started',
     );
+  });
+
+  it('is allowed for staff after the start time', async () => {
+    const { business, bookingUrl } = await createBookedScenario(server);
+    server.clock.setNow(toInstant('10:05'));
+
     expect((await business.owner.api.post(`${bookingUrl}/cancel`)).body.status).toBe('cancelled');
   });
 
@@ -162,16 +175,23 @@ describe.each(['done', 'no_show'])('status %s', (status) => {
     expect((await customer.api.put(`${bookingUrl}/status`, { status })).status).toBe(403);
   });
 
-  it('can be set and undone', async () => {
+  it('can be set after the start', async () => {
     const { business, bookingUrl } = await createBookedScenario(server);
     server.clock.setNow(toInstant('10:05'));
 
     expect((await business.owner.api.put(`${bookingUrl}/status`, { status })).body.status).toBe(
       status,
     );
-    expect(
-      (await business.owner.api.put(`${bookingUrl}/status`, { status: 'booked' })).body.status,
-    ).toBe('booked');
+  });
+
+  it('can be undone', async () => {
+    const { business, bookingUrl } = await createBookedScenario(server);
+    server.clock.setNow(toInstant('10:05'));
+    await requireBody(business.owner.api.put(`${bookingUrl}/status`, { status }));
+
+    const { body } = await business.owner.api.put(`${bookingUrl}/status`, { status: 'booked' });
+
+    expect(body.status).toBe('booked');
   });
 });
 

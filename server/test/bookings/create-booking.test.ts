@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { businesses } from '../../src/database/tables/businesses.js';
 import { users } from '../../src/database/tables/users.js';
 import {
   createBookingFixture,
@@ -11,6 +10,7 @@ import {
   requestStaffBooking,
   toInstant,
 } from '../support/booking-fixtures.js';
+import { markBusinessClosed } from '../support/discovery-fixtures.js';
 import {
   createBusinessFixture,
   createContactFixture,
@@ -100,24 +100,23 @@ describe('a customer', () => {
     ).toBe(403);
   });
 
-  it("gets 404 for another business's service or member", async () => {
+  it("gets 404 for another business's service", async () => {
     const scenario = await createBookingScenario(server);
-    const otherBusiness = await createBusinessFixture(server);
+    const { serviceIds } = await createBusinessFixture(server);
 
-    expect(
-      (await requestBooking(scenario, { serviceIds: [otherBusiness.serviceIds.cut] })).status,
-    ).toBe(404);
-    expect((await requestBooking(scenario, { staffId: otherBusiness.ownerStaffId })).status).toBe(
-      404,
-    );
+    expect((await requestBooking(scenario, { serviceIds: [serviceIds.cut] })).status).toBe(404);
+  });
+
+  it("gets 404 for another business's member", async () => {
+    const scenario = await createBookingScenario(server);
+    const { ownerStaffId } = await createBusinessFixture(server);
+
+    expect((await requestBooking(scenario, { staffId: ownerStaffId })).status).toBe(404);
   });
 
   it('gets 404 from a closed business', async () => {
     const scenario = await createBookingScenario(server);
-    await server.database
-      .update(businesses)
-      .set({ closedAt: server.clock.getNow() })
-      .where(eq(businesses.id, scenario.business.id));
+    await markBusinessClosed(server, scenario.business);
 
     expect((await requestBooking(scenario)).status).toBe(404);
   });
@@ -247,16 +246,16 @@ describe('staff', () => {
     ).toBe(409);
   });
 
-  it('book the quarter hour in progress, and no earlier one', async () => {
+  it.each([
+    ['10:00', { status: 'booked' }],
+    ['09:45', { code: 'start_not_bookable' }],
+  ])('who request %s at 10:05 get %j', async (time, expectedBody) => {
     const business = await createBusinessFixture(server);
     const contactId = await createContactFixture(server, business);
     server.clock.setNow(toInstant('10:05'));
 
-    expect(
-      (await requestStaffBooking(business, { contactId, start: toInstant('09:45') })).body.code,
-    ).toBe('start_not_bookable');
-    expect(
-      (await requestStaffBooking(business, { contactId, start: toInstant('10:00') })).status,
-    ).toBe(200);
+    const { body } = await requestStaffBooking(business, { contactId, start: toInstant(time) });
+
+    expect(body).toMatchObject(expectedBody);
   });
 });

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { BOOKING_DATE, toInstant } from '../support/booking-fixtures.js';
 import { buildBusinessRequest } from '../support/fixtures.js';
+import { PHOTO } from '../support/photo-fixtures.js';
 import { COORDINATES, type ExampleTable } from './example-request.js';
-import { PHOTO } from './populated-business.js';
 
 export const CUSTOMER_EXAMPLES: ExampleTable = {
   getAccount: {},

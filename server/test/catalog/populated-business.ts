@@ -1,6 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import sharp from 'sharp';
 import { requireBody } from '../../dev/api-client.js';
 import { createOperatorInvite } from '../../dev/dev-accounts.js';
 import { PERMISSIONS } from '../../src/access/permissions.js';
@@ -29,16 +28,11 @@ import {
   type LoyaltyFixture,
   payNewCharge,
 } from '../support/loyalty-fixtures.js';
+import { PHOTO } from '../support/photo-fixtures.js';
 import { issueTeamInvite } from '../support/team-fixtures.js';
 import { DEFAULT_NOW, type TestServer } from '../support/test-server.js';
 
 export type PopulatedBusiness = Awaited<ReturnType<typeof createPopulatedBusiness>>;
-
-export const PHOTO = await sharp({
-  create: { width: 16, height: 16, channels: 3, background: 'teal' },
-})
-  .jpeg()
-  .toBuffer();
 
 /** The customer has both kinds of identity, with values that occur nowhere else. */
 async function createSentinelCustomer(server: TestServer) {

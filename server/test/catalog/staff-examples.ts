@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { BOOKING_DATE, toInstant } from '../support/booking-fixtures.js';
+import { PHOTO } from '../support/photo-fixtures.js';
 import { COORDINATES, type ExampleTable, HOURS } from './example-request.js';
-import { PHOTO, type PopulatedBusiness } from './populated-business.js';
+import type { PopulatedBusiness } from './populated-business.js';
 
 const CONTACTS_FILE = 'Name,Phone\nAva Stone,(212) 555-0143\n';
 const DAYS_OFF = {

@@ -1,8 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
 import {
+  createBookedScenario,
   createBookingFixture,
   createBookingScenario,
+  getAgenda,
   requestStaffBooking,
   toInstant,
 } from '../support/booking-fixtures.js';
@@ -24,9 +26,9 @@ import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
 
-async function createBookedScenario() {
-  const scenario = await createBookingScenario(server);
-  return { ...scenario, bookingId: (await createBookingFixture(scenario)).id };
+async function createCheckoutScenario() {
+  const scenario = await createBookedScenario(server);
+  return { ...scenario, bookingId: scenario.booking.id };
 }
 
 async function getBookingStatus({ owner }: BusinessFixture, bookingId: string) {
@@ -46,11 +48,30 @@ describe('charging a booking', () => {
   });
 
   it('marks it done on payment, also before its start', async () => {
-    const { bookingId, ...scenario } = await createBookedScenario();
+    const { bookingId, ...scenario } = await createCheckoutScenario();
 
     await payNewCharge(scenario, 2500, { bookingId });
 
     expect(await getBookingStatus(scenario.business, bookingId)).toBe('done');
+  });
+
+  it('shows it as paid on the agenda', async () => {
+    const { bookingId, ...scenario } = await createCheckoutScenario();
+
+    await payNewCharge(scenario, 2500, { bookingId });
+
+    expect((await getAgenda(scenario.business)).bookings).toMatchObject([{ isPaid: true }]);
+  });
+
+  it('keeps it done while the charge is paid', async () => {
+    const { bookingId, bookingUrl, ...scenario } = await createCheckoutScenario();
+    await payNewCharge(scenario, 2500, { bookingId });
+
+    const { body } = await scenario.business.owner.api.put(`${bookingUrl}/status`, {
+      status: 'booked',
+    });
+
+    expect(body.code).toBe('booking_already_charged');
   });
 
   it("marks a contact's booking done at once", async () => {
@@ -64,7 +85,7 @@ describe('charging a booking', () => {
   });
 
   it('marks it done when its unscanned charge is recorded', async () => {
-    const { business, bookingId } = await createBookedScenario();
+    const { business, bookingId } = await createCheckoutScenario();
     const { id } = await createChargeFixture(business, 2500, { bookingId });
 
     await business.owner.api.post(`/charges/${id}/record`, {});
@@ -73,7 +94,7 @@ describe('charging a booking', () => {
   });
 
   it('refuses payment by another customer', async () => {
-    const { business, bookingId } = await createBookedScenario();
+    const { business, bookingId } = await createCheckoutScenario();
     const { id } = await createChargeFixture(business, 2500, { bookingId });
     const { api } = await createUserFixture(server);
 
@@ -81,7 +102,7 @@ describe('charging a booking', () => {
   });
 
   it("refuses another customer's reward", async () => {
-    const { business, bookingId } = await createBookedScenario();
+    const { business, bookingId } = await createCheckoutScenario();
     const customer = await createUserFixture(server);
     const rewardId = await earnReward(server, { business, customer }, 1000);
 
@@ -91,7 +112,7 @@ describe('charging a booking', () => {
   });
 
   it('refuses a second charge after payment', async () => {
-    const { bookingId, ...scenario } = await createBookedScenario();
+    const { bookingId, ...scenario } = await createCheckoutScenario();
     await payNewCharge(scenario, 2500, { bookingId });
 
     const response = await requestCharge(scenario.business, 2500, { bookingId });
@@ -101,8 +122,19 @@ describe('charging a booking', () => {
 });
 
 describe("a booking's pending charge", () => {
+  it('is shown to staff with its status', async () => {
+    const { business, bookingId, bookingUrl } = await createCheckoutScenario();
+
+    const { id } = await createChargeFixture(business, 2500, { bookingId });
+
+    expect((await business.owner.api.get(bookingUrl)).body.details.charge).toEqual({
+      id,
+      status: 'pending',
+    });
+  });
+
   it('cannot be paid after the booking is cancelled', async () => {
-    const { business, customer, bookingId } = await createBookedScenario();
+    const { business, customer, bookingId } = await createCheckoutScenario();
     const { id } = await createChargeFixture(business, 2500, { bookingId });
 
     await requireBody(customer.api.post(`/bookings/${bookingId}/cancel`));
@@ -111,7 +143,7 @@ describe("a booking's pending charge", () => {
   });
 
   it('cannot be paid after the booking is marked no-show', async () => {
-    const { business, customer, bookingId } = await createBookedScenario();
+    const { business, customer, bookingId } = await createCheckoutScenario();
     server.clock.setNow(toInstant('10:30'));
     const { id } = await createChargeFixture(business, 2500, { bookingId });
 
@@ -123,7 +155,7 @@ describe("a booking's pending charge", () => {
   });
 
   it('can be paid after the booking is moved', async () => {
-    const { business, customer, bookingId } = await createBookedScenario();
+    const { business, customer, bookingId } = await createCheckoutScenario();
     const { id } = await createChargeFixture(business, 2500, { bookingId });
 
     await requireBody(customer.api.patch(`/bookings/${bookingId}`, { start: toInstant('11:00') }));
@@ -132,7 +164,7 @@ describe("a booking's pending charge", () => {
   });
 
   it('does not survive a concurrent cancellation', async () => {
-    const { business, bookingId } = await createBookedScenario();
+    const { business, bookingId } = await createCheckoutScenario();
 
     await Promise.all([
       requestCharge(business, 2500, { bookingId }),
@@ -146,7 +178,7 @@ describe("a booking's pending charge", () => {
 
 describe("voiding a booking's charge", () => {
   it('reopens the booking that the payment marked done', async () => {
-    const { bookingId, ...scenario } = await createBookedScenario();
+    const { bookingId, ...scenario } = await createCheckoutScenario();
     const { charge } = await payNewCharge(scenario, 25_000, { bookingId });
 
     await voidCharge(scenario.business, charge.id);
@@ -155,7 +187,7 @@ describe("voiding a booking's charge", () => {
   });
 
   it('cancels a future booking whose customer was deleted', async () => {
-    const { bookingId, ...scenario } = await createBookedScenario();
+    const { bookingId, ...scenario } = await createCheckoutScenario();
     const { charge } = await payNewCharge(scenario, 2500, { bookingId });
     await requireBody(scenario.customer.api.delete('/me'));
 
@@ -194,7 +226,7 @@ describe("voiding a booking's charge", () => {
   });
 
   it('leaves done a booking that staff had marked done', async () => {
-    const { bookingId, ...scenario } = await createBookedScenario();
+    const { bookingId, ...scenario } = await createCheckoutScenario();
     server.clock.setNow(toInstant('10:30'));
     await scenario.business.owner.api.put(`/bookings/${bookingId}/status`, { status: 'done' });
     const { charge } = await payNewCharge(scenario, 25_000, { bookingId });
@@ -205,7 +237,7 @@ describe("voiding a booking's charge", () => {
   });
 
   it('lets the booking be charged again', async () => {
-    const { bookingId, ...scenario } = await createBookedScenario();
+    const { bookingId, ...scenario } = await createCheckoutScenario();
     const { charge } = await payNewCharge(scenario, 25_000, { bookingId });
     await voidCharge(scenario.business, charge.id);
 
@@ -213,7 +245,7 @@ describe("voiding a booking's charge", () => {
   });
 
   it('keeps the customer visible to the business', async () => {
-    const { bookingId, ...scenario } = await createBookedScenario();
+    const { bookingId, ...scenario } = await createCheckoutScenario();
     const { charge } = await payNewCharge(scenario, 25_000, { bookingId });
 
     expect((await voidCharge(scenario.business, charge.id)).client.name).toBe('Sam Ortiz');

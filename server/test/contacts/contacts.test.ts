@@ -33,7 +33,7 @@ describe('creating a contact', () => {
     });
   });
 
-  it('duplicate contact: offers the existing contact for the same number in another format', async () => {
+  it('offers the existing contact for the same number in another format', async () => {
     const { business, contactId } = await createContactScenario();
 
     const response = await requestContact(business, { name: 'Walt', phone: '+1 212 555 0142' });

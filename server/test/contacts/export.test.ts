@@ -33,7 +33,7 @@ describe('contacts export', () => {
   it.each([
     ['Núñez, "Pepa"', '"Núñez, ""Pepa""",,,'],
     ['=1+1', "'=1+1,,,"],
-  ])('CSV text: writes the name %s as text in one cell', async (name, expectedLine) => {
+  ])('writes the name %s as text in one cell', async (name, expectedLine) => {
     const business = await createBusinessFixture(server);
     await requireBody(requestContact(business, { name }));
 

@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { createBookingScenario, requestBooking } from '../support/booking-fixtures.js';
 import {
@@ -7,6 +6,7 @@ import {
   createUserFixture,
 } from '../support/fixtures.js';
 import { requestCharge } from '../support/loyalty-fixtures.js';
+import { createJpegImage } from '../support/photo-fixtures.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -76,9 +76,7 @@ it.each([
   [5001, 422],
 ])('answers a photo of 10,000 by %d pixels with %d', async (height, expectedStatus) => {
   const { api } = await createUserFixture(server);
-  const photo = await sharp({ create: { width: 10_000, height, channels: 3, background: 'teal' } })
-    .jpeg({ optimiseCoding: false })
-    .toBuffer();
+  const photo = await createJpegImage(10_000, height).toBuffer();
 
   expect((await api.uploadFile('PUT', '/me/photo', photo)).status).toBe(expectedStatus);
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import sharp from 'sharp';
-import { PHOTO } from '../catalog/populated-business.js';
+import { PHOTO } from '../support/photo-fixtures.js';
 import { sampleValues } from './field-values.js';
 
 interface RawBody {

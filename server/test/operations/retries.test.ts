@@ -8,17 +8,11 @@ import {
   createUniqueEmail,
   createUserFixture,
 } from '../support/fixtures.js';
+import { verifyWithInvite } from '../support/sign-in-fixtures.js';
 import { issueTeamInvite, requestDeactivation, requestJoin } from '../support/team-fixtures.js';
-import { createAnonymousClient, useTestServer } from '../support/test-server.js';
+import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
-
-async function verifyNewCode(email: string, inviteCode: string) {
-  const client = createAnonymousClient(server);
-  await requireBody(client.post('/auth/request', { email }));
-  const code = server.outbox.findLatestCode(email);
-  return client.post('/auth/verify', { target: email, code, inviteCode });
-}
 
 async function createTeamInviteFixture() {
   const business = await createBusinessFixture(server);
@@ -30,28 +24,28 @@ describe('a sign-up repeated with a new one-time code', () => {
   it('signs in to the account that consumed the invite', async () => {
     const email = createUniqueEmail();
     const inviteCode = await createOperatorInvite(server.app);
-    const { user } = await requireBody(verifyNewCode(email, inviteCode));
+    const { user } = await requireBody(verifyWithInvite(server, email, inviteCode));
 
-    expect((await verifyNewCode(email, inviteCode)).body.user).toEqual(user);
+    expect((await verifyWithInvite(server, email, inviteCode)).body.user).toEqual(user);
   });
 
   it('keeps the membership from a team invite', async () => {
     const email = createUniqueEmail();
     const { business, inviteCode } = await createTeamInviteFixture();
-    await requireBody(verifyNewCode(email, inviteCode));
+    await requireBody(verifyWithInvite(server, email, inviteCode));
 
-    const { body } = await verifyNewCode(email, inviteCode);
+    const { body } = await verifyWithInvite(server, email, inviteCode);
 
     expect(body.user.memberships).toMatchObject([{ businessId: business.id }]);
   });
 
   it('refuses the consumed invite for another account', async () => {
     const inviteCode = await createOperatorInvite(server.app);
-    await requireBody(verifyNewCode(createUniqueEmail(), inviteCode));
+    await requireBody(verifyWithInvite(server, createUniqueEmail(), inviteCode));
     const email = createUniqueEmail();
     await createUserFixture(server, { target: email });
 
-    expect((await verifyNewCode(email, inviteCode)).body.code).toBe('invite_invalid');
+    expect((await verifyWithInvite(server, email, inviteCode)).body.code).toBe('invite_invalid');
   });
 });
 

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
 import type { DevAccount } from '../../dev/dev-accounts.js';
 import {
+  createBookedScenario,
   createBookingFixture,
   createBookingScenario,
   toInstant,
@@ -26,11 +27,6 @@ async function sendRemindersAt(now: string) {
 
 async function listBodies(customer: DevAccount) {
   return (await listNotifications(customer)).map(({ body }) => body);
-}
-
-async function createBookedScenario() {
-  const scenario = await createBookingScenario(server);
-  return { ...scenario, booking: await createBookingFixture(scenario) };
 }
 
 describe('a booking reminder', () => {
@@ -74,7 +70,7 @@ describe('a booking reminder', () => {
     ['2027-02-01T21:00:00-05:00', 0],
     ['2027-02-02T09:00:00-05:00', 0],
   ])('at %s is sent %i times', async (now, expectedCount) => {
-    const { customer } = await createBookedScenario();
+    const { customer } = await createBookedScenario(server);
 
     await sendRemindersAt(now);
 
@@ -93,7 +89,7 @@ describe('a booking reminder', () => {
   });
 
   it('is not sent again by a later run', async () => {
-    const { customer } = await createBookedScenario();
+    const { customer } = await createBookedScenario(server);
     await sendRemindersAt(DAY_BEFORE_BOOKING);
 
     await sendRemindersAt('2027-02-01T09:30:00-05:00');
@@ -127,7 +123,7 @@ describe('a booking reminder', () => {
   });
 
   it('is not sent for a cancelled booking', async () => {
-    const { customer, booking } = await createBookedScenario();
+    const { customer, booking } = await createBookedScenario(server);
     await requireBody(customer.api.post(`/bookings/${booking.id}/cancel`));
 
     await sendRemindersAt(DAY_BEFORE_BOOKING);
@@ -136,7 +132,7 @@ describe('a booking reminder', () => {
   });
 
   it('is not sent to a user who turned reminders off', async () => {
-    const { customer } = await createBookedScenario();
+    const { customer } = await createBookedScenario(server);
     await requireBody(customer.api.patch('/me', { remindersEnabled: false }));
 
     await sendRemindersAt(DAY_BEFORE_BOOKING);
@@ -150,7 +146,7 @@ describe('a booking reminder', () => {
   ])(
     'after a move to %s (%s) and a run at %s has been sent %i times',
     async (_description, start, now, expectedCount) => {
-      const { customer, booking } = await createBookedScenario();
+      const { customer, booking } = await createBookedScenario(server);
       await sendRemindersAt(DAY_BEFORE_BOOKING);
       await requireBody(customer.api.patch(`/bookings/${booking.id}`, { start }));
 

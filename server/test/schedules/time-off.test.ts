@@ -102,11 +102,17 @@ describe('time off', () => {
     ]);
   });
 
-  it('returns the existing record for a repeated request, and refuses other content', async () => {
+  it('returns the existing record for a repeated request', async () => {
     const business = await createBusinessFixture(server);
     const timeOff = await requireBody(requestTimeOff(business));
 
     expect((await requestTimeOff(business, { id: timeOff.id })).body).toEqual(timeOff);
+  });
+
+  it('refuses the same id with other content', async () => {
+    const business = await createBusinessFixture(server);
+    const timeOff = await requireBody(requestTimeOff(business));
+
     expect((await requestTimeOff(business, { id: timeOff.id, label: 'Other' })).body.code).toBe(
       'id_conflict',
     );

@@ -9,6 +9,7 @@ import {
   createUniqueEmail,
   createUserFixture,
 } from '../support/fixtures.js';
+import { verifyWithInvite } from '../support/sign-in-fixtures.js';
 import {
   getStaffUrl,
   getTeamMember,
@@ -28,13 +29,6 @@ async function createInviteScenario() {
   return { business, staffId: member.id, code: member.pendingInvite.code };
 }
 
-async function verifyWithInvite(email: string, inviteCode: string) {
-  const client = createAnonymousClient(server);
-  await requireBody(client.post('/auth/request', { email }));
-  const code = server.outbox.findLatestCode(email);
-  return client.post('/auth/verify', { target: email, code, inviteCode });
-}
-
 describe('a team invite', () => {
   it('names its business before sign-up', async () => {
     const { code } = await createInviteScenario();
@@ -47,7 +41,7 @@ describe('a team invite', () => {
   it('signs up a new user as that member', async () => {
     const { staffId, code } = await createInviteScenario();
 
-    const { body } = await verifyWithInvite(createUniqueEmail(), code);
+    const { body } = await verifyWithInvite(server, createUniqueEmail(), code);
 
     expect(body.user).toMatchObject({ role: 'staff', memberships: [{ staffId, permissions: [] }] });
   });
@@ -57,7 +51,7 @@ describe('a team invite', () => {
     const email = createUniqueEmail();
     const user = await createUserFixture(server, { target: email, role: 'customer' });
 
-    const { body } = await verifyWithInvite(email, code);
+    const { body } = await verifyWithInvite(server, email, code);
 
     expect(body.user).toMatchObject({ id: user.id, role: 'customer', memberships: [{ staffId }] });
   });

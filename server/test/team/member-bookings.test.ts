@@ -30,7 +30,7 @@ async function createMemberWithTwoBookings() {
   return { ...scenario, member, staffId, bookings };
 }
 
-describe('member deactivated', () => {
+describe('deactivating a member', () => {
   it('is refused while they have future bookings', async () => {
     const { business, staffId } = await createMemberWithTwoBookings();
 
