@@ -1,3 +1,4 @@
+import { IdentitiesRepository } from '../src/auth/identities.repository.js';
 import { JobScheduler } from '../src/jobs/job-scheduler.js';
 import { createDevServer } from './create-dev-server.js';
 import { getDevDatabaseUrl } from './databases.js';
@@ -28,8 +29,13 @@ await server.app.get(JobScheduler).startWorker();
 console.log(`
 Tenora API: http://localhost:${port}
 Unused invite code: ${await createOperatorInvite(server.app)}
-Test logins (choose "Sign in"; the one-time code is printed here):
+`);
+
+const demoIdentity = { kind: 'email', target: DEMO_LOGINS.owner.target } as const;
+if (await server.app.get(IdentitiesRepository).findUserId(demoIdentity)) {
+  console.log(`Test logins (choose "Sign in"; the one-time code is printed here):
 ${Object.values(DEMO_LOGINS)
   .map(({ target, description }) => `  ${target.padEnd(24)}${description}`)
   .join('\n')}
 `);
+}

@@ -4,5 +4,5 @@ import { runCommand } from './run-command.js';
 
 await runCommand(async () => {
   await migrateDatabase(loadDatabaseUrl(process.env));
-  console.log('The database is up to date.');
+  console.log('All migrations are applied.');
 });

@@ -115,7 +115,7 @@ describe('db:migrate', () => {
     );
 
     expect(results).toEqual(
-      Array(3).fill({ exitCode: 0, stdout: 'The database is up to date.\n', stderr: '' }),
+      Array(3).fill({ exitCode: 0, stdout: 'All migrations are applied.\n', stderr: '' }),
     );
   });
 });

@@ -2248,7 +2248,7 @@ export type ContactImport = {
   addedCount: number;
   duplicateCount: number;
   refusedCount: number;
-  /** Headers whose data is left out. Notes are, without the notes permission. */
+  /** Headers whose data is left out. Without the notes permission, that includes notes and further phone numbers. */
   ignoredColumns: string[];
   /** Every row that is not empty, in file order. */
   rows: ImportedRow[];
