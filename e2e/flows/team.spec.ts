@@ -93,7 +93,7 @@ test("deactivation hands a member's booking over and ends their access at once",
   await ownerPage.getByRole('radio', { name: 'Marco Bellini' }).click();
   await pressButton(ownerPage, 'Move 1 booking');
   await pressButton(ownerPage, 'Deactivate now');
-  await pressButton(ownerPage, 'Yes, deactivate');
+  await pressButton(ownerPage, 'Deactivate member');
 
   await expect(
     memberPage.getByText("You're no longer on the Elm Street Barbers team."),

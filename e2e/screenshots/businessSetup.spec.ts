@@ -99,7 +99,7 @@ test('business settings', async ({ openPhone }) => {
   const page = await openPhone({ user: owner, path: '/business/settings/services' });
   await expect(page.getByText('Off the menu')).toBeVisible();
   await captureScreen(page, 'settings/1-services');
-  await pressButton(page, 'Reorder');
+  await pressButton(page, 'Change menu order');
   await captureScreen(page, 'settings/2-order');
   await pressButton(page, 'Close');
   await pressButton(page, /^Perm/);

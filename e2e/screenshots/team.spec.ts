@@ -98,7 +98,7 @@ test('a new team with long names', async ({ openPhone }) => {
   await captureScreen(inviteePage, 'team/join-sign-in');
 
   await pressButton(page, 'Deactivate');
-  await pressButton(page, 'Yes, deactivate');
+  await pressButton(page, 'Deactivate member');
   await page.getByRole('alert').click();
   await captureScreen(page, 'team/list-deactivated');
 

@@ -1,7 +1,7 @@
-import { fireEvent } from 'expo-router/testing-library';
 import type { BusinessSettings } from '@/api/generated';
 import { BEARD_TRIM, CUT } from '@dev/in-memory-server/features/BusinessFeature';
 import { buildPhoto } from '@dev/in-memory-server/features/BusinessSettingsFeature';
+import { setSwitch } from '@test/fixtures/team';
 import {
   advanceTime,
   createBusinessApp,
@@ -17,10 +17,6 @@ async function openSettings(page: string, settings: Partial<BusinessSettings> = 
   await launchApp(app, `/business/settings/${page}`);
   await advanceTime(100);
   return app.server;
-}
-
-async function setSwitch(label: string, value: boolean) {
-  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
 }
 
 describe('states', () => {
@@ -170,6 +166,20 @@ describe('services', () => {
     expect(screen.getByText('Your menu is empty')).toBeOnTheScreen();
   });
 
+  it('finds a service in a menu of 200', async () => {
+    const services = Array.from({ length: 200 }, (_, index) => ({
+      ...CUT,
+      id: `service-${index}`,
+      name: `Style ${index}`,
+      active: true,
+    }));
+    await openSettings('services', { services });
+
+    await enterText('Search services', 'style 199');
+
+    expect(screen.getByRole('button', { name: /^Style/ })).toHaveTextContent(/Style 199/);
+  });
+
   it('lists a new service without waiting for the refetch', async () => {
     const server = await openSettings('services');
     await enterNewService();
@@ -222,7 +232,7 @@ describe('services', () => {
   it('reorders the menu', async () => {
     const server = await openSettings('services');
 
-    await press('Reorder');
+    await press('Change menu order');
     await press('Move Beard trim up');
     await press('Save order');
 
@@ -283,7 +293,7 @@ describe('photos', () => {
 
     await press('Photo 2');
     await press('Delete photo');
-    await press('Yes, delete');
+    await press('Delete photo');
 
     expect(server.records.businessSettings.settings.photos).toMatchObject([
       { id: 'first' },

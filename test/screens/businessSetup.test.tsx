@@ -98,7 +98,7 @@ describe('steps', () => {
     await enterText('Business name', 'Corner Cuts');
 
     await press('Back');
-    await press('Discard');
+    await press('Discard changes');
 
     expect(screen).toHavePathname('/profile');
   });
@@ -198,7 +198,7 @@ describe('services', () => {
     await openServicesStep();
     await addClassicCut('28');
     await press(/^Classic cut/);
-    await press('Remove');
+    await press('Remove service');
 
     await submitSetup();
 

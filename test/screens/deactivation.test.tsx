@@ -21,7 +21,7 @@ describe('deactivation', () => {
     await press(/Dana/);
 
     await press('Deactivate');
-    await press('Yes, deactivate');
+    await press('Deactivate member');
 
     expect(await screen.findByRole('button', { name: 'Dana' })).toHaveTextContent(/Inactive/);
   });
@@ -30,7 +30,7 @@ describe('deactivation', () => {
     await openWalkthrough();
 
     await press('Cancel all');
-    await press('Yes, cancel them');
+    await press('Cancel bookings');
 
     expect(await screen.findByRole('button', { name: 'Deactivate now' })).toBeOnTheScreen();
   });
@@ -54,7 +54,7 @@ describe('deactivation', () => {
     server.loseNextResponse('cancelBooking');
 
     await press('Cancel all');
-    await press('Yes, cancel them');
+    await press('Cancel bookings');
 
     expect(await screen.findByText('No connection, try again')).toBeOnTheScreen();
     expect(server.listRequests('cancelBooking')).toHaveLength(1);
@@ -64,9 +64,9 @@ describe('deactivation', () => {
     const { server } = await openWalkthrough();
     const releaseResponses = server.delayResponses('cancelBooking');
     await press('Cancel all');
-    await press('Yes, cancel them');
+    await press('Cancel bookings');
 
-    await press('Keep them');
+    await press('Keep bookings');
     releaseResponses();
     await advanceTime(100);
 

@@ -88,7 +88,7 @@ describe('a membership', () => {
     await launchApp(createBusinessApp([]), '/business/more');
 
     await press('Leave team');
-    await press('Yes, leave the team');
+    await press('Leave this team');
     await advanceTime(100);
 
     expect(screen).toHavePathname('/discover');

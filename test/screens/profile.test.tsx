@@ -46,7 +46,7 @@ it('leaves the form after discarding', async () => {
   await editName();
   await press('Back');
 
-  await press('Discard');
+  await press('Discard changes');
 
   expect(screen).toHavePathname('/profile');
 });

@@ -93,7 +93,7 @@ describe('a team code', () => {
     );
 
     await press('New code');
-    await press('Make a new code');
+    await press('Replace code');
 
     expect(await screen.findByText('TEAM-2345')).toBeOnTheScreen();
   });

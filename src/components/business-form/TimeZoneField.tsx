@@ -10,19 +10,12 @@ import { Sheet } from '@/components/shared/Sheet';
 import { Column } from '@/design-system';
 import type { Coordinates } from '@/device/device';
 import type { QueryResult } from '@/hooks/useQueryContent';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, matchesSearchText } from '@/utils/text';
 import type { DetailsControl } from './detailsSchema';
 
 /** "New York" from "America/New_York". */
 function formatCity(timeZone: string): string {
   return timeZone.replace(/^(?!Etc).*\//, '').replace(/_/g, ' ');
-}
-
-function toSearchKey(text: string): string {
-  return text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f\s_.]/g, '');
 }
 
 interface TimeZoneSheetProps {
@@ -40,11 +33,10 @@ function TimeZoneSheet({
 }: TimeZoneSheetProps): ReactElement {
   const [searchText, setSearchText] = useState('');
   const options = query.currentData;
-  const searchKey = toSearchKey(searchText);
   const matches = options && {
     items: [
       ...new Set([options.timeZoneAtPin, selectedTimeZone ?? [], options.timeZones].flat()),
-    ].filter((timeZone) => toSearchKey(timeZone).includes(searchKey)),
+    ].filter((timeZone) => matchesSearchText(timeZone, searchText)),
   };
 
   return (

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { LIMITS, type Service } from '@/api/generated';
-import { formatMinutes } from '@/utils/dates';
 import { createNameSchema } from '@/utils/formSchemas';
 import { formatPrice, parseCents } from '@/utils/money';
-import { joinDetails } from '@/utils/text';
 
 const AMBIGUOUS_PRICE = /^\$?\s*(\d{1,3})([.,])(\d{3})$/;
 
@@ -49,9 +47,4 @@ export function toServiceValues({
 }: Partial<Service>): ServiceValues {
   const price = priceCents === undefined ? '' : formatPrice(priceCents).replace(/[$,]/g, '');
   return { name, price, minutes: String(minutes) };
-}
-
-/** "30 min · $28" */
-export function describeService({ minutes, priceCents }: Service): string {
-  return joinDetails(formatMinutes(minutes), formatPrice(priceCents));
 }

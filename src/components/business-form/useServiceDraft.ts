@@ -11,8 +11,8 @@ interface ServiceDraftControl {
   startAdding: (suggestion?: Pick<Service, 'name' | 'minutes'>) => void;
   startEditing: (service: Service) => void;
   /** Keeps the draft, so that opening the same service again shows what was typed. */
-  dismiss: () => void;
-  finish: () => void;
+  closeSheet: () => void;
+  clearDraft: () => void;
 }
 
 export function useServiceDraft(): ServiceDraftControl {
@@ -31,7 +31,7 @@ export function useServiceDraft(): ServiceDraftControl {
       setDraft({ ...service, isNew: false });
       setIsOpen(true);
     },
-    dismiss: () => setIsOpen(false),
-    finish: () => setDraft(undefined),
+    closeSheet: () => setIsOpen(false),
+    clearDraft: () => setDraft(undefined),
   };
 }

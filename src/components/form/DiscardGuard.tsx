@@ -14,8 +14,8 @@ export function DiscardSheet({ onDiscard, onClose }: DiscardSheetProps): ReactEl
     <ConfirmSheet
       title="Discard your changes?"
       message="What you entered here hasn't been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
+      confirmLabel="Discard changes"
+      cancelLabel="Keep changes"
       isDestructive
       onConfirm={onDiscard}
       onClose={onClose}

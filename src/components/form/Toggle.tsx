@@ -12,6 +12,8 @@ interface ToggleProps {
 /** The system's switch in the theme's colours. `label` is for screen readers. */
 export function Toggle({ label, value, isDisabled, onChange }: ToggleProps): ReactElement {
   const { colors } = useTheme();
+  // react-native-web reads `activeThumbColor` while the switch is on.
+  const thumbColors = { thumbColor: colors.paper, activeThumbColor: colors.paper };
   return (
     <Switch
       accessible
@@ -21,7 +23,7 @@ export function Toggle({ label, value, isDisabled, onChange }: ToggleProps): Rea
       disabled={isDisabled}
       onValueChange={onChange}
       trackColor={{ true: colors.accent, false: colors.borderStrong }}
-      thumbColor={colors.paper}
+      {...thumbColors}
     />
   );
 }

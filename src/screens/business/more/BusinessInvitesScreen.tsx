@@ -24,7 +24,7 @@ export function BusinessInvitesScreen(): ReactElement {
     const { data: invite, error } = await createInvite({ businessId, id });
     if (!invite) return toast.showError(error);
     setId(createId());
-    toast.showSuccess(`${formatInviteCode(invite.code)} is ready to share.`);
+    toast.showSuccess(`${formatInviteCode(invite.code)} is ready to share`);
   }
 
   const header = (

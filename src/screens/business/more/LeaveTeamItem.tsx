@@ -13,7 +13,8 @@ function LeaveTeamSheet({ onClose }: { onClose: () => void }): ReactElement {
     <ConfirmSheet
       title="Leave this team?"
       message={`You'll lose access to ${businessName} and need a new team code to come back. Your upcoming bookings stay on its agenda.`}
-      confirmLabel="Yes, leave the team"
+      confirmLabel="Leave this team"
+      cancelLabel="Keep access"
       isDestructive
       isLoading={isLoading || isSuccess}
       error={error}

@@ -4,15 +4,16 @@ import { useForm } from 'react-hook-form';
 import { detailsSchema, type DetailsValues } from '@/components/business-form/detailsSchema';
 import { IdentityFields } from '@/components/business-form/IdentityFields';
 import { LocationFields } from '@/components/business-form/LocationFields';
+import { SaveFooter } from '@/components/form/SaveFooter';
 import { Screen } from '@/components/navigation/Screen';
 import { OfflineNotice } from '@/components/shared/QueryView';
 import { Skeleton } from '@/components/shared/Skeleton';
 import { formatCoordinates } from '@/utils/coordinates';
 import { type SettingsEditorProps, SettingsLoader } from './SettingsLoader';
-import { SaveFooter, useBusinessUpdate } from './useBusinessUpdate';
+import { useBusinessUpdate } from './useBusinessUpdate';
 
 function DetailsEditor({ title, settings, query }: SettingsEditorProps): ReactElement {
-  const update = useBusinessUpdate('Details saved');
+  const { saveChanges, status } = useBusinessUpdate('Details saved');
   const savedValues: DetailsValues = {
     name: settings.name,
     category: settings.category,
@@ -29,7 +30,7 @@ function DetailsEditor({ title, settings, query }: SettingsEditorProps): ReactEl
 
   // The field shows a rounded pin. Sent back unedited, it would count as a move.
   const submit = handleSubmit(({ name, address, category, pin, chosenTimeZone }) =>
-    update.saveChanges({
+    saveChanges({
       name,
       address,
       ...(!settings.isCategoryLocked && { category }),
@@ -41,7 +42,7 @@ function DetailsEditor({ title, settings, query }: SettingsEditorProps): ReactEl
   return (
     <Screen
       title={title}
-      footer={<SaveFooter update={update} hasChanges={isDirty} onSave={() => submit()} />}
+      footer={<SaveFooter status={status} hasChanges={isDirty} onSave={() => submit()} />}
     >
       <OfflineNotice query={query} />
       <IdentityFields control={control} isCategoryLocked={settings.isCategoryLocked} />

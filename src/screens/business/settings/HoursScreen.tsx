@@ -1,15 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import type { HoursInterval } from '@/api/generated';
+import { SaveFooter } from '@/components/form/SaveFooter';
 import { HoursEditor } from '@/components/hours/HoursEditor';
 import { Screen } from '@/components/navigation/Screen';
 import { Notice } from '@/components/shared/Notice';
 import { OfflineNotice } from '@/components/shared/QueryView';
 import { Text } from '@/design-system';
 import { type SettingsEditorProps, SettingsLoader } from './SettingsLoader';
-import { SaveFooter, useBusinessUpdate } from './useBusinessUpdate';
+import { useBusinessUpdate } from './useBusinessUpdate';
 
 function OpeningHoursEditor({ title, settings, query }: SettingsEditorProps): ReactElement {
-  const update = useBusinessUpdate('Hours saved');
+  const { saveChanges, status } = useBusinessUpdate('Hours saved');
   const [editedHours, setEditedHours] = useState<HoursInterval[]>();
   const hours = editedHours ?? settings.hours;
 
@@ -18,9 +19,9 @@ function OpeningHoursEditor({ title, settings, query }: SettingsEditorProps): Re
       title={title}
       footer={
         <SaveFooter
-          update={update}
+          status={status}
           hasChanges={JSON.stringify(hours) !== JSON.stringify(settings.hours)}
-          onSave={() => update.saveChanges({ hours })}
+          onSave={() => saveChanges({ hours })}
         />
       }
     >

@@ -69,15 +69,17 @@ export function PhotoSheet({ settings, photo, onClose }: PhotoSheetProps): React
   );
   const confirmation = (
     <>
-      <Text color="textSecondary">It leaves your page for good.</Text>
+      <Text color="textSecondary">
+        It&apos;s removed from your page, and can&apos;t be restored.
+      </Text>
       <ErrorNotice error={deletion.error} />
       <Button
-        label="Yes, delete"
+        label="Delete photo"
         variant="danger"
         isLoading={deletion.isLoading}
         onPress={() => deletePhoto({ businessId, photoId: photo.id })}
       />
-      <Button label="Keep it" variant="plain" onPress={() => setIsConfirming(false)} />
+      <Button label="Keep photo" variant="plain" onPress={() => setIsConfirming(false)} />
     </>
   );
 

@@ -1,102 +1,126 @@
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { getErrorMessage } from '@/api/errorMessages';
 import { LIMITS, type SettingsService } from '@/api/generated';
-import { describeService } from '@/components/business-form/serviceSchema';
 import { ServiceSuggestions } from '@/components/business-form/ServiceSuggestions';
 import { useServiceDraft } from '@/components/business-form/useServiceDraft';
+import { SearchField } from '@/components/form/SearchField';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
 import { ListItem } from '@/components/shared/ListItem';
 import { MessageView } from '@/components/shared/MessageView';
 import { Notice } from '@/components/shared/Notice';
-import { PanelList } from '@/components/shared/Panel';
+import { Pill } from '@/components/shared/Pill';
 import { OfflineNotice } from '@/components/shared/QueryView';
-import { Section } from '@/components/shared/Section';
 import { TintedIcon } from '@/components/shared/TintedIcon';
+import { VirtualPanelList } from '@/components/shared/VirtualPanelList';
 import { CATEGORY_STYLES } from '@/design-system';
+import { describeService } from '@/utils/describeService';
+import { matchesSearchText } from '@/utils/text';
 import { SavedServiceSheet } from './SavedServiceSheet';
-import { ServiceOrderSheet } from './ServiceOrderSheet';
 import { type SettingsEditorProps, SettingsLoader } from './SettingsLoader';
 
+/** A shorter menu fits the screen. */
+const MIN_SEARCHABLE_SERVICE_COUNT = 8;
+
 function ServicesEditor({ title, settings, query }: SettingsEditorProps): ReactElement {
-  const { draft, isOpen, startAdding, startEditing, dismiss, finish } = useServiceDraft();
-  const [isReordering, setIsReordering] = useState(false);
+  const { draft, isOpen, startAdding, startEditing, closeSheet, clearDraft } = useServiceDraft();
+  const [searchText, setSearchText] = useState('');
   const { services, category } = settings;
   const activeServices = services.filter(({ active }) => active);
   const inactiveServices = services.filter(({ active }) => !active);
+  const matchingServices = [...activeServices, ...inactiveServices].filter(({ name }) =>
+    matchesSearchText(name, searchText),
+  );
+  const isSearching = searchText !== '';
   const canAdd = services.length < LIMITS.servicesPerBusiness;
   const categoryIcon = CATEGORY_STYLES[category].icon;
 
   function renderService(service: SettingsService): ReactElement {
     return (
       <ListItem
-        key={service.id}
         title={service.name}
         subtitle={describeService(service)}
-        leading={
-          service.active ? (
-            <TintedIcon name={categoryIcon} />
-          ) : (
-            <TintedIcon name="eye-off-outline" tone="neutral" />
-          )
-        }
+        titleColor={service.active ? 'text' : 'textSecondary'}
+        leading={<TintedIcon name={categoryIcon} tone={service.active ? 'accent' : 'neutral'} />}
+        detail={service.active ? undefined : <Pill tone="neutral" label="Hidden" />}
         onPress={() => startEditing(service)}
       />
     );
   }
 
+  const toolbar = (
+    <>
+      {services.length >= MIN_SEARCHABLE_SERVICE_COUNT && (
+        <SearchField
+          placeholder="Search services"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      )}
+      <OfflineNotice query={query} />
+    </>
+  );
+  const reorderButton = activeServices.length > 1 && (
+    <IconButton
+      icon="swap-vertical"
+      label="Change menu order"
+      onPress={() => router.push('/business/settings/service-order')}
+    />
+  );
+  const footer = canAdd ? (
+    <Button label="Add a service" icon="plus" onPress={() => startAdding()} />
+  ) : (
+    <Notice
+      icon="information-outline"
+      message={getErrorMessage({ code: 'service_limit_reached' })}
+    />
+  );
+  const empty = isSearching ? (
+    <MessageView
+      icon="magnify"
+      title="No services found"
+      message="Check the spelling, or try another word."
+    />
+  ) : (
+    <MessageView
+      icon={categoryIcon}
+      title="Your menu is empty"
+      message="Add a service so that clients can book."
+    />
+  );
+
   return (
     <Screen
       title={title}
       subtitle={`${activeServices.length} on the menu`}
-      actions={
-        activeServices.length > 1 && (
-          <IconButton icon="swap-vertical" label="Reorder" onPress={() => setIsReordering(true)} />
-        )
-      }
-      onRefresh={query.refetch}
-      footer={
-        canAdd ? (
-          <Button label="Add a service" icon="plus" onPress={() => startAdding()} />
-        ) : (
-          <Notice
-            icon="information-outline"
-            message={getErrorMessage({ code: 'service_limit_reached' })}
-          />
-        )
-      }
+      actions={reorderButton}
+      toolbar={toolbar}
+      footer={footer}
+      isScrollable={false}
     >
-      <OfflineNotice query={query} />
-      {activeServices.length > 0 ? (
-        <PanelList>{activeServices.map(renderService)}</PanelList>
-      ) : (
-        <MessageView
-          icon={categoryIcon}
-          title="Your menu is empty"
-          message="Add a service so that clients can book."
-        />
-      )}
-      {inactiveServices.length > 0 && (
-        <Section title="Off the menu" description="Hidden from clients. Open one to bring it back.">
-          <PanelList>{inactiveServices.map(renderService)}</PanelList>
-        </Section>
-      )}
-      {canAdd && (
-        <ServiceSuggestions category={category} services={services} onSelect={startAdding} />
-      )}
+      <VirtualPanelList
+        items={matchingServices}
+        renderItem={renderService}
+        empty={empty}
+        footer={
+          canAdd &&
+          !isSearching && (
+            <ServiceSuggestions category={category} services={services} onSelect={startAdding} />
+          )
+        }
+        onRefresh={query.refetch}
+      />
       {draft && (
         <SavedServiceSheet
           key={draft.id}
           settings={settings}
           draft={draft}
           isOpen={isOpen}
-          onClose={dismiss}
-          onSaved={finish}
+          onClose={closeSheet}
+          onSaved={clearDraft}
         />
-      )}
-      {isReordering && (
-        <ServiceOrderSheet services={activeServices} onClose={() => setIsReordering(false)} />
       )}
     </Screen>
   );

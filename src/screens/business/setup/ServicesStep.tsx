@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { type Category, LIMITS, type Service } from '@/api/generated';
-import { describeService } from '@/components/business-form/serviceSchema';
 import { ServiceSheet } from '@/components/business-form/ServiceSheet';
 import { ServiceSuggestions } from '@/components/business-form/ServiceSuggestions';
 import { useServiceDraft } from '@/components/business-form/useServiceDraft';
@@ -10,6 +9,7 @@ import { ListItem } from '@/components/shared/ListItem';
 import { PanelList } from '@/components/shared/Panel';
 import { TintedIcon } from '@/components/shared/TintedIcon';
 import { CATEGORY_STYLES } from '@/design-system';
+import { describeService } from '@/utils/describeService';
 
 interface ServicesStepProps {
   category: Category;
@@ -24,7 +24,7 @@ export function ServicesStep({
   errorMessage,
   onChange,
 }: ServicesStepProps): ReactElement {
-  const { draft, isOpen, startAdding, startEditing, dismiss, finish } = useServiceDraft();
+  const { draft, isOpen, startAdding, startEditing, closeSheet, clearDraft } = useServiceDraft();
   const canAdd = services.length < LIMITS.servicesPerBusiness;
 
   function saveService(savedService: Service): void {
@@ -33,12 +33,12 @@ export function ServicesStep({
         ? services.map((service) => (service.id === savedService.id ? savedService : service))
         : [...services, savedService],
     );
-    finish();
+    clearDraft();
   }
 
   function removeService(serviceId: string): void {
     onChange(services.filter(({ id }) => id !== serviceId));
-    finish();
+    clearDraft();
   }
 
   return (
@@ -73,11 +73,11 @@ export function ServicesStep({
           draft={draft}
           isOpen={isOpen}
           onSave={saveService}
-          onClose={dismiss}
+          onClose={closeSheet}
         >
           {!draft.isNew && (
             <Button
-              label="Remove"
+              label="Remove service"
               variant="danger"
               isCompact
               onPress={() => removeService(draft.id)}

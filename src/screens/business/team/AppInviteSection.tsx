@@ -19,9 +19,9 @@ import { useMemberRoute } from './useMemberRoute';
 
 const CONFIRMATIONS = {
   reissue: {
-    title: 'Make a new code?',
+    title: 'Replace this code?',
     message: 'The current code stops working, so share the new one with them.',
-    confirmLabel: 'Make a new code',
+    confirmLabel: 'Replace code',
   },
   revoke: {
     title: 'Revoke this code?',
@@ -53,6 +53,7 @@ function InviteChangeSheet({
   return (
     <ConfirmSheet
       {...CONFIRMATIONS[change]}
+      cancelLabel="Keep code"
       isLoading={isLoading}
       error={error}
       onConfirm={confirmChange}

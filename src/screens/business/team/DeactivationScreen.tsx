@@ -10,9 +10,10 @@ import { Section } from '@/components/shared/Section';
 import { Row } from '@/design-system';
 import { useHasPermission } from '@/hooks/useAccount';
 import { formatCount } from '@/utils/text';
-import { CancelBookingsSheet, MoveBookingsSheet } from './BookingBatchSheets';
+import { CancelBookingsSheet } from './CancelBookingsSheet';
 import { DeactivationSheet } from './DeactivationSheet';
 import { type LoadedMember, MemberLoader } from './MemberLoader';
+import { MoveBookingsSheet } from './MoveBookingsSheet';
 import { useMemberRoute } from './useMemberRoute';
 
 function DeactivationSteps({ member, team }: LoadedMember): ReactElement {

@@ -20,7 +20,7 @@ export function DeactivationSheet({
     const { data } = await requestDeactivation(memberIds);
     if (!data) return;
     onClose();
-    toast.showSuccess(`${member.displayName} was deactivated.`);
+    toast.showSuccess(`${member.displayName} was deactivated`);
     router.dismissTo('/business/team');
   }
 
@@ -28,7 +28,8 @@ export function DeactivationSheet({
     <ConfirmSheet
       title={`Deactivate ${member.displayName}?`}
       message={`They leave the agenda${member.hasApp ? ' and lose access to the business at once' : ''}. Their past bookings and sales are kept, and you can reactivate them later.`}
-      confirmLabel="Yes, deactivate"
+      confirmLabel="Deactivate member"
+      cancelLabel="Keep member"
       isDestructive
       isLoading={isLoading}
       error={error}

@@ -4,20 +4,19 @@ import { SwitchItem } from '@/components/form/SwitchItem';
 import { ListItem } from '@/components/shared/ListItem';
 import { Notice } from '@/components/shared/Notice';
 import { PanelList } from '@/components/shared/Panel';
-import { formatMinutes } from '@/utils/dates';
-import { formatPrice } from '@/utils/money';
-import { joinDetails } from '@/utils/text';
+import { VirtualPanelList } from '@/components/shared/VirtualPanelList';
+import { describeService } from '@/utils/describeService';
 import { type ScheduleChanges, ScheduleForm } from './ScheduleForm';
 
-interface ServiceChoiceProps {
+interface MemberServiceListProps {
   schedule: MemberSchedule;
   onChange: (serviceIds: string[] | null) => void;
 }
 
-function ServiceChoice({
+function MemberServiceList({
   schedule: { serviceIds, services, canEdit },
   onChange,
-}: ServiceChoiceProps): ReactElement {
+}: MemberServiceListProps): ReactElement {
   const allIds = services.map(({ id }) => id);
   const selectedIds = serviceIds ?? allIds;
   const listedServices = services.filter(({ id }) => canEdit || selectedIds.includes(id));
@@ -27,47 +26,53 @@ function ServiceChoice({
     onChange(selectedIds.includes(serviceId) ? otherIds : [...otherIds, serviceId]);
   }
 
+  const header = (
+    <PanelList>
+      <SwitchItem
+        title="All services"
+        subtitle="Includes the ones you add later"
+        value={serviceIds === null}
+        isDisabled={!canEdit}
+        onChange={(isAll) => onChange(isAll ? null : allIds)}
+      />
+    </PanelList>
+  );
+  const hasSelection = allIds.some((id) => selectedIds.includes(id));
+
   return (
-    <>
-      <PanelList>
-        <SwitchItem
-          title="All services"
-          subtitle="Includes the ones you add later"
-          value={serviceIds === null}
-          isDisabled={!canEdit}
-          onChange={(isAll) => onChange(isAll ? null : allIds)}
-        />
-      </PanelList>
-      {listedServices.length > 0 && (
-        <PanelList>
-          {listedServices.map(({ id, name, minutes, priceCents }) => (
-            <ListItem
-              key={id}
-              role="checkbox"
-              title={name}
-              subtitle={joinDetails(formatMinutes(minutes), formatPrice(priceCents))}
-              isChecked={selectedIds.includes(id)}
-              onPress={canEdit ? () => toggleService(id) : undefined}
-            />
-          ))}
-        </PanelList>
-      )}
-      {!allIds.some((id) => selectedIds.includes(id)) && (
-        <Notice
-          icon="information-outline"
-          message="Without a service, customers can't book them."
+    <VirtualPanelList
+      items={listedServices}
+      header={header}
+      renderItem={(service) => (
+        <ListItem
+          role="checkbox"
+          title={service.name}
+          subtitle={describeService(service)}
+          isChecked={selectedIds.includes(service.id)}
+          onPress={canEdit ? () => toggleService(service.id) : undefined}
         />
       )}
-    </>
+      footer={
+        !hasSelection && (
+          <Notice
+            icon="information-outline"
+            message="Without a service, customers can't book them."
+          />
+        )
+      }
+    />
   );
 }
 
 export function MemberServicesScreen(): ReactElement {
   const [changes, setChanges] = useState<ScheduleChanges>();
   return (
-    <ScheduleForm title="Services" changes={changes}>
+    <ScheduleForm title="Services" changes={changes} isScrollable={false}>
       {(schedule) => (
-        <ServiceChoice schedule={schedule} onChange={(serviceIds) => setChanges({ serviceIds })} />
+        <MemberServiceList
+          schedule={schedule}
+          onChange={(serviceIds) => setChanges({ serviceIds })}
+        />
       )}
     </ScheduleForm>
   );

@@ -6,12 +6,12 @@ import {
   useUpdateMemberScheduleMutation,
 } from '@/api/generated';
 import { AffectedBookingsView } from '@/components/bookings/AffectedBookingsView';
-import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { SaveFooter } from '@/components/form/SaveFooter';
 import { goBack } from '@/components/navigation/goBack';
 import { Screen } from '@/components/navigation/Screen';
-import { Button } from '@/components/shared/Button';
-import { ErrorNotice, Notice } from '@/components/shared/Notice';
-import { QueryView } from '@/components/shared/QueryView';
+import { Notice } from '@/components/shared/Notice';
+import { OfflineNotice, QueryFallback } from '@/components/shared/QueryView';
+import { useQueryContent } from '@/hooks/useQueryContent';
 import { useToast } from '@/hooks/useToast';
 import { formatCount } from '@/utils/text';
 import { useMemberRoute } from './useMemberRoute';
@@ -22,20 +22,28 @@ interface ScheduleFormProps {
   title: string;
   /** Undefined until the user has edited something. */
   changes: ScheduleChanges | undefined;
+  /** False when the child is a list that scrolls itself. */
+  isScrollable?: boolean;
   /** Receives the saved schedule with `changes` applied. */
   children: (schedule: MemberSchedule) => ReactNode;
 }
 
 /** Loads and saves a member's schedule, then lists the bookings that no longer fit it. */
-export function ScheduleForm({ title, changes, children }: ScheduleFormProps): ReactElement {
+export function ScheduleForm({
+  title,
+  changes,
+  isScrollable,
+  children,
+}: ScheduleFormProps): ReactElement {
   const toast = useToast();
   const memberIds = useMemberRoute();
   const scheduleQuery = useGetMemberScheduleQuery(memberIds);
-  const schedule = scheduleQuery.currentData;
-  const [updateSchedule, { data: result, isLoading, error }] = useUpdateMemberScheduleMutation();
+  const schedule = useQueryContent(scheduleQuery).data;
+  const [updateSchedule, status] = useUpdateMemberScheduleMutation();
+  const result = status.data;
 
   const closeForm = useEffectEvent(() => {
-    toast.showSuccess(`${title} saved.`);
+    toast.showSuccess(`${title} saved`);
     goBack();
   });
   useEffect(() => {
@@ -53,27 +61,39 @@ export function ScheduleForm({ title, changes, children }: ScheduleFormProps): R
     );
   }
 
-  const footer = schedule?.canEdit && (
+  if (!schedule) {
+    return (
+      <Screen title={title}>
+        <QueryFallback query={scheduleQuery} />
+      </Screen>
+    );
+  }
+
+  const notices = (
     <>
-      <ErrorNotice error={error} />
-      <Button
-        label="Save"
-        isDisabled={!changes}
-        isLoading={isLoading}
-        onPress={() => changes && updateSchedule({ ...memberIds, body: changes })}
-      />
+      <OfflineNotice query={scheduleQuery} />
+      {!schedule.canEdit && (
+        <Notice tone="neutral" icon="lock-outline" message="Only the owner can change this." />
+      )}
     </>
+  );
+  const footer = schedule.canEdit && (
+    <SaveFooter
+      status={status}
+      hasChanges={changes !== undefined}
+      onSave={() => changes && updateSchedule({ ...memberIds, body: changes })}
+    />
   );
 
   return (
-    <Screen title={title} subtitle={schedule?.displayName} footer={footer}>
-      {schedule?.canEdit === false && (
-        <Notice tone="neutral" icon="lock-outline" message="Only the owner can change this." />
-      )}
-      <QueryView query={scheduleQuery}>
-        {(savedSchedule) => children({ ...savedSchedule, ...changes })}
-      </QueryView>
-      <DiscardGuard hasUnsavedChanges={changes !== undefined && !result} />
+    <Screen
+      title={title}
+      subtitle={schedule.displayName}
+      toolbar={notices}
+      footer={footer}
+      isScrollable={isScrollable}
+    >
+      {children({ ...schedule, ...changes })}
     </Screen>
   );
 }

@@ -30,7 +30,7 @@ export function useMemberDraft(member: TeamMember): MemberDraft {
     if (!data) return;
     // A switch that was changed during the request stays in the draft.
     setChanges((latestChanges) => (latestChanges === changes ? {} : latestChanges));
-    toast.showSuccess('Changes saved.');
+    toast.showSuccess('Changes saved');
   }
 
   return {

@@ -1,12 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import {
-  type Booking,
-  type TeamMember,
-  useCancelBookingMutation,
-  useMoveBookingMutation,
-} from '@/api/generated';
+import { type Booking, type TeamMember, useMoveBookingMutation } from '@/api/generated';
 import { Button } from '@/components/shared/Button';
-import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { ListItem } from '@/components/shared/ListItem';
 import { ErrorNotice, Notice } from '@/components/shared/Notice';
 import { PanelList } from '@/components/shared/Panel';
@@ -18,8 +12,10 @@ import { formatCount } from '@/utils/text';
 import { MemberAvatar } from './MemberAvatar';
 import { useBookingBatch } from './useBookingBatch';
 
-interface BatchSheetProps {
+interface MoveBookingsSheetProps {
   bookings: Booking[];
+  colleagues: TeamMember[];
+  team: TeamMember[];
   onClose: () => void;
 }
 
@@ -28,7 +24,7 @@ export function MoveBookingsSheet({
   colleagues,
   team,
   onClose,
-}: BatchSheetProps & Record<'colleagues' | 'team', TeamMember[]>): ReactElement {
+}: MoveBookingsSheetProps): ReactElement {
   const toast = useToast();
   const [moveBooking] = useMoveBookingMutation();
   const { isRunning, error, runBatch } = useBookingBatch();
@@ -48,7 +44,7 @@ export function MoveBookingsSheet({
       );
       return;
     }
-    toast.showSuccess(`Moved ${formatCount(movedCount, 'booking')} to ${displayName}.`);
+    toast.showSuccess(`Moved ${formatCount(movedCount, 'booking')} to ${displayName}`);
     onClose();
   }
 
@@ -84,32 +80,5 @@ export function MoveBookingsSheet({
         ))}
       </PanelList>
     </Sheet>
-  );
-}
-
-export function CancelBookingsSheet({ bookings, onClose }: BatchSheetProps): ReactElement {
-  const toast = useToast();
-  const [cancelBooking] = useCancelBookingMutation();
-  const { isRunning, error, runBatch } = useBookingBatch();
-
-  async function cancelBookings(): Promise<void> {
-    const cancelledCount = await runBatch(bookings, ({ id }) => cancelBooking({ bookingId: id }));
-    if (cancelledCount === undefined) return;
-    toast.showSuccess(`Cancelled ${formatCount(cancelledCount, 'booking')}.`);
-    onClose();
-  }
-
-  return (
-    <ConfirmSheet
-      title={`Cancel ${formatCount(bookings.length, 'booking')}?`}
-      message="Customers with the app are told. Let the others know yourself. This can't be undone."
-      confirmLabel="Yes, cancel them"
-      cancelLabel="Keep them"
-      isDestructive
-      isLoading={isRunning}
-      error={error}
-      onConfirm={cancelBookings}
-      onClose={onClose}
-    />
   );
 }

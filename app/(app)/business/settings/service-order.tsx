@@ -1,0 +1,1 @@
+export { ServiceOrderScreen as default } from '@/screens/business/settings/ServiceOrderScreen';
