@@ -7,14 +7,20 @@ import { createNotFoundError } from '../http/problem.js';
 /** Which customers and contacts belong to a business, for features that attach records to them. */
 @Injectable()
 export class ClientLinksRepository {
+  private readonly insertLink = this.database
+    .insert(businessCustomers)
+    .values({
+      businessId: sql.placeholder('businessId'),
+      customerId: sql.placeholder('customerId'),
+    })
+    .onConflictDoNothing()
+    .prepare('insert_business_customer');
+
   constructor(private readonly database: Database) {}
 
   /** Makes the customer's name and photo visible to the business. Call it with a visit or booking. */
   async linkCustomer(businessId: string, customerId: string): Promise<void> {
-    await this.database
-      .insert(businessCustomers)
-      .values({ businessId, customerId })
-      .onConflictDoNothing();
+    await this.insertLink.execute({ businessId, customerId });
   }
 
   /** Hides the customer again after their only visit is voided, unless they have a booking. */
