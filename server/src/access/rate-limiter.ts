@@ -1,4 +1,6 @@
+import { isIPv6 } from 'node:net';
 import { Injectable } from '@nestjs/common';
+import ipaddr from 'ipaddr.js';
 import { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ProblemError } from '../http/problem.js';
@@ -7,6 +9,14 @@ const WINDOW_SECONDS = 3600;
 const HOURLY_LIMITS = { codeRequestsByTarget: 5, codeRequestsByIp: 60, invalidInvitesByIp: 30 };
 
 type LimitName = keyof typeof HOURLY_LIMITS;
+
+/** One IPv6 subscriber holds a whole /64 network, so its addresses share a counter. */
+export function toNetworkKey(ipAddress: string): string {
+  if (!isIPv6(ipAddress)) return ipAddress;
+  const address = ipaddr.process(ipAddress);
+  if (address.kind() === 'ipv4') return address.toString();
+  return ipaddr.IPv6.networkAddressFromCIDR(`${address.toString()}/64`).toString();
+}
 
 /** Hourly counters in PostgreSQL, shared by all instances. Call it outside transactions. */
 @Injectable()

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { SessionUser } from '../access/principals.js';
-import { RateLimiter } from '../access/rate-limiter.js';
+import { RateLimiter, toNetworkKey } from '../access/rate-limiter.js';
 import { SessionsService } from '../access/sessions.service.js';
 import { TransactionManager } from '../database/transaction-manager.js';
 import type { EmptyResponse } from '../http/output-schemas.js';
@@ -58,7 +58,7 @@ export class AuthService {
         'phone requires SMS_GATEWAY_URL; use email',
       );
     }
-    await this.rateLimiter.consumeAttempt('codeRequestsByIp', ipAddress);
+    await this.rateLimiter.consumeAttempt('codeRequestsByIp', toNetworkKey(ipAddress));
     await this.rateLimiter.consumeAttempt('codeRequestsByTarget', this.codes.hashTarget(identity));
     await this.delivery.deliverCode(identity, await this.codes.issueCode(identity));
     return { target: identity.target };

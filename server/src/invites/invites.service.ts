@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Member } from '../access/principals.js';
-import { RateLimiter } from '../access/rate-limiter.js';
+import { RateLimiter, toNetworkKey } from '../access/rate-limiter.js';
 import type { InviteCodeRow } from '../database/tables/invites.js';
 import { TransactionManager } from '../database/transaction-manager.js';
 import { ProblemError } from '../http/problem.js';
@@ -38,12 +38,12 @@ export class InvitesService {
 
   /** Checks a code without consuming it. Only invalid codes count against `ipAddress`. */
   async validateInvite(input: string, ipAddress: string): Promise<ValidInvite> {
-    await this.rateLimiter.consumeAttempt('invalidInvitesByIp', ipAddress);
+    await this.rateLimiter.consumeAttempt('invalidInvitesByIp', toNetworkKey(ipAddress));
     const code = parseInviteCode(input);
     const invite = code && (await this.repository.findUsableInvite(code, this.clock.getNow()));
     if (!invite) throw createInvalidInviteError();
 
-    await this.rateLimiter.refundAttempt('invalidInvitesByIp', ipAddress);
+    await this.rateLimiter.refundAttempt('invalidInvitesByIp', toNetworkKey(ipAddress));
     return {
       code: invite.code,
       isTeamInvite: invite.staffId !== null,
