@@ -64,7 +64,7 @@ export class AccountDeletionService {
 
   private async cancelPendingCharges(userId: string, ownedBusinessIds: string[]): Promise<void> {
     for (const charge of await this.repository.cancelPendingCharges(userId, ownedBusinessIds)) {
-      this.chargeEvents.handleChargeChanged(charge);
+      this.chargeEvents.emitChargeChanged(charge);
     }
   }
 

@@ -20,7 +20,7 @@ import {
   calendarBusinessColumns,
   isTimeOffInPeriod,
   toPeriodParameters,
-} from '../slots/calendar.repository.js';
+} from '../slots/calendar-columns.js';
 import type { TimeRange } from '../time/time-ranges.js';
 
 type AgendaBookingRow = BookingCoreFields & ClientFields & { isPaid: boolean };

@@ -12,7 +12,7 @@ import {
   type BookingCaller,
   canChangeBooking,
   canManageAgenda,
-  isScheduled,
+  isChargeable,
   listSettableStatuses,
 } from './booking-rules.js';
 import type { Booking, BookingClient, BookingCore } from './bookings.schemas.js';
@@ -83,11 +83,10 @@ export class BookingPresenter {
     const { booking, charge } = record;
     const now = this.clock.getNow();
     const isPaid = charge?.status === 'paid';
-    const isChargeable = !isPaid && (isScheduled(booking) || booking.status === 'done');
     return {
       client: this.toClient(booking, record),
       charge: charge && { id: charge.id, status: getChargeStatus(charge, now) },
-      canCharge: isChargeable && caller.member.permissions.includes('charge'),
+      canCharge: !isPaid && isChargeable(booking) && caller.member.permissions.includes('charge'),
       settableStatuses: canManageAgenda(caller) ? listSettableStatuses(booking, isPaid, now) : [],
     };
   }

@@ -3,6 +3,7 @@ import { and, asc, desc, eq, gt, not, type SQL, sql } from 'drizzle-orm';
 import { businessLabelColumns } from '../businesses/businesses.repository.js';
 import type { BusinessLabel } from '../businesses/businesses.schemas.js';
 import { Database } from '../database/database.js';
+import { NIL_UUID } from '../database/query-helpers.js';
 import { type BookingRow, bookings } from '../database/tables/bookings.js';
 import { businesses, type BusinessRow } from '../database/tables/businesses.js';
 import { contacts, customerProfiles } from '../database/tables/clients.js';
@@ -50,7 +51,6 @@ export const joinsCustomerProfile = and(
   eq(customerProfiles.id, bookings.customerId),
 );
 
-const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 const EARLIEST_KEY: InstantKey = [new Date(0), NIL_UUID];
 const LATEST_KEY: InstantKey = [new Date('9999-01-01'), NIL_UUID];
 

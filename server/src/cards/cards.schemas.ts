@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { businessLabelSchema, serviceSchema } from '../businesses/businesses.schemas.js';
-import { searchTextSchema } from '../http/input-schemas.js';
+import { searchTextSchema, idSchema } from '../http/input-schemas.js';
 import { createListSchema, idOutput, instantOutput, personSchema } from '../http/output-schemas.js';
 import { createPageQuerySchema, createPageSchema, instantKeySchema } from '../http/pagination.js';
 import { CARD_STATUSES, PAY_OUTCOMES } from './loyalty-rules.js';
@@ -35,7 +35,7 @@ const cardHistoryEntrySchema = z
     services: z.array(serviceSchema),
     amountCents: z.int(),
     discountCents: z.int(),
-    staffId: z.uuid(),
+    staffId: idOutput,
     staffName: z.string(),
   })
   .meta({ id: 'CardHistoryEntry' });
@@ -45,7 +45,7 @@ export const cardHistoryPageSchema = createPageSchema(cardHistoryEntrySchema);
 
 export const redeemableRewardsQuerySchema = createPageQuerySchema(instantKeySchema).extend({
   searchText: searchTextSchema.optional(),
-  customerId: z.uuid().optional(),
+  customerId: idSchema.optional(),
 });
 export type RedeemableRewardsQuery = z.infer<typeof redeemableRewardsQuerySchema>;
 

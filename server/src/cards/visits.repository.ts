@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, sql } from 'drizzle-orm';
+import { paidAtColumn } from '../charges/charge-columns.js';
 import { Database } from '../database/database.js';
 import { isBeforeKey } from '../database/query-helpers.js';
 import { type ChargeRow, charges, visits } from '../database/tables/loyalty.js';
@@ -67,7 +68,7 @@ export class VisitsRepository {
     return this.database
       .select({
         chargeId: charges.id,
-        paidAt: sql`${charges.paidAt}`.mapWith(charges.createdAt),
+        paidAt: paidAtColumn,
         outcome: sql<PayOutcome>`${charges.outcome}`,
         services: charges.services,
         amountCents: charges.amountCents,

@@ -20,7 +20,7 @@ export class ChargeEvents {
     private readonly realtime: RealtimeGateway,
   ) {}
 
-  handleChargeChanged({ id, businessId }: ChargeIds): void {
+  emitChargeChanged({ id, businessId }: ChargeIds): void {
     this.realtime.emitAfterCommit(listChargeRooms(id, businessId), 'charge:changed', {
       chargeId: id,
     });
@@ -47,7 +47,7 @@ export class ChargeEvents {
    */
   async handleChargeVoided(charge: ChargeRow, actorUserId: string): Promise<void> {
     const { businessId, bookingId, customerId, bookingStatusBefore } = charge;
-    this.handleChargeChanged(charge);
+    this.emitChargeChanged(charge);
     if (!bookingId) return;
     if (bookingStatusBefore === 'booked' || bookingStatusBefore === 'rescheduled')
       await this.bookings.reopenDoneBooking(bookingId, bookingStatusBefore);

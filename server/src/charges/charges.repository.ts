@@ -10,6 +10,7 @@ import { type ChargeRow, charges } from '../database/tables/loyalty.js';
 import { staffMembers } from '../database/tables/staff.js';
 import type { InstantKey, PageQuery } from '../http/pagination.js';
 import { createNotFoundError } from '../http/problem.js';
+import { joinsChargeCustomer } from './charge-columns.js';
 
 export type NewCharge = typeof charges.$inferInsert;
 
@@ -41,11 +42,6 @@ const chargeWithClientColumns = {
   customerPhotoId: customerProfiles.photoId,
   contactName: contacts.name,
 };
-
-export const joinsChargeCustomer = and(
-  eq(customerProfiles.businessId, charges.businessId),
-  eq(customerProfiles.id, charges.customerId),
-);
 
 const hasChargeId = eq(charges.id, sql.placeholder('chargeId'));
 const joinsOpenBusiness = and(eq(businesses.id, charges.businessId), isNull(businesses.closedAt));

@@ -59,7 +59,6 @@ const chargeDetailsSchema = z
     paidAt: instantOutput.nullable(),
   })
   .meta({ id: 'ChargeDetails' });
-export type ChargeDetails = z.infer<typeof chargeDetailsSchema>;
 
 export const chargeSchema = z
   .object({

@@ -69,7 +69,7 @@ export class ChargesService {
         );
 
       for (const cancelledId of await this.repository.cancelSupersededCharges(charge)) {
-        this.events.handleChargeChanged({ id: cancelledId, businessId });
+        this.events.emitChargeChanged({ id: cancelledId, businessId });
       }
       await this.repository.insertCharge(charge);
       const record = await this.repository.findCharge(id);
@@ -84,7 +84,7 @@ export class ChargesService {
       // A concurrent request with the same id may have inserted the row first.
       assertSameRequest(record.charge, charge.requestHash);
       if (charge.status === 'paid') await this.events.handleChargePaid(charge);
-      else this.events.handleChargeChanged(charge);
+      else this.events.emitChargeChanged(charge);
       return record;
     });
   }

@@ -37,7 +37,7 @@ export class UnpaidChargesService {
       const { status } = charge;
       if (status === 'paid' || status === 'voided') throw createNotPendingError(chargeId, status);
       await this.repository.updateCharge(chargeId, { status: 'cancelled' });
-      this.events.handleChargeChanged(charge);
+      this.events.emitChargeChanged(charge);
     });
   }
 

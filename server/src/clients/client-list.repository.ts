@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import { type PgColumn, unionAll } from 'drizzle-orm/pg-core';
 import { Database } from '../database/database.js';
+import { NIL_UUID } from '../database/query-helpers.js';
 import { businessCustomers, contacts, customerProfiles } from '../database/tables/clients.js';
 import { charges } from '../database/tables/loyalty.js';
 import type { ClientKind, ClientsQuery, NameKey } from './clients.schemas.js';
@@ -19,7 +20,7 @@ interface PageStatement {
   execute(parameters: Record<string, unknown>): Promise<ClientListRow[]>;
 }
 
-const MINIMUM_NAME_KEY: NameKey = ['', '00000000-0000-0000-0000-000000000000'];
+const MINIMUM_NAME_KEY: NameKey = ['', NIL_UUID];
 
 const businessId = sql.placeholder('businessId');
 const rowCount = sql.placeholder('rowCount');

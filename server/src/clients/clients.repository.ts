@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, count, desc, eq, gt, isNull, max, min, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import { isScheduledBooking } from '../bookings/booking-conditions.js';
+import { paidAtColumn } from '../charges/charge-columns.js';
 import { Database } from '../database/database.js';
 import { getOnlyRow, isBeforeKey } from '../database/query-helpers.js';
 import { type BookingRow, bookings } from '../database/tables/bookings.js';
@@ -115,7 +116,7 @@ export class ClientsRepository {
     return this.database
       .select({
         id: charges.id,
-        paidAt: sql`${charges.paidAt}`.mapWith(charges.createdAt),
+        paidAt: paidAtColumn,
         services: charges.services,
         outcome: charges.outcome,
         rewardId: charges.rewardId,

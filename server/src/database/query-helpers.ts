@@ -1,6 +1,9 @@
 import { type Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { InstantKey } from '../http/pagination.js';
 
+/** Sorts before every id. */
+export const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+
 /** Returns the row of a statement that always yields one, such as `INSERT ... RETURNING`. */
 export function getOnlyRow<Row>(rows: Row[]): Row {
   const [row] = rows;

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import { Database } from '../database/database.js';
-import { buildJsonObject, containsSearchText } from '../database/query-helpers.js';
+import { buildJsonObject, containsSearchText, NIL_UUID } from '../database/query-helpers.js';
 import { businesses } from '../database/tables/businesses.js';
 import { LIMITS } from '../http/limits.js';
 import type { DiscoverQuery } from './discovery.schemas.js';
@@ -19,7 +19,6 @@ interface ListStatement {
   execute(parameters: Record<string, unknown>): Promise<{ row: SortedSummaryRow }[]>;
 }
 
-const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 const KEY_BEFORE_NEAREST = [-1, NIL_UUID];
 const KEY_BEFORE_FIRST_NAME = ['', NIL_UUID];
 

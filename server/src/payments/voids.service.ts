@@ -82,7 +82,7 @@ export class VoidsService {
   private async cancelChargesForEarnedReward(charge: ChargeRow): Promise<void> {
     const rewardId = getEarnedReward(charge)?.id;
     for (const id of await this.charges.cancelSupersededCharges({ id: charge.id, rewardId })) {
-      this.events.handleChargeChanged({ id, businessId: charge.businessId });
+      this.events.emitChargeChanged({ id, businessId: charge.businessId });
     }
   }
 }

@@ -1,4 +1,6 @@
 import type { DateTime } from 'luxon';
+import { HOUR_MS } from '../time/durations.js';
+import { addDays, listLocalDays } from '../time/wall-clock.js';
 import { getStartOfLocalDate, toZonedDateTime } from '../time/zoned-time.js';
 
 export const PERIOD_UNITS = ['day', 'week', 'month'] as const;
@@ -10,7 +12,7 @@ export interface InstantRange {
   end: DateTime<true>;
 }
 
-export interface SalesPeriod extends InstantRange {
+interface SalesPeriod extends InstantRange {
   unit: PeriodUnit;
 }
 
@@ -34,16 +36,14 @@ export function getSalesPeriod(
   return { unit, start, end: shiftPeriodStart(start, unit, 1) };
 }
 
-/** Hours are elapsed time, so a daylight saving day has 23 or 25 of them. */
-export function listBucketStarts({ unit, start, end }: SalesPeriod): DateTime<true>[] {
-  const bucketStarts = [];
-  let bucketStart = start;
-  while (bucketStart < end) {
-    bucketStarts.push(bucketStart);
-    bucketStart =
-      unit === 'day' ? bucketStart.plus({ hours: 1 }) : shiftPeriodStart(bucketStart, 'day', 1);
+/** Returns epoch milliseconds. Hours are elapsed time, so a daylight saving day has 23 or 25. */
+export function listBucketStarts({ unit, start, end }: SalesPeriod, timeZone: string): number[] {
+  if (unit === 'day') {
+    const hourCount = Math.ceil((end.toMillis() - start.toMillis()) / HOUR_MS);
+    return Array.from({ length: hourCount }, (_, index) => start.toMillis() + index * HOUR_MS);
   }
-  return bucketStarts;
+  const dates = { startDate: start.toISODate(), endDate: addDays(end.toISODate(), -1) };
+  return listLocalDays(dates, timeZone).map(({ period }) => period[0]);
 }
 
 export function isInProgress({ start, end }: InstantRange, now: DateTime<true>): boolean {

@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import type { DateTime } from 'luxon';
 import type { Member } from '../access/principals.js';
 import { PhotosService } from '../photos/photos.service.js';
 import { Clock } from '../time/clock.js';
@@ -38,13 +37,13 @@ function calculateChangePercent(totalCents: number, previousTotalCents: number):
 
 function toBuckets(
   groups: SalesGroup[],
-  bucketStarts: DateTime<true>[],
+  bucketStarts: number[],
   timeZone: string,
 ): SalesSummary['buckets'] {
   const groupsByBucketIndex = new Map(groups.map((group) => [group.bucketIndex, group]));
   return bucketStarts.map((bucketStart, bucketIndex) => {
     const { totalCents = 0, saleCount = 0 } = groupsByBucketIndex.get(bucketIndex) ?? {};
-    return { start: formatZonedInstant(bucketStart.toMillis(), timeZone), totalCents, saleCount };
+    return { start: formatZonedInstant(bucketStart, timeZone), totalCents, saleCount };
   });
 }
 
@@ -72,7 +71,7 @@ export class SalesSummaryService {
     const now = toZonedDateTime(this.clock.getNow(), timeZone);
     const period = getSalesPeriod(query, timeZone, now.toJSDate());
     const comparisonRange = getComparisonRange(period, now);
-    const bucketStarts = listBucketStarts(period);
+    const bucketStarts = listBucketStarts(period, timeZone);
     const [groups, previousTotalCents] = await Promise.all([
       this.repository.listSalesGroups(businessId, period, bucketStarts),
       this.repository.getTotalCents(businessId, comparisonRange),
@@ -101,7 +100,8 @@ export class SalesSummaryService {
       staff
         ? [
             {
-              ...staff,
+              staffId: staff.staffId,
+              displayName: staff.displayName,
               photoUrl: this.photos.getThumbnailUrl(staff.photoId),
               totalCents,
               saleCount,

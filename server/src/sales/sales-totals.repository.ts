@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
-import type { DateTime } from 'luxon';
 import { Database } from '../database/database.js';
 import { getOnlyRow } from '../database/query-helpers.js';
 import type { ServiceSnapshot } from '../database/tables/businesses.js';
@@ -71,12 +70,12 @@ export class SalesTotalsRepository {
   listSalesGroups(
     businessId: string,
     range: InstantRange,
-    bucketStarts: DateTime<true>[],
+    bucketStarts: number[],
   ): Promise<SalesGroup[]> {
     return this.selectGroups.execute({
       businessId,
       ...toRangeParameters(range),
-      bucketStarts: bucketStarts.map((bucketStart) => bucketStart.toJSDate()),
+      bucketStarts: bucketStarts.map((bucketStart) => new Date(bucketStart)),
     });
   }
 

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, gte, isNotNull, lt, sql } from 'drizzle-orm';
-import { joinsChargeCustomer } from '../charges/charges.repository.js';
+import { joinsChargeCustomer, paidAtColumn } from '../charges/charge-columns.js';
 import { Database } from '../database/database.js';
 import { isBeforeKey } from '../database/query-helpers.js';
 import { contacts, customerProfiles } from '../database/tables/clients.js';
@@ -40,7 +40,7 @@ const saleChargeColumns = {
 
 const saleColumns = {
   ...saleChargeColumns,
-  paidAt: sql`${charges.paidAt}`.mapWith(charges.createdAt),
+  paidAt: paidAtColumn,
   staffName: staffMembers.displayName,
   customer: {
     id: customerProfiles.id,

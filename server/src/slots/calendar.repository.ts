@@ -1,46 +1,26 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, isNull, lt, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import { holdsBookedRange, overlapsPeriod } from '../bookings/booking-conditions.js';
 import { Database } from '../database/database.js';
 import { toEpochMs } from '../database/query-helpers.js';
 import { type BookingRow, bookings } from '../database/tables/bookings.js';
-import { businesses, type ServiceSnapshot } from '../database/tables/businesses.js';
-import type { StaffMemberRow } from '../database/tables/staff.js';
+import { businesses } from '../database/tables/businesses.js';
 import { timeOff } from '../database/tables/time-off.js';
 import { createNotFoundError } from '../http/problem.js';
 import type { TimeRange } from '../time/time-ranges.js';
+import {
+  type CalendarBusiness,
+  calendarBusinessColumns,
+  isTimeOffInPeriod,
+  toPeriodParameters,
+} from './calendar-columns.js';
 import type { BusyRanges } from './calendar.js';
-import type { OpeningHours } from './working-ranges.js';
-
-export type CalendarMember = Pick<
-  StaffMemberRow,
-  'id' | 'active' | 'acceptsBookings' | 'hours' | 'serviceIds'
-> & {
-  name: string;
-  photoId: string | null;
-};
-
-export interface CalendarBusiness extends OpeningHours {
-  id: string;
-  /** In team order, deactivated members included. */
-  members: CalendarMember[];
-  /** Only the requested services. */
-  services: (ServiceSnapshot & { active: boolean })[];
-}
 
 export type MovedBooking = Pick<BookingRow, 'id' | 'customerId' | 'staffId' | 'services'>;
 
 const businessIdPlaceholder = sql.placeholder('businessId');
 const periodStart = sql.placeholder('periodStart');
 const periodEnd = sql.placeholder('periodEnd');
-
-const membersJson = sql<CalendarMember[]>`(
-  SELECT coalesce(json_agg(json_build_object(
-    'id', member.id, 'name', member.display_name, 'active', member.active,
-    'acceptsBookings', member.accepts_bookings, 'hours', member.hours, 'serviceIds', member.service_ids,
-    'photoId', (SELECT users.photo_id FROM users WHERE users.id = member.user_id)
-  ) ORDER BY member.position, member.id), '[]')
-  FROM staff_members member WHERE member.business_id = businesses.id)`;
 
 const requestedServicesJson = sql<CalendarBusiness['services']>`(
   SELECT coalesce(json_agg(json_build_object(
@@ -50,32 +30,11 @@ const requestedServicesJson = sql<CalendarBusiness['services']>`(
   FROM services
   WHERE services.business_id = businesses.id AND services.id = ANY(${sql.placeholder('serviceIds')}))`;
 
-/** Selects a `CalendarBusiness` without its services from `businesses`. */
-export const calendarBusinessColumns = {
-  id: businesses.id,
-  timeZone: businesses.timeZone,
-  hours: businesses.hours,
-  members: membersJson,
-};
-
 /** Merges adjacent rows in the database, which more than halves a busy month's ranges. */
 function aggregateRanges({ start, end }: typeof bookings | typeof timeOff): SQL<TimeRange[]> {
   return sql`to_json(ARRAY(
     SELECT ARRAY[${toEpochMs(sql`lower(merged)`)}, ${toEpochMs(sql`upper(merged)`)}]
     FROM unnest(range_agg(tstzrange(${start}, ${end}))) AS merged))`;
-}
-
-export const isTimeOffInPeriod = and(
-  eq(timeOff.businessId, businessIdPlaceholder),
-  gt(timeOff.end, periodStart),
-  lt(timeOff.start, periodEnd),
-);
-
-export function toPeriodParameters([startMs, endMs]: TimeRange): {
-  periodStart: Date;
-  periodEnd: Date;
-} {
-  return { periodStart: new Date(startMs), periodEnd: new Date(endMs) };
 }
 
 @Injectable()

@@ -18,7 +18,7 @@ export interface MemberCalendar {
   freeRanges: TimeRange[];
 }
 
-export interface Calendar {
+interface Calendar {
   /** Opening hours without closures. */
   openRanges: TimeRange[];
   members: MemberCalendar[];

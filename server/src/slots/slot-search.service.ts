@@ -4,12 +4,8 @@ import type { ServiceSnapshot } from '../database/tables/businesses.js';
 import { createNotFoundError, ProblemError } from '../http/problem.js';
 import { MINUTE_MS } from '../time/durations.js';
 import { containsRange, overlapsRange, type TimeRange } from '../time/time-ranges.js';
-import {
-  type CalendarBusiness,
-  type CalendarMember,
-  CalendarRepository,
-  type MovedBooking,
-} from './calendar.repository.js';
+import type { CalendarBusiness, CalendarMember } from './calendar-columns.js';
+import { CalendarRepository, type MovedBooking } from './calendar.repository.js';
 import { buildCalendar, type MemberCalendar } from './calendar.js';
 import { findSlots, performsServices, sumMinutes } from './slot-rules.js';
 

@@ -97,3 +97,12 @@ it('returns 404 for a closed business', async () => {
 
   expect((await customer.api.get(`/businesses/${business.id}`)).status).toBe(404);
 });
+
+it('omits the fields that its response schema does not declare', async () => {
+  const { business, customer } = await createLoyaltyFixture(server);
+
+  const detail = await getBusinessDetail(customer, business);
+
+  expect(detail).not.toHaveProperty('closures');
+  expect(detail.staff[0]).not.toHaveProperty('photoId');
+});
