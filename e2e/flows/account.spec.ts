@@ -50,7 +50,7 @@ test('an owner deletes their account after a warning that names the business', a
   await pressButton(page, /Delete account/);
   await expect(page.getByText(/Last Call Barbers will close/)).toBeVisible();
   await pressButton(page, 'Delete my account');
-  await pressButton(page, 'Yes, delete everything');
+  await pressButton(page, 'Delete account');
 
   await expect(page.getByLabel('Invite code')).toBeVisible();
   await expect(owner.call('GET', '/me')).rejects.toThrow('unauthenticated');

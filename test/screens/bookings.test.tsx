@@ -85,7 +85,7 @@ describe('Booking detail', () => {
     await launchApp(app, DETAIL_URL);
 
     await press('Cancel');
-    await press('Keep it');
+    await press('Keep booking');
 
     expect(app.server.listRequests('cancelBooking')).toEqual([]);
   });

@@ -32,7 +32,7 @@ describe('deleting the account', () => {
     await launchApp(app, '/delete-account');
 
     await press('Delete my account');
-    await press('Yes, delete everything');
+    await press('Delete account');
 
     expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
     expect(app.device.secureStorage.values.size).toBe(0);
@@ -43,10 +43,10 @@ describe('deleting the account', () => {
     await launchApp(app, '/delete-account');
     app.server.loseNextResponse('deleteAccount');
     await press('Delete my account');
-    await press('Yes, delete everything');
+    await press('Delete account');
     app.server.refuseWith('deleteAccount', 'unauthenticated');
 
-    await press('Yes, delete everything');
+    await press('Delete account');
 
     expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
   });

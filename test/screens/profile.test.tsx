@@ -84,7 +84,7 @@ it('returns to Welcome after signing out', async () => {
   await launchApp(createCustomerApp(), '/profile');
 
   await press('Sign out');
-  await press('Yes, sign out');
+  await press('Sign out now');
 
   expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
 });

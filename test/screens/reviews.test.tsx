@@ -104,9 +104,9 @@ describe('Reviews', () => {
   it('deletes the review once confirmed', async () => {
     await openBusiness({ canReview: true, ownReview: buildReview({ isOwn: true }) });
     await press('Edit review');
-    await press('Delete review');
+    await press('Delete your review');
 
-    await press('Delete');
+    await press('Delete review');
 
     expect(await screen.findByRole('button', { name: 'Review' })).toBeOnTheScreen();
   });

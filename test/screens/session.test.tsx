@@ -21,7 +21,7 @@ function createAppWithCard() {
 async function signOut() {
   await press('Profile', 'tab');
   await press('Sign out');
-  await press('Yes, sign out');
+  await press('Sign out now');
   await screen.findByLabelText('Invite code');
 }
 

@@ -16,9 +16,10 @@ export function SignOutItem(): ReactElement {
       />
       {isConfirming && (
         <ConfirmSheet
-          title="Sign out?"
+          title="Sign out of Tenora?"
           message="Everything stays in your account. You'll need a new one-time code to sign in again."
-          confirmLabel="Yes, sign out"
+          confirmLabel="Sign out now"
+          cancelLabel="Go back"
           isLoading={isSigningOut}
           onConfirm={signOut}
           onClose={() => setIsConfirming(false)}

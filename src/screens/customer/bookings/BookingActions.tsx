@@ -33,7 +33,7 @@ function CancelSheet({
       title="Cancel this booking?"
       message={`You'll give up ${formatDateTime(booking.start)}, and we'll tell ${booking.business.name}.`}
       confirmLabel="Cancel booking"
-      cancelLabel="Keep it"
+      cancelLabel="Keep booking"
       isDestructive
       isLoading={isLoading}
       error={error}

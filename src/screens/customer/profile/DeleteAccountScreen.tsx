@@ -62,8 +62,8 @@ export function DeleteAccountScreen(): ReactElement {
         <ConfirmSheet
           title="Delete your account?"
           message={describeConsequence(preview)}
-          confirmLabel="Yes, delete everything"
-          cancelLabel="Keep my account"
+          confirmLabel="Delete account"
+          cancelLabel="Keep account"
           isDestructive
           isLoading={isLoading}
           error={error}

@@ -28,7 +28,7 @@ export function DeleteReviewButton({ business, onDeleted }: DeleteReviewButtonPr
       {business.ownReview && (
         <IconButton
           icon="trash-can-outline"
-          label="Delete review"
+          label="Delete your review"
           color="danger"
           onPress={() => setIsConfirming(true)}
         />
@@ -37,8 +37,8 @@ export function DeleteReviewButton({ business, onDeleted }: DeleteReviewButtonPr
         <ConfirmSheet
           title="Delete your review?"
           message={`Your stars and comment will be removed from ${business.name}.`}
-          confirmLabel="Delete"
-          cancelLabel="Keep it"
+          confirmLabel="Delete review"
+          cancelLabel="Keep review"
           isDestructive
           isLoading={isLoading}
           error={error}

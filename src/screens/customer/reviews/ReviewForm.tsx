@@ -96,6 +96,7 @@ export function ReviewForm({ business }: { business: BusinessDetail }): ReactEle
           title={`Replace your review of ${form.conflict.name}?`}
           message={`You have one review per category. Posting this one for ${business.name} deletes the one you wrote for ${form.conflict.name}.`}
           confirmLabel="Replace review"
+          cancelLabel="Keep old review"
           isDestructive
           isLoading={form.isSaving}
           error={form.error}
