@@ -15,6 +15,7 @@ import { accountCacheMiddleware } from './accountCacheMiddleware';
 import { favouritesSlice } from './favouritesSlice';
 import { favouritesSyncMiddleware } from './favouritesSyncMiddleware';
 import { locationSlice } from './locationSlice';
+import { pendingChargeSlice } from './pendingChargeSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionEnded, sessionSlice, sessionStarted } from './sessionSlice';
 import { settingsCacheMiddleware } from './settingsCacheMiddleware';
@@ -34,6 +35,7 @@ const rootReducer = combineSlices(
   preferencesSlice,
   favouritesSlice,
   locationSlice,
+  pendingChargeSlice,
   snapshotsSlice,
   toastSlice,
 );

@@ -1,11 +1,16 @@
 import { act } from '@testing-library/react-native';
 import { createChargeLink } from '@/utils/chargeLink';
+import {
+  VALID_INVITE_CODE,
+  VALID_ONE_TIME_CODE,
+} from '@dev/in-memory-server/features/AccountFeature';
 import { buildCharge } from '@dev/in-memory-server/features/LoyaltyFeature';
 import {
   advanceTime,
   createBusinessApp,
   createCustomerApp,
   createSignedOutApp,
+  enterText,
   launchApp,
   press,
   screen,
@@ -24,21 +29,34 @@ function addCharges(app: TestApp) {
   return app;
 }
 
-let urlListener: (event: { url: string }) => void;
+const linking = jest.requireMock('expo-linking');
+const urlListeners = new Set<(event: { url: string }) => void>();
 
 beforeEach(() => {
-  jest
-    .spyOn(jest.requireMock('expo-linking'), 'addEventListener')
-    .mockImplementation((_eventName, listener) => {
-      urlListener = listener as typeof urlListener;
-      return { remove: jest.fn() };
-    });
+  linking.getLinkingURL = () => null;
+  linking.addEventListener = (_eventName: string, listener: () => void) => {
+    urlListeners.add(listener);
+    return { remove: () => urlListeners.delete(listener) };
+  };
 });
 
 /** Delivers `url` to the running app, as the operating system does. */
 async function openLink(url: string) {
-  await act(async () => urlListener({ url }));
+  await act(async () => urlListeners.forEach((listener) => listener({ url })));
   await advanceTime(0);
+}
+
+function launchFromChargeLink(app: TestApp) {
+  linking.getLinkingURL = () => createChargeLink(FIRST_CHARGE.id);
+  return launchApp(app, PAY_PATH);
+}
+
+async function signIn() {
+  await press(/Sign in/);
+  await enterText('E-mail address', 'sam@example.com');
+  await press('Send code');
+  await enterText('One-time code', VALID_ONE_TIME_CODE);
+  await advanceTime(100);
 }
 
 describe('a payment link', () => {
@@ -51,29 +69,15 @@ describe('a payment link', () => {
   });
 
   it('closes to the start screen when it launched the app', async () => {
-    await launchApp(addCharges(createCustomerApp()), PAY_PATH);
+    await launchFromChargeLink(addCharges(createCustomerApp()));
 
     await press('Close');
 
     expect(screen).toHavePathname('/discover');
   });
 
-  it('opens Welcome when nobody is signed in', async () => {
-    await launchApp(createSignedOutApp(), PAY_PATH);
-
-    expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
-  });
-
-  it('leaves Welcome open when it arrives while nobody is signed in', async () => {
-    await launchApp(createSignedOutApp(), '/welcome');
-
-    await openLink(createChargeLink(FIRST_CHARGE.id));
-
-    expect(screen.getByLabelText('Invite code')).toBeOnTheScreen();
-  });
-
   it('shows its own charge over the result of an earlier payment', async () => {
-    await launchApp(addCharges(createCustomerApp()), PAY_PATH);
+    await launchFromChargeLink(addCharges(createCustomerApp()));
     await press('Confirm');
     await screen.findByRole('button', { name: 'Done' });
 
@@ -91,7 +95,7 @@ describe('a payment link', () => {
   });
 
   it('leads to the camera from a refusal that launched the app', async () => {
-    await launchApp(createCustomerApp(), PAY_PATH);
+    await launchFromChargeLink(createCustomerApp());
 
     await press('Scan another code');
 
@@ -105,5 +109,59 @@ describe('a payment link', () => {
     await openLink(createChargeLink(FIRST_CHARGE.id));
 
     expect(screen.queryByText('Import contacts', { includeHiddenElements: true })).toBeNull();
+  });
+});
+
+describe('a payment link while nobody is signed in', () => {
+  it('opens Welcome, which explains the next step', async () => {
+    await launchFromChargeLink(createSignedOutApp());
+
+    expect(await screen.findByText(/To add this visit, sign in/)).toBeOnTheScreen();
+  });
+
+  it('continues to the charge after sign-in', async () => {
+    await launchApp(addCharges(createSignedOutApp()), '/welcome');
+    await openLink(createChargeLink(FIRST_CHARGE.id));
+
+    await signIn();
+
+    expect(screen).toHavePathname(PAY_PATH);
+  });
+
+  it('continues to the charge after sign-up', async () => {
+    const app = addCharges(createSignedOutApp());
+    app.server.records.account.isRegistered = false;
+    await launchFromChargeLink(app);
+
+    await signIn();
+    await enterText('Invite code', VALID_INVITE_CODE);
+    await press('Join Tenora');
+    await enterText('Your name', 'Mara Voss');
+    await press('Continue');
+    await press(/I'm a customer/);
+
+    expect(await screen.findByRole('button', { name: 'Confirm' })).toBeOnTheScreen();
+  });
+
+  it('opens the charge only once', async () => {
+    await launchFromChargeLink(addCharges(createSignedOutApp()));
+    await signIn();
+
+    await press('Close');
+
+    expect(screen).toHavePathname('/discover');
+  });
+
+  it('is not reopened for the next user after a sign-out', async () => {
+    await launchFromChargeLink(addCharges(createSignedOutApp()));
+    await signIn();
+    await press('Close');
+    await press('Profile', 'tab');
+    await press('Sign out');
+    await press('Sign out now');
+
+    await signIn();
+
+    expect(screen).toHavePathname('/discover');
   });
 });

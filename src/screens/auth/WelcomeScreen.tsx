@@ -7,9 +7,12 @@ import { Button } from '@/components/shared/Button';
 import { StepHeading } from '@/components/shared/StepHeading';
 import { sizes, Text, Touchable } from '@/design-system';
 import { useInviteForm } from '@/hooks/useInviteForm';
+import { useAppSelector } from '@/store/hooks';
+import { selectPendingChargeId } from '@/store/pendingChargeSlice';
 import { WelcomeHero } from './WelcomeHero';
 
 export function WelcomeScreen(): ReactElement {
+  const hasPendingCharge = useAppSelector(selectPendingChargeId) !== null;
   const [redeemInvite, { isLoading }] = useRedeemInviteMutation();
   const { fieldProps, submit } = useInviteForm(async (code) => {
     const { data: invite, error } = await redeemInvite({ body: { code } });
@@ -46,7 +49,11 @@ export function WelcomeScreen(): ReactElement {
     <Screen hero={<WelcomeHero />} footer={footer}>
       <StepHeading
         title={"Ten visits.\nThe next one's a Treat."}
-        message="Enter the invite code from your barber, your salon or a friend."
+        message={
+          hasPendingCharge
+            ? 'To add this visit, sign in or ask for an invite code at the counter.'
+            : 'Enter the invite code from your barber, your salon or a friend.'
+        }
       />
       <CodeField {...fieldProps} />
     </Screen>

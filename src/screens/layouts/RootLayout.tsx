@@ -5,11 +5,13 @@ import { ToastHost } from '@/components/shared/ToastHost';
 import { useTheme } from '@/design-system';
 import { useAppSelector } from '@/store/hooks';
 import { selectToken } from '@/store/sessionSlice';
+import { useChargeLinkDeferral } from './useChargeLinkDeferral';
 
 export function RootLayout(): ReactElement {
   const { isDark, colors } = useTheme();
   const isSignedIn = useAppSelector(selectToken) !== null;
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  useChargeLinkDeferral(isSignedIn);
 
   return (
     <ThemeProvider

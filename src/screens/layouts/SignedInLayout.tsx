@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useGetAccountQuery } from '@/api/generated';
+import { type Account, useGetAccountQuery } from '@/api/generated';
 import { RealtimeProvider } from '@/api/RealtimeProvider';
 import { Screen } from '@/components/navigation/Screen';
 import { QueryFallback } from '@/components/shared/QueryView';
@@ -9,6 +9,21 @@ import { useQueryContent } from '@/hooks/useQueryContent';
 import { NameScreen } from '@/screens/auth/NameScreen';
 import { RoleScreen } from '@/screens/auth/RoleScreen';
 import { BookingReminders } from '@/screens/customer/reminders/BookingReminders';
+
+function AccountGate({ account }: { account: Account }): ReactElement {
+  if (account.name === null) return <NameScreen />;
+  if (account.role === null) return <RoleScreen />;
+  return (
+    <RealtimeProvider>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="index" />
+        <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+        <Stack.Screen name="business" options={{ animation: 'fade' }} />
+      </Stack>
+      <BookingReminders />
+    </RealtimeProvider>
+  );
+}
 
 /** Holds every signed-in route back until the account is loaded and has a name and a role. */
 export function SignedInLayout(): ReactElement {
@@ -24,18 +39,7 @@ export function SignedInLayout(): ReactElement {
   }
   return (
     <AccountContext value={account}>
-      {account.name === null && <NameScreen />}
-      {account.name !== null && account.role === null && <RoleScreen />}
-      {account.name !== null && account.role !== null && (
-        <RealtimeProvider>
-          <Stack screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="index" />
-            <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
-            <Stack.Screen name="business" options={{ animation: 'fade' }} />
-          </Stack>
-          <BookingReminders />
-        </RealtimeProvider>
-      )}
+      <AccountGate account={account} />
     </AccountContext>
   );
 }

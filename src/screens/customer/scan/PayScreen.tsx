@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { validate as isUuid } from 'uuid';
 import { type Charge, useGetChargeQuery, usePayChargeMutation } from '@/api/generated';
 import { ChargeBreakdown } from '@/components/loyalty/ChargeBreakdown';
@@ -10,6 +10,8 @@ import { ErrorNotice, Notice } from '@/components/shared/Notice';
 import { QueryFallback } from '@/components/shared/QueryView';
 import { Skeleton } from '@/components/shared/Skeleton';
 import { CATEGORY_STYLES, Column, Icon, radius, Text } from '@/design-system';
+import { useAppDispatch } from '@/store/hooks';
+import { chargeOpened } from '@/store/pendingChargeSlice';
 import { formatCents } from '@/utils/money';
 import { PaymentResultView } from './PaymentResultView';
 import { findRefusal, REFUSALS_BY_STATUS, RefusedChargeView } from './RefusedChargeView';
@@ -87,6 +89,9 @@ function ChargePayment({ chargeId }: { chargeId: string }): ReactElement {
 
 export function PayScreen(): ReactElement {
   const { chargeId } = useLocalSearchParams<{ chargeId: string }>();
+  const dispatch = useAppDispatch();
+  useEffect(() => void dispatch(chargeOpened()), [dispatch]);
+
   if (!isUuid(chargeId)) return <RefusedChargeView refusal="not_found" />;
   // A link from the phone's camera reuses an open pay screen, which can hold an earlier result.
   return <ChargePayment key={chargeId} chargeId={chargeId} />;
