@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AccountPhotoEditor } from '@/components/account/AccountPhotoEditor';
+import { NameFields } from '@/components/account/NameFields';
 import { useNameForm } from '@/components/account/useNameForm';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/shared/Button';
@@ -7,7 +8,7 @@ import { StepHeading } from '@/components/shared/StepHeading';
 import { useSignOut } from '@/hooks/useSignOut';
 
 export function NameScreen(): ReactElement {
-  const { fields, submit, isSaving } = useNameForm();
+  const form = useNameForm();
   const { signOut, isSigningOut } = useSignOut();
   return (
     <Screen
@@ -21,14 +22,14 @@ export function NameScreen(): ReactElement {
           onPress={signOut}
         />
       }
-      footer={<Button label="Continue" isLoading={isSaving} onPress={submit} />}
+      footer={<Button label="Continue" isLoading={form.isSaving} onPress={form.submit} />}
     >
       <StepHeading
         title="What's your name?"
         message="It's how you're greeted at the counter. A photo is optional."
       />
       <AccountPhotoEditor />
-      {fields}
+      <NameFields form={form} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AccountPhotoEditor } from '@/components/account/AccountPhotoEditor';
+import { NameFields } from '@/components/account/NameFields';
 import { useNameForm } from '@/components/account/useNameForm';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { Screen } from '@/components/navigation/Screen';
@@ -7,18 +8,18 @@ import { useGoBackWhen } from '@/components/navigation/useGoBackWhen';
 import { Button } from '@/components/shared/Button';
 
 export function EditProfileScreen(): ReactElement {
-  const { fields, submit, isDirty, isSaving, isSaved } = useNameForm();
+  const form = useNameForm();
 
-  useGoBackWhen(isSaved);
+  useGoBackWhen(form.isSaved);
 
   return (
     <Screen
       title="Edit profile"
-      footer={<Button label="Save" isLoading={isSaving} onPress={submit} />}
+      footer={<Button label="Save" isLoading={form.isSaving} onPress={form.submit} />}
     >
       <AccountPhotoEditor />
-      {fields}
-      <DiscardGuard hasUnsavedChanges={isDirty && !isSaved} />
+      <NameFields form={form} />
+      <DiscardGuard hasUnsavedChanges={form.isDirty && !form.isSaved} />
     </Screen>
   );
 }

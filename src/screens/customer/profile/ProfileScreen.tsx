@@ -28,7 +28,7 @@ export function ProfileScreen(): ReactElement {
         <ListItem
           title="Invite friends"
           subtitle="Share one of your codes"
-          leading={<TintedIcon name="ticket-confirmation-outline" tone="reward" />}
+          leading={<TintedIcon name="ticket-confirmation-outline" />}
           onPress={() => router.push('/invites')}
         />
         <ListItem
