@@ -4,6 +4,7 @@ import type { PaymentResult } from '@/api/generated';
 import { STAMP_COUNT } from '@/components/loyalty/cardText';
 import { ChargeBreakdown } from '@/components/loyalty/ChargeBreakdown';
 import { LoyaltyCard } from '@/components/loyalty/LoyaltyCard';
+import { OUTCOME_ICONS } from '@/components/loyalty/outcomeIcons';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/shared/Button';
 import { TintedIcon } from '@/components/shared/TintedIcon';
@@ -16,7 +17,7 @@ import { describePayment } from './paymentText';
 
 export function PaymentResultView({ result }: { result: PaymentResult }): ReactElement {
   const { outcome, card, charge, staffId, staffName } = result;
-  const { title, message, icon, tone } = describePayment(result);
+  const { title, message } = describePayment(result);
   const hasEarnedReward = outcome === 'reward_earned';
   useAnnouncement(`${title}. ${message}`);
   useEffect(() => playHaptic('success'), []);
@@ -40,7 +41,7 @@ export function PaymentResultView({ result }: { result: PaymentResult }): ReactE
       <Column align="center" gap="sm" paddingY="sm">
         <Column paddingY="sm">
           {hasEarnedReward && <Confetti />}
-          <TintedIcon name={icon} tone={tone} size="large" />
+          <TintedIcon {...OUTCOME_ICONS[outcome]} size="large" />
         </Column>
         <Text role="heading" variant="display" align="center">
           {title}

@@ -1,13 +1,10 @@
 import type { PaymentResult } from '@/api/generated';
 import { formatCardCount, OUTCOME_LABELS, STAMP_COUNT } from '@/components/loyalty/cardText';
-import type { IconName, Tone } from '@/design-system';
 import { formatCents } from '@/utils/money';
 
 interface PaymentText {
   title: string;
   message: string;
-  icon: IconName;
-  tone: Tone;
 }
 
 const COUNT_WORDS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine'];
@@ -18,36 +15,26 @@ function describeOutcome({ outcome, card, earnedCapCents }: PaymentResult): Paym
       return {
         title: `Visit added (${formatCardCount(card.count)})`,
         message: `${COUNT_WORDS[STAMP_COUNT - card.count - 1]} more and the next one's a Treat.`,
-        icon: 'check-bold',
-        tone: 'success',
       };
     case 'reward_earned':
       return {
         title: 'Reward ready',
         message: `You earned a Treat: a free service worth up to ${formatCents(earnedCapCents ?? 0)}.`,
-        icon: 'gift',
-        tone: 'rewardSolid',
       };
     case 'reward_redeemed':
       return {
         title: OUTCOME_LABELS[outcome],
         message: 'This one was free. Your next visit counts as usual.',
-        icon: 'gift-open',
-        tone: 'reward',
       };
     case 'already_counted_today':
       return {
         title: OUTCOME_LABELS[outcome],
         message: 'Your payment is recorded. One visit counts each day.',
-        icon: 'calendar-check',
-        tone: 'accent',
       };
     case 'below_minimum':
       return {
         title: OUTCOME_LABELS[outcome],
         message: 'Your payment is recorded. Visits count from $3.',
-        icon: 'cash-minus',
-        tone: 'accent',
       };
   }
 }
