@@ -1,7 +1,8 @@
 import { fireEvent } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { BEARD_TRIM, MEMBER_STAFF } from '@dev/in-memory-server/features/BusinessFeature';
 import { buildCard } from '@dev/in-memory-server/features/LoyaltyFeature';
-import { BUSINESS_PATH, openBusiness } from '@test/fixtures/businessPage';
+import { BUSINESS_PATH, LONG_MENU, openBusiness } from '@test/fixtures/businessPage';
 import {
   createCustomerApp,
   enterText,
@@ -10,13 +11,6 @@ import {
   relaunchApp,
   screen,
 } from '@test/renderApp';
-
-const LONG_MENU = Array.from({ length: 200 }, (_, index) => ({
-  id: `service-${index}`,
-  name: index === 199 ? 'Kératine treatment' : `Service ${index}`,
-  priceCents: 1000,
-  minutes: 15,
-}));
 
 describe('Business page', () => {
   it("shows the customer's card progress", async () => {
@@ -107,5 +101,43 @@ describe('Business page', () => {
     await launchApp(createCustomerApp(), '/businesses/closed');
 
     expect(await screen.findByText('This business has left Tenora')).toBeOnTheScreen();
+  });
+});
+
+describe('Business photos', () => {
+  const PHOTOS = ['first', 'second', 'third'].map((id) => ({
+    id,
+    thumbnailUrl: `/photos/${id}/thumbnail`,
+    fullUrl: `/photos/${id}/full`,
+  }));
+
+  function swipeToIndex(index: number) {
+    const { width, height } = Dimensions.get('window');
+    fireEvent.scroll(screen.getByRole('button', { name: /photo 1 of 3/ }), {
+      nativeEvent: {
+        contentOffset: { x: index * width, y: 0 },
+        contentSize: { width: PHOTOS.length * width, height },
+        layoutMeasurement: { width, height },
+      },
+    });
+  }
+
+  it.each([
+    [1, '2 / 3'],
+    [-0.6, '1 / 3'],
+  ])('counts a swipe to index %s as %s', async (index, expectedText) => {
+    await openBusiness({ photos: PHOTOS });
+
+    swipeToIndex(index);
+
+    expect(screen.getByText(expectedText, { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('opens a pressed photo in the viewer', async () => {
+    await openBusiness({ photos: PHOTOS });
+
+    await press('Northside Barbers, photo 1 of 3');
+
+    expect(screen.getByRole('img', { name: 'Northside Barbers, photo 1 of 3' })).toBeOnTheScreen();
   });
 });

@@ -1,59 +1,10 @@
-import { router } from 'expo-router';
-import { buildBooking } from '@dev/in-memory-server/features/BookingsFeature';
-import {
-  BEARD_TRIM,
-  BUSINESS,
-  CUT,
-  MEMBER_STAFF,
-  OWNER_STAFF,
-} from '@dev/in-memory-server/features/BusinessFeature';
-import {
-  createCustomerApp,
-  enterText,
-  launchApp,
-  press,
-  screen,
-  type TestApp,
-} from '@test/renderApp';
+import { BEARD_TRIM, CUT, MEMBER_STAFF } from '@dev/in-memory-server/features/BusinessFeature';
+import { buildBusinessDetail } from '@dev/in-memory-server/features/DiscoveryFeature';
+import { LONG_MENU } from '@test/fixtures/businessPage';
+import { BOOK_URL, confirmTime, CUT_URL, listBookingRequests } from '@test/fixtures/slotPicker';
+import { createCustomerApp, enterText, launchApp, press, screen } from '@test/renderApp';
 
-const BOOK_URL = `/businesses/${BUSINESS.id}/book`;
-const CUT_URL = `${BOOK_URL}?serviceIds=${CUT.id}`;
-
-async function confirmTime(time: string) {
-  await press(time, 'radio');
-  await press('Confirm');
-}
-
-function listBookingRequests({ server }: TestApp) {
-  return server.listRequests('createBooking').map(({ body }) => body);
-}
-
-describe('Booking a slot', () => {
-  it('books anyone by default', async () => {
-    const app = createCustomerApp();
-    await launchApp(app, CUT_URL);
-
-    await confirmTime('2:30 PM');
-
-    expect(listBookingRequests(app)).toMatchObject([
-      {
-        businessId: BUSINESS.id,
-        serviceIds: [CUT.id],
-        start: '2027-01-14T14:30:00-05:00',
-        staffId: null,
-      },
-    ]);
-  });
-
-  it('replaces the picker with Booking detail', async () => {
-    await launchApp(createCustomerApp(), CUT_URL);
-
-    await confirmTime('2:30 PM');
-
-    expect(await screen.findByRole('heading', { name: 'Your booking' })).toBeOnTheScreen();
-    expect(router.canGoBack()).toBe(false);
-  });
-
+describe('The slot picker', () => {
   it('summarizes the choice in the footer', async () => {
     await launchApp(createCustomerApp(), `${CUT_URL},${BEARD_TRIM.id}`);
 
@@ -71,6 +22,12 @@ describe('Booking a slot', () => {
     await press('Try again');
 
     expect(await screen.findByRole('radio', { name: '11:00 AM' })).toBeOnTheScreen();
+  });
+
+  it('explains a business that no longer exists', async () => {
+    await launchApp(createCustomerApp(), '/businesses/closed/book');
+
+    expect(await screen.findByText('This business has left Tenora')).toBeOnTheScreen();
   });
 });
 
@@ -103,6 +60,37 @@ describe('Choosing services', () => {
 
     expect(await screen.findByText('Classic cut, Beard trim')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+  });
+});
+
+describe('Choosing from 200 services', () => {
+  async function openLongMenu(url: string) {
+    const app = createCustomerApp();
+    app.server.records.discovery.businesses = [buildBusinessDetail({ services: LONG_MENU })];
+    await launchApp(app, url);
+  }
+
+  it('renders only the rows near the top', async () => {
+    await openLongMenu(BOOK_URL);
+
+    expect(await screen.findByText('Service 0')).toBeOnTheScreen();
+    expect(screen.queryByText('Service 100')).toBeNull();
+  });
+
+  it('finds a service by its name', async () => {
+    await openLongMenu(BOOK_URL);
+
+    await enterText('Search services', 'keratine');
+
+    expect(await screen.findByText('Kératine treatment')).toBeOnTheScreen();
+  });
+
+  it('lists the chosen service first', async () => {
+    await openLongMenu(`${BOOK_URL}?serviceIds=service-150`);
+
+    await press(/Change/);
+
+    expect((await screen.findAllByRole('checkbox'))[0]).toHaveTextContent(/Service 150/);
   });
 });
 
@@ -182,120 +170,5 @@ describe('Choosing a day', () => {
     await press('Set');
 
     expect(await screen.findByRole('radio', { name: '9:00 AM' })).toBeOnTheScreen();
-  });
-});
-
-describe('When the slot was just taken', () => {
-  async function confirmTakenSlot() {
-    const app = createCustomerApp();
-    await launchApp(app, CUT_URL);
-    await press('Dana', 'radio');
-    await press('11:00 AM', 'radio');
-    app.server.records.bookings.takeStart('2027-01-14T11:00:00-05:00');
-    await press('Confirm');
-    await screen.findByText('That time was just taken. Pick another.');
-    return app;
-  }
-
-  it('refreshes the slots', async () => {
-    await confirmTakenSlot();
-
-    expect(screen.queryByRole('radio', { name: '11:00 AM' })).toBeNull();
-    expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
-  });
-
-  it('keeps the services and the member for another time', async () => {
-    const app = await confirmTakenSlot();
-
-    await confirmTime('2:30 PM');
-
-    expect(listBookingRequests(app)[1]).toMatchObject({
-      serviceIds: [CUT.id],
-      staffId: MEMBER_STAFF.id,
-    });
-  });
-});
-
-describe('Booking on a bad connection', () => {
-  async function loseBookingResponse() {
-    const app = createCustomerApp();
-    await launchApp(app, CUT_URL);
-    app.server.loseNextResponse('createBooking');
-    await confirmTime('11:00 AM');
-    await screen.findByText('No connection, try again');
-    return app;
-  }
-
-  it('keeps the chosen time without a connection', async () => {
-    const app = createCustomerApp();
-    await launchApp(app, CUT_URL);
-    await press('11:00 AM', 'radio');
-    app.server.isReachable = false;
-
-    await press('Confirm');
-
-    expect(await screen.findByText('No connection, try again')).toBeOnTheScreen();
-    expect(screen.getByRole('radio', { name: '11:00 AM' })).toBeChecked();
-  });
-
-  it('shows the one real booking on a retry after a lost response', async () => {
-    const app = await loseBookingResponse();
-
-    await press('Confirm');
-
-    expect(await screen.findByText(/^11:00 AM –/)).toBeOnTheScreen();
-    expect(app.server.records.bookings.bookings).toHaveLength(1);
-  });
-
-  it('shows the first booking when the retry names another time', async () => {
-    await loseBookingResponse();
-
-    await confirmTime('2:30 PM');
-
-    expect(await screen.findByText(/^11:00 AM –/)).toBeOnTheScreen();
-  });
-});
-
-describe('Rescheduling', () => {
-  const { id: bookingId } = buildBooking();
-
-  async function openReschedule(booking = buildBooking()) {
-    const app = createCustomerApp();
-    app.server.records.bookings.bookings = [booking];
-    await launchApp(app, `/bookings/${bookingId}/reschedule`);
-    return app;
-  }
-
-  it("searches the booking's own day and member, ignoring its own time", async () => {
-    const app = await openReschedule();
-
-    await screen.findByRole('radio', { name: '9:00 AM' });
-
-    expect(app.server.listRequests('listSlots')).toMatchObject([
-      { bookingId, staffId: OWNER_STAFF.id, date: '2027-01-16' },
-    ]);
-  });
-
-  it('returns to the booking with its new time', async () => {
-    await openReschedule();
-
-    await confirmTime('9:00 AM');
-
-    expect(await screen.findByText(/^9:00 AM –/)).toBeOnTheScreen();
-  });
-
-  it('sends a null staffId for anyone', async () => {
-    const app = await openReschedule();
-
-    await press('Anyone available', 'radio');
-    await confirmTime('9:00 AM');
-
-    expect(app.server.listRequests('moveBooking')).toMatchObject([{ body: { staffId: null } }]);
-  });
-
-  it('offers no times for a booking that has started', async () => {
-    await openReschedule(buildBooking({ canChange: false }));
-
-    expect(await screen.findByText("This booking can't be moved")).toBeOnTheScreen();
   });
 });

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import type { BusinessDetail } from '@/api/generated';
 import { Screen } from '@/components/navigation/Screen';
 import { Notice } from '@/components/shared/Notice';
-import { PanelList } from '@/components/shared/Panel';
 import { Sheet } from '@/components/shared/Sheet';
 import { BookingFooter } from './BookingFooter';
-import { ServiceItem } from './ServiceItem';
+import { hasShortMenu, ServiceMenu } from './ServiceMenu';
 import { type ServiceSelection, useServiceSelection } from './useServiceSelection';
 
 const TITLE = 'Choose services';
@@ -14,16 +13,6 @@ interface ServiceChoiceProps {
   business: Pick<BusinessDetail, 'name' | 'services'>;
   initialServiceIds: string[];
   onConfirm: (serviceIds: string[]) => void;
-}
-
-function ServiceList({ selection }: { selection: ServiceSelection }): ReactElement {
-  return (
-    <PanelList>
-      {selection.offeredServices.map((service) => (
-        <ServiceItem key={service.id} service={service} selection={selection} />
-      ))}
-    </PanelList>
-  );
 }
 
 function renderFooter(
@@ -52,16 +41,16 @@ export function ServiceStep({
     <Screen
       title={TITLE}
       subtitle={business.name}
+      toolbar={
+        initialServiceIds.length > 0 && (
+          <Notice icon="information-outline" message="A service you chose is no longer offered." />
+        )
+      }
+      isScrollable={hasShortMenu(selection)}
       isFooterBar
       footer={renderFooter(selection, onConfirm)}
     >
-      {initialServiceIds.length > 0 && (
-        <Notice
-          icon="information-outline"
-          message="A service you chose is no longer offered. Here is today's menu."
-        />
-      )}
-      <ServiceList selection={selection} />
+      <ServiceMenu selection={selection} />
     </Screen>
   );
 }
@@ -74,8 +63,13 @@ export function ServiceChoiceSheet({
 }: ServiceChoiceProps & { onClose: () => void }): ReactElement {
   const selection = useServiceSelection({ services: business.services }, initialServiceIds);
   return (
-    <Sheet title={TITLE} onClose={onClose} footer={renderFooter(selection, onConfirm)}>
-      <ServiceList selection={selection} />
+    <Sheet
+      title={TITLE}
+      isScrollable={hasShortMenu(selection)}
+      onClose={onClose}
+      footer={renderFooter(selection, onConfirm)}
+    >
+      <ServiceMenu selection={selection} />
     </Sheet>
   );
 }

@@ -13,7 +13,7 @@ interface ServiceSearchListProps {
   empty: ReactElement;
 }
 
-/** A search field over a virtualized menu. Its `Sheet` has `isScrollable={false}`. */
+/** A search field over a virtualized menu. Its `Screen` or `Sheet` has `isScrollable={false}`. */
 export function ServiceSearchList({
   services,
   renderService,
@@ -23,7 +23,7 @@ export function ServiceSearchList({
   const matches = services.filter(({ name }) => matchesSearchText(name, searchText));
 
   return (
-    <>
+    <Column flex={1} gap="md">
       <Column paddingX="gutter">
         <SearchField
           placeholder="Search services"
@@ -42,9 +42,9 @@ export function ServiceSearchList({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingHorizontal: spacing.gutter }}
+        contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg }}
         ListEmptyComponent={empty}
       />
-    </>
+    </Column>
   );
 }

@@ -1,10 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, useState } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { BusinessDetail } from '@/api/generated';
 import { CategoryCover } from '@/components/businesses/CategoryCover';
 import { Photo } from '@/components/shared/Photo';
-import { Column, createStyles, radius, spacing, Text, useTheme } from '@/design-system';
+import { Column, createStyles, radius, spacing, Text, Touchable, useTheme } from '@/design-system';
+import { describePhoto, PhotoPager } from './PhotoPager';
+import { PhotoViewer } from './PhotoViewer';
 
 /** How far the page's rounded top edge covers the gallery. */
 export const GALLERY_OVERLAP = radius.xxl;
@@ -14,38 +16,32 @@ interface BusinessGalleryProps {
   height: number;
 }
 
-export function BusinessGallery({
-  business: { name, category, photos },
-  height,
-}: BusinessGalleryProps): ReactElement {
+export function BusinessGallery({ business, height }: BusinessGalleryProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const [photoIndex, setPhotoIndex] = useState(0);
+  const [openedIndex, setOpenedIndex] = useState<number>();
+  const { category, photos } = business;
 
   return (
     <Column style={{ height }}>
       <CategoryCover category={category} iconSize={72} />
       {photos.length > 0 && (
         <>
-          <FlatList
-            horizontal
-            pagingEnabled
-            showsHorizontalScrollIndicator={false}
-            data={photos}
-            initialNumToRender={1}
-            windowSize={3}
-            getItemLayout={(_photos, index) => ({ index, length: width, offset: width * index })}
-            renderItem={({ item, index }) => (
-              <Photo
-                url={item.fullUrl}
-                alt={`${name}, photo ${index + 1} of ${photos.length}`}
-                style={{ width, height }}
-              />
+          <PhotoPager
+            photos={photos}
+            onIndexChange={setPhotoIndex}
+            renderPhoto={({ fullUrl }, index) => (
+              <Touchable
+                role="button"
+                aria-label={describePhoto(business, index)}
+                accessibilityHint="Opens it on the whole screen"
+                onPress={() => setOpenedIndex(index)}
+              >
+                <Photo url={fullUrl} style={{ width, height }} />
+              </Touchable>
             )}
-            onScroll={({ nativeEvent }) =>
-              setPhotoIndex(Math.round(nativeEvent.contentOffset.x / width))
-            }
           />
           <LinearGradient
             colors={[colors.scrim, colors.transparent]}
@@ -59,6 +55,13 @@ export function BusinessGallery({
             {photoIndex + 1} / {photos.length}
           </Text>
         </Column>
+      )}
+      {openedIndex !== undefined && (
+        <PhotoViewer
+          business={business}
+          initialIndex={openedIndex}
+          onClose={() => setOpenedIndex(undefined)}
+        />
       )}
     </Column>
   );

@@ -1,12 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { hasErrorCode } from '@/api/apiError';
 import { Screen } from '@/components/navigation/Screen';
-import { MessageView } from '@/components/shared/MessageView';
-import { QueryFallback } from '@/components/shared/QueryView';
 import { ListSkeleton, Skeleton } from '@/components/shared/Skeleton';
 import { useBusinessQuery } from '@/hooks/useBusinessQuery';
 import { useQueryContent } from '@/hooks/useQueryContent';
+import { BusinessFallback } from './BusinessFallback';
 import { BusinessPage } from './BusinessPage';
 
 function BusinessSkeleton(): ReactElement {
@@ -29,17 +26,7 @@ export function BusinessScreen(): ReactElement {
   if (business) return <BusinessPage business={business} query={query} />;
   return (
     <Screen>
-      {hasErrorCode(query.error, 'not_found') ? (
-        <MessageView
-          icon="store-off-outline"
-          tone="neutral"
-          title="This business has left Tenora"
-          message="Its page is no longer available."
-          action={{ label: 'Discover businesses', onPress: () => router.dismissTo('/discover') }}
-        />
-      ) : (
-        <QueryFallback query={query} skeleton={<BusinessSkeleton />} />
-      )}
+      <BusinessFallback query={query} skeleton={<BusinessSkeleton />} />
     </Screen>
   );
 }

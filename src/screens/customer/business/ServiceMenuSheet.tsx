@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { BookingFooter } from '@/components/services/BookingFooter';
-import { ServiceItem } from '@/components/services/ServiceItem';
-import { ServiceSearchList } from '@/components/services/ServiceSearchList';
+import { hasShortMenu, ServiceMenu } from '@/components/services/ServiceMenu';
 import type { ServiceSelection } from '@/components/services/useServiceSelection';
-import { MessageView } from '@/components/shared/MessageView';
 import { Sheet } from '@/components/shared/Sheet';
 
 interface ServiceMenuSheetProps {
@@ -26,7 +24,7 @@ export function ServiceMenuSheet({
   return (
     <Sheet
       title="All services"
-      isScrollable={false}
+      isScrollable={hasShortMenu(selection)}
       onClose={onClose}
       footer={
         <BookingFooter
@@ -36,18 +34,7 @@ export function ServiceMenuSheet({
         />
       }
     >
-      <ServiceSearchList
-        services={selection.offeredServices}
-        renderService={(service) => <ServiceItem service={service} selection={selection} />}
-        empty={
-          <MessageView
-            icon="magnify"
-            tone="neutral"
-            title="No matches"
-            message="Try another word."
-          />
-        }
-      />
+      <ServiceMenu selection={selection} />
     </Sheet>
   );
 }

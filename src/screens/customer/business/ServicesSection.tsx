@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from 'react';
-import { ServiceItem } from '@/components/services/ServiceItem';
+import {
+  hasShortMenu,
+  MAX_SHORT_MENU_LENGTH,
+  ServicePanel,
+} from '@/components/services/ServiceMenu';
 import type { ServiceSelection } from '@/components/services/useServiceSelection';
 import { Button } from '@/components/shared/Button';
 import { MessageView } from '@/components/shared/MessageView';
 import { Notice } from '@/components/shared/Notice';
-import { PanelList } from '@/components/shared/Panel';
 import { ServiceMenuSheet } from './ServiceMenuSheet';
-
-const INLINE_SERVICE_COUNT = 12;
 
 interface ServicesSectionProps {
   selection: ServiceSelection;
@@ -18,7 +19,7 @@ export function ServicesSection({ selection, onBook }: ServicesSectionProps): Re
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { offeredServices, selectedServices, staffMember } = selection;
   const inlineServices = offeredServices.filter(
-    (service, index) => index < INLINE_SERVICE_COUNT || selectedServices.includes(service),
+    (service, index) => index < MAX_SHORT_MENU_LENGTH || selectedServices.includes(service),
   );
 
   return (
@@ -38,13 +39,9 @@ export function ServicesSection({ selection, onBook }: ServicesSectionProps): Re
           message="You can still walk in, and scan to collect your visit."
         />
       ) : (
-        <PanelList>
-          {inlineServices.map((service) => (
-            <ServiceItem key={service.id} service={service} selection={selection} />
-          ))}
-        </PanelList>
+        <ServicePanel services={inlineServices} selection={selection} />
       )}
-      {offeredServices.length > INLINE_SERVICE_COUNT && (
+      {!hasShortMenu(selection) && (
         <Button
           label={`See all ${offeredServices.length} services`}
           icon="magnify"

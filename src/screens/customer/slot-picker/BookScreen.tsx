@@ -4,29 +4,25 @@ import { hasErrorCode } from '@/api/apiError';
 import { useCreateBookingMutation } from '@/api/generated';
 import { goBack } from '@/components/navigation/goBack';
 import { Screen } from '@/components/navigation/Screen';
-import { ServiceChoiceSheet, ServiceStep } from '@/components/services/ServiceChoice';
-import { ListItem } from '@/components/shared/ListItem';
+import { ServiceStep } from '@/components/services/ServiceChoice';
 import { MessageView } from '@/components/shared/MessageView';
-import { Panel } from '@/components/shared/Panel';
-import { QueryFallback } from '@/components/shared/QueryView';
-import { Text } from '@/design-system';
 import { useBusinessQuery } from '@/hooks/useBusinessQuery';
 import { useCacheBooking } from '@/hooks/useCacheBooking';
 import { useQueryContent } from '@/hooks/useQueryContent';
 import { useToast } from '@/hooks/useToast';
 import { createId } from '@/utils/ids';
-import { joinNames } from '@/utils/text';
+import { BusinessFallback } from '../business/BusinessFallback';
+import { ChosenServicesPanel } from './ChosenServicesPanel';
 import { type ChosenSlot, SlotPicker } from './SlotPicker';
 import { SlotPickerSkeleton } from './SlotPickerSkeleton';
 
 const TITLE = 'Pick a time';
 
+/** `serviceIds` is comma-separated. */
+type BookParams = { businessId: string; serviceIds?: string; staffId?: string };
+
 export function BookScreen(): ReactElement {
-  const params = useLocalSearchParams<{
-    businessId: string;
-    serviceIds?: string;
-    staffId?: string;
-  }>();
+  const params = useLocalSearchParams<BookParams>();
   const { businessId } = params;
   const toast = useToast();
   const cacheBooking = useCacheBooking();
@@ -37,7 +33,6 @@ export function BookScreen(): ReactElement {
   const [serviceIds, setServiceIds] = useState([
     ...new Set(params.serviceIds?.split(',').filter(Boolean)),
   ]);
-  const [isServiceSheetOpen, setIsServiceSheetOpen] = useState(false);
 
   async function bookSlot(slot: ChosenSlot): Promise<void> {
     const { data: booking, error } = await createBooking({
@@ -59,7 +54,7 @@ export function BookScreen(): ReactElement {
   if (!business) {
     return (
       <Screen title={TITLE}>
-        <QueryFallback query={businessQuery} skeleton={<SlotPickerSkeleton />} />
+        <BusinessFallback query={businessQuery} skeleton={<SlotPickerSkeleton />} />
       </Screen>
     );
   }
@@ -95,28 +90,7 @@ export function BookScreen(): ReactElement {
       initialStaffId={params.staffId || undefined}
       onConfirm={bookSlot}
     >
-      <Panel>
-        <ListItem
-          title={joinNames(services)}
-          detail={
-            <Text variant="labelStrong" color="accent">
-              Change
-            </Text>
-          }
-          onPress={() => setIsServiceSheetOpen(true)}
-        />
-        {isServiceSheetOpen && (
-          <ServiceChoiceSheet
-            business={business}
-            initialServiceIds={serviceIds}
-            onConfirm={(newServiceIds) => {
-              setServiceIds(newServiceIds);
-              setIsServiceSheetOpen(false);
-            }}
-            onClose={() => setIsServiceSheetOpen(false)}
-          />
-        )}
-      </Panel>
+      <ChosenServicesPanel business={business} services={services} onChange={setServiceIds} />
     </SlotPicker>
   );
 }

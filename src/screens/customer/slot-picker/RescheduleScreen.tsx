@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useGetBookingQuery, useMoveBookingMutation } from '@/api/generated';
+import { type Booking, useGetBookingQuery, useMoveBookingMutation } from '@/api/generated';
 import { Screen } from '@/components/navigation/Screen';
 import { MessageView } from '@/components/shared/MessageView';
 import { Notice } from '@/components/shared/Notice';
@@ -13,6 +13,12 @@ import { type ChosenSlot, SlotPicker } from './SlotPicker';
 import { SlotPickerSkeleton } from './SlotPickerSkeleton';
 
 const TITLE = 'Reschedule';
+
+function describeLockedBooking({ status }: Booking): string {
+  if (status === 'cancelled') return 'It was cancelled.';
+  if (status === 'done') return 'It is already done.';
+  return 'It has already started. Talk to the business to change it.';
+}
 
 export function RescheduleScreen(): ReactElement {
   const { bookingId } = useLocalSearchParams<{ bookingId: string }>();
@@ -47,11 +53,7 @@ export function RescheduleScreen(): ReactElement {
           icon="calendar-lock-outline"
           tone="neutral"
           title="This booking can't be moved"
-          message={
-            booking.status === 'cancelled'
-              ? 'It was cancelled.'
-              : 'It has already started. Talk to the business to change it.'
-          }
+          message={describeLockedBooking(booking)}
           action={{ label: 'View booking', variant: 'tinted', onPress: returnToBooking }}
         />
       </Screen>
@@ -71,7 +73,7 @@ export function RescheduleScreen(): ReactElement {
     >
       <Notice
         icon="calendar-clock"
-        message={`Now booked for ${formatDateTime(booking.start)}. It stays until you confirm a new time.`}
+        message={`Now booked for ${formatDateTime(start)}. It stays until you confirm a new time.`}
       />
     </SlotPicker>
   );
