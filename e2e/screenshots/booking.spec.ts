@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { API_URL, createBusiness, createCustomer, signInAs } from '../support/api';
 import { bookFirstService, getOption } from '../support/bookings';
 import { captureScreen } from '../support/captureScreen';
@@ -52,6 +53,16 @@ test('my bookings', async ({ openPhone }) => {
   await pressButton(page, 'Reschedule');
   await expect(getOption(page, /^\d+:\d\d [AP]M$/).first()).toBeVisible();
   await captureScreen(page, 'booking/reschedule');
+
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.goto('/bookings');
+  await expect(page.getByText(/You're offline/)).toBeVisible();
+  await captureScreen(page, 'booking/offline');
+
+  await firstBooking.click();
+  await pressButton(page, 'Reschedule');
+  await expect(page.getByText('No connection, try again')).toBeVisible();
+  await captureScreen(page, 'booking/picker-offline');
 });
 
 test('a first booking with long names', async ({ openPhone }) => {
@@ -104,4 +115,35 @@ test('a first booking with long names', async ({ openPhone }) => {
   await openTab(page, 'Past');
   await expect(page.getByText('Book again')).toBeVisible();
   await captureScreen(page, 'booking/past-long-names');
+});
+
+test('choosing from a long menu', async ({ openPhone }) => {
+  const services = Array.from({ length: 200 }, (_, index) => ({
+    name: `Treatment ${index + 1}`,
+    priceCents: 2500 + index * 100,
+    minutes: 45,
+  }));
+  const business = await createBusiness({ ...REMOTE_PIN, services });
+  const page = await openPhone({
+    user: await createCustomer(),
+    path: `/businesses/${business.id}/book?serviceIds=${business.services[150].id},withdrawn`,
+  });
+  await expect(page.getByText(/no longer offered/)).toBeVisible();
+  await captureScreen(page, 'booking/services-long-menu');
+
+  await pressButton(page, 'Continue');
+  await pressButton(page, /Change/);
+  await page.getByLabel('Search services').fill('yoga');
+  await captureScreen(page, 'booking/picker-services-no-matches');
+});
+
+test('bookings without data', async ({ openPhone }) => {
+  const page = await openPhone({ user: await createCustomer(), path: `/bookings/${randomUUID()}` });
+  await expect(page.getByText(/no longer available/)).toBeVisible();
+  await captureScreen(page, 'booking/detail-not-found');
+
+  await page.route(`${API_URL}/bookings**`, () => undefined);
+  await page.goto('/bookings');
+  await openTab(page, 'Past');
+  await captureScreen(page, 'booking/loading');
 });

@@ -1,4 +1,4 @@
-import { API_URL, createCustomer, signInAs } from '../support/api';
+import { API_URL, createCharge, createCustomer, signInAs } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
 import { createRegular } from '../support/createRegular';
 import { expect, openTab, pressButton, test } from '../support/test';
@@ -10,6 +10,9 @@ test('cards', async ({ openPhone }) => {
   });
   await expect(page.getByText(/A Treat at/)).toBeVisible();
   await captureScreen(page, 'cards/list');
+
+  await page.getByText('Visit again to restart').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'cards/expired');
 
   await pressButton(page, /A Treat at/);
   await expect(page.getByText(/Treat earned/).first()).toBeAttached();
@@ -48,6 +51,12 @@ test('scanning', async ({ openPhone }) => {
   await expect(page.getByRole('button', { name: 'Confirm' })).toBeVisible();
   await captureScreen(page, 'scan/confirm');
 
+  await page.route(`${API_URL}/charges/*/pay`, (route) => route.abort());
+  await pressButton(page, 'Confirm');
+  await expect(page.getByText('No connection, try again')).toBeVisible();
+  await captureScreen(page, 'scan/confirm-offline');
+
+  await page.unrouteAll();
   await pressButton(page, 'Confirm');
   await expect(page.getByText('Visit added (8/10)')).toBeVisible();
   await captureScreen(page, 'scan/visit-added');
@@ -63,6 +72,28 @@ test('the tenth visit', async ({ openPhone }) => {
   await pressButton(page, 'Confirm');
   await expect(page.getByText('Reward ready')).toBeVisible();
   await captureScreen(page, 'scan/reward-ready');
+});
+
+test('a Treat and a small payment', async ({ openPhone }) => {
+  const { business, customer } = await createRegular(10);
+  const [card] = (await customer.call('GET', '/cards')).items;
+  const rewardCharge = await createCharge(business, 2800, { rewardId: card.rewards[0].id });
+  const page = await openPhone({ user: customer, path: `/pay/${rewardCharge.id}` });
+  await expect(page.getByRole('button', { name: 'Confirm' })).toBeVisible();
+  await captureScreen(page, 'scan/confirm-treat');
+
+  await pressButton(page, 'Confirm');
+  await expect(page.getByText('Treat used')).toBeVisible();
+  await captureScreen(page, 'scan/treat-used');
+
+  await page.goto(`/pay/${(await createCharge(business, 200)).id}`);
+  await pressButton(page, 'Confirm');
+  await expect(page.getByText('Below minimum')).toBeVisible();
+  await captureScreen(page, 'scan/below-minimum');
+
+  await page.goto('/pay/cut-off');
+  await expect(page.getByText("We can't find this charge")).toBeVisible();
+  await captureScreen(page, 'scan/not-found');
 });
 
 test('camera denied', async ({ openPhone }) => {

@@ -1,4 +1,4 @@
-import { signInAs } from '../support/api';
+import { createCustomer, signInAs } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
 import { expect, pressButton, test } from '../support/test';
 
@@ -22,4 +22,29 @@ test('profile', async ({ openPhone }) => {
   await pressButton(page, 'Back');
   await expect(page.getByText('Discard your changes?')).toBeVisible();
   await captureScreen(page, 'profile/discard');
+});
+
+test('notifications', async ({ openPhone }) => {
+  const page = await openPhone({
+    user: await signInAs({ target: 'sam@tenora.example' }),
+    path: '/notifications',
+  });
+  await expect(page.getByText(/ago$/).first()).toBeVisible();
+  await captureScreen(page, 'profile/notifications');
+});
+
+test('a new account with a long name', async ({ openPhone }) => {
+  const user = await createCustomer(
+    'Maximiliana Wolfeschlegelsteinhausen de la Santísima Trinidad Montgomery-Featherstonehaugh the Third',
+  );
+  const page = await openPhone({ user, path: '/notifications' });
+  await expect(page.getByText('No notifications yet')).toBeVisible();
+  await captureScreen(page, 'profile/notifications-empty');
+
+  await page.goto('/profile');
+  await expect(page.getByText(/Maximiliana/)).toBeVisible();
+  await captureScreen(page, 'profile/long-name');
+
+  await pressButton(page, 'Sign out');
+  await captureScreen(page, 'profile/sign-out');
 });

@@ -4,7 +4,7 @@ import { Avatar } from '@/components/shared/Avatar';
 import { Button } from '@/components/shared/Button';
 import { TintedIcon } from '@/components/shared/TintedIcon';
 import { useDevice } from '@/config/dependencies';
-import { Column, Row } from '@/design-system';
+import { Column, Row, Touchable } from '@/design-system';
 import { useAccount } from '@/hooks/useAccount';
 import { useToast } from '@/hooks/useToast';
 
@@ -19,24 +19,35 @@ export function AccountPhotoEditor(): ReactElement {
   const [removePhoto, removal] = useRemoveAccountPhotoMutation();
 
   async function choosePhoto(): Promise<void> {
-    const photo = await pickPhoto('square');
-    if (photo) await setPhoto({ body: { file: photo.file } }).unwrap();
+    try {
+      const photo = await pickPhoto('square');
+      if (photo) await setPhoto({ body: { file: photo.file } }).unwrap();
+    } catch (error) {
+      toast.showError(error);
+    }
   }
 
   return (
     <Column align="center" gap="xs" paddingY="sm">
-      {name || photoUrl ? (
-        <Avatar name={name ?? ''} photoUrl={photoUrl} size={AVATAR_SIZE} />
-      ) : (
-        <TintedIcon name="camera-plus-outline" size="large" />
-      )}
+      <Touchable
+        role="button"
+        aria-label="Choose a photo"
+        disabled={upload.isLoading}
+        onPress={choosePhoto}
+      >
+        {name || photoUrl ? (
+          <Avatar name={name ?? ''} photoUrl={photoUrl} size={AVATAR_SIZE} />
+        ) : (
+          <TintedIcon name="camera-plus-outline" size="large" />
+        )}
+      </Touchable>
       <Row wrap justify="center">
         <Button
           label={photoUrl ? 'Change photo' : 'Add a photo'}
           variant="plain"
           isCompact
           isLoading={upload.isLoading}
-          onPress={() => choosePhoto().catch(toast.showError)}
+          onPress={choosePhoto}
         />
         {photoUrl ? (
           <Button

@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { BusinessLabel, Card } from '@/api/generated';
 import { GradientFill } from '@/components/shared/GradientFill';
+import { Panel } from '@/components/shared/Panel';
 import { Pill } from '@/components/shared/Pill';
+import { Skeleton } from '@/components/shared/Skeleton';
 import { CATEGORY_STYLES, Column, type Gradient, radius, Row, Text } from '@/design-system';
 import { formatDate } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 import { describeCardProgress, STAMP_COUNT } from './cardText';
 import { Stamp } from './Stamp';
 
-export const LOYALTY_CARD_HEIGHT = 232;
 const STAMP_ROWS = [
   [1, 2, 3, 4, 5],
   [6, 7, 8, 9, 10],
@@ -96,6 +97,22 @@ export function LoyaltyCard({ card, hasNewStamp }: LoyaltyCardProps): ReactEleme
         </Text>
       </Row>
     </Column>
+  );
+}
+
+export function LoyaltyCardSkeleton(): ReactElement {
+  return (
+    <Panel gap="lg" padding="xl" style={styles.card}>
+      <Skeleton height={20} width="55%" />
+      {STAMP_ROWS.map((stampNumbers) => (
+        <Row key={stampNumbers[0]} justify="space-between">
+          {stampNumbers.map((stampNumber) => (
+            <Skeleton key={stampNumber} height={46} width={46} rounding="full" />
+          ))}
+        </Row>
+      ))}
+      <Skeleton height={24} width="45%" />
+    </Panel>
   );
 }
 

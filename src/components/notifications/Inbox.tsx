@@ -7,7 +7,7 @@ import {
   useMarkNotificationReadMutation,
 } from '@/api/generated';
 import { Screen } from '@/components/navigation/Screen';
-import { Button } from '@/components/shared/Button';
+import { Button, type ButtonProps } from '@/components/shared/Button';
 import { MessageView } from '@/components/shared/MessageView';
 import { QueryList } from '@/components/shared/QueryList';
 import { useToast } from '@/hooks/useToast';
@@ -20,6 +20,7 @@ interface InboxProps {
   businessId?: string;
   businessName?: string;
   emptyMessage: string;
+  emptyAction: ButtonProps;
   getTargetHref: (target: Notification['target']) => Href;
 }
 
@@ -28,6 +29,7 @@ export function Inbox({
   businessId,
   businessName,
   emptyMessage,
+  emptyAction,
   getTargetHref,
 }: InboxProps): ReactElement {
   const toast = useToast();
@@ -74,7 +76,12 @@ export function Inbox({
           />
         )}
         empty={
-          <MessageView icon="bell-outline" title="No notifications yet" message={emptyMessage} />
+          <MessageView
+            icon="bell-outline"
+            title="No notifications yet"
+            message={emptyMessage}
+            action={emptyAction}
+          />
         }
       />
     </Screen>

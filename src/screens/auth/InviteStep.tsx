@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { CodeField } from '@/components/form/CodeField';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/shared/Button';
+import { Notice } from '@/components/shared/Notice';
 import { StepHeading } from '@/components/shared/StepHeading';
 import { useInviteForm } from '@/hooks/useInviteForm';
 
@@ -19,6 +20,10 @@ export function InviteStep({ message, isLoading, onSubmit }: InviteStepProps): R
     <Screen footer={<Button label="Join Tenora" isLoading={isLoading} onPress={submit} />}>
       <StepHeading title="Tenora is invite-only" message={message} />
       <CodeField autoFocus {...fieldProps} />
+      <Notice
+        icon="ticket-confirmation-outline"
+        message="No code? Ask a business that uses Tenora, or a friend who is a member."
+      />
     </Screen>
   );
 }

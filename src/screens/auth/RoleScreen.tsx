@@ -32,14 +32,14 @@ const ROLE_OPTIONS: {
   {
     role: 'customer',
     title: "I'm a customer",
-    description: 'Book in a few taps, collect visits and earn Treats.',
+    description: 'Book, collect visits and earn Treats.',
     icon: 'gift',
     gradient: BRAND_GRADIENT,
   },
   {
     role: 'owner',
     title: 'I run a business',
-    description: 'Fill your agenda, charge by QR and keep clients coming back.',
+    description: 'Fill your agenda and keep clients coming back.',
     icon: 'storefront',
     gradient: CATEGORY_STYLES.spa.gradient,
   },
@@ -68,7 +68,7 @@ export function RoleScreen(): ReactElement {
         >
           <GradientFill gradient={gradient} />
           <Column align="center" justify="center" style={styles.icon}>
-            <Icon name={icon} size={26} tintColor={gradient[0]} />
+            <Icon name={icon} size={24} tintColor={gradient[0]} />
           </Column>
           <Row gap="md" align="flex-end">
             <Column flex={1} gap="xs">
@@ -90,6 +90,13 @@ export function RoleScreen(): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  option: { gap: spacing.xxl, padding: spacing.xl, borderRadius: radius.xl, overflow: 'hidden' },
-  icon: { width: 52, height: 52, borderRadius: radius.full, backgroundColor: colors.paper },
+  option: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    padding: spacing.xl,
+    borderRadius: radius.xl,
+    overflow: 'hidden',
+  },
+  icon: { width: 44, height: 44, borderRadius: radius.full, backgroundColor: colors.paper },
 }));

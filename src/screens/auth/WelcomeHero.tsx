@@ -16,7 +16,7 @@ export function WelcomeHero(): ReactElement {
   return (
     <Column
       gap="xxxl"
-      paddingX="xxl"
+      paddingX={hasIllustration ? 'xxl' : 'gutter'}
       style={[
         styles.hero,
         { paddingTop: top + spacing.lg, paddingBottom: hasIllustration ? 56 : spacing.xl },

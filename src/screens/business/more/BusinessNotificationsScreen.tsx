@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Inbox } from '@/components/notifications/Inbox';
 import { useMembership } from '@/hooks/useAccount';
@@ -9,6 +10,7 @@ export function BusinessNotificationsScreen(): ReactElement {
       businessId={businessId}
       businessName={businessName}
       emptyMessage="New, moved and cancelled bookings will show up here."
+      emptyAction={{ label: 'Open agenda', onPress: () => router.dismissTo('/business/agenda') }}
       getTargetHref={({ id }) => `/business/bookings/${id}`}
     />
   );

@@ -10,7 +10,6 @@ import {
   CATEGORY_STYLES,
   Column,
   createStyles,
-  Icon,
   radius,
   Row,
   Text,
@@ -75,7 +74,6 @@ export function BookingCard({ booking, isPast }: BookingCardProps): ReactElement
               {servicesText}
             </Text>
           </Column>
-          <Icon name="chevron-right" color="textSecondary" />
         </Row>
       </Touchable>
       {isPast && (

@@ -51,7 +51,7 @@ export function BusinessGallery({ business, height }: BusinessGalleryProps): Rea
       )}
       {photos.length > 1 && (
         <Column aria-hidden paddingX="md" paddingY="xs" style={styles.counter}>
-          <Text variant="captionStrong" color="onGradient" isTabular>
+          <Text variant="captionStrong" color="onGradient" maxFontSizeMultiplier={1.3} isTabular>
             {photoIndex + 1} / {photos.length}
           </Text>
         </Column>

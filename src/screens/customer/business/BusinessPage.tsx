@@ -23,6 +23,8 @@ const SECTIONS = [
   { value: 'about', label: 'About' },
 ] as const;
 
+type SectionName = (typeof SECTIONS)[number]['value'];
+
 interface BusinessPageProps {
   business: BusinessDetail;
   query: QueryResult<BusinessDetail>;
@@ -31,23 +33,23 @@ interface BusinessPageProps {
 export function BusinessPage({ business, query }: BusinessPageProps): ReactElement {
   const dispatch = useAppDispatch();
   const scrollRef = useRef<GalleryScrollHandle>(null);
-  const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('services');
+  const [section, setSection] = useState<SectionName>('services');
   const selection = useServiceSelection(business);
 
-  function showServices(): void {
-    setSection('services');
-    void scrollRef.current?.scrollPastGallery();
+  function showSection(newSection: SectionName): void {
+    setSection(newSection);
+    void scrollRef.current?.scrollPastOverview();
   }
 
   function selectStaffMember(staffId: string): void {
     selection.setStaffId(staffId);
-    showServices();
+    showSection('services');
   }
 
   function startBooking(): void {
     const { selectedServices, staffMember } = selection;
     if (selectedServices.length === 0) {
-      showServices();
+      showSection('services');
       dispatch(toastShown({ kind: 'info', message: 'Pick at least one service to book.' }));
       return;
     }
@@ -73,10 +75,18 @@ export function BusinessPage({ business, query }: BusinessPageProps): ReactEleme
         />
       }
     >
-      <GalleryScrollView ref={scrollRef} business={business} onRefresh={query.refetch}>
-        <OfflineNotice query={query} />
-        <BusinessOverview business={business} />
-        <SegmentedControl options={SECTIONS} value={section} onChange={setSection} />
+      <GalleryScrollView
+        ref={scrollRef}
+        business={business}
+        onRefresh={query.refetch}
+        overview={
+          <>
+            <OfflineNotice query={query} />
+            <BusinessOverview business={business} />
+          </>
+        }
+      >
+        <SegmentedControl options={SECTIONS} value={section} onChange={showSection} />
         {section === 'services' && <ServicesSection selection={selection} onBook={startBooking} />}
         {section === 'team' && <TeamSection business={business} onSelect={selectStaffMember} />}
         {section === 'reviews' && <ReviewsSection business={business} />}

@@ -42,7 +42,7 @@ export function BusinessTopBar({ business, isOpaque }: BusinessTopBarProps): Rea
       />
       <IconButton icon="chevron-left" label="Back" onPress={goBack} />
       {isOpaque && (
-        <Text variant="heading" numberOfLines={1}>
+        <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {business.name}
         </Text>
       )}

@@ -6,52 +6,52 @@ import {
   useRef,
   useState,
 } from 'react';
-import { AccessibilityInfo, ScrollView, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { BusinessDetail } from '@/api/generated';
 import { Column, createStyles, spacing } from '@/design-system';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { BusinessGallery, GALLERY_OVERLAP } from './BusinessGallery';
 import { BusinessTopBar, TOP_BAR_HEIGHT } from './BusinessTopBar';
-
-/** Fractions of the window's height. */
-const GALLERY_HEIGHT_RATIOS = { photos: 0.28, categoryCover: 0.22 };
+import { useGalleryHeight } from './useGalleryHeight';
 
 export interface GalleryScrollHandle {
-  scrollPastGallery: () => Promise<void>;
+  scrollPastOverview: () => Promise<void>;
 }
 
 interface GalleryScrollViewProps {
   business: BusinessDetail;
   onRefresh: () => PromiseLike<unknown>;
+  overview: ReactNode;
   children: ReactNode;
   ref: Ref<GalleryScrollHandle>;
 }
 
-/** Scrolls the gallery and `children` under a fixed top bar. */
+/** Scrolls the gallery, `overview` and `children` under a fixed top bar. */
 export function GalleryScrollView({
   business,
   onRefresh,
+  overview,
   children,
   ref,
 }: GalleryScrollViewProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
   const refreshControl = useRefreshControl(onRefresh);
   const scrollViewRef = useRef<ScrollView>(null);
   const [isPastGallery, setIsPastGallery] = useState(false);
-
-  const heightRatio =
-    GALLERY_HEIGHT_RATIOS[business.photos.length > 0 ? 'photos' : 'categoryCover'];
-  const galleryHeight = Math.round(insets.top + windowHeight * heightRatio);
+  const overviewHeightRef = useRef(0);
+  const galleryHeight = useGalleryHeight(business.photos.length > 0 ? 'photos' : 'categoryCover');
   const galleryEndOffset = galleryHeight - GALLERY_OVERLAP - insets.top - TOP_BAR_HEIGHT;
 
-  async function scrollPastGallery(): Promise<void> {
+  async function scrollPastOverview(): Promise<void> {
     const animated = !(await AccessibilityInfo.isReduceMotionEnabled());
-    scrollViewRef.current?.scrollTo({ y: galleryEndOffset + spacing.md, animated });
+    scrollViewRef.current?.scrollTo({
+      y: galleryEndOffset + spacing.xl + overviewHeightRef.current,
+      animated,
+    });
   }
-  useImperativeHandle(ref, () => ({ scrollPastGallery }));
+  useImperativeHandle(ref, () => ({ scrollPastOverview }));
 
   return (
     <>
@@ -68,6 +68,14 @@ export function GalleryScrollView({
       >
         <BusinessGallery business={business} height={galleryHeight} />
         <Column gap="lg" paddingX="gutter" paddingY="xl" style={styles.page}>
+          <Column
+            gap="lg"
+            onLayout={({ nativeEvent }) => {
+              overviewHeightRef.current = nativeEvent.layout.height;
+            }}
+          >
+            {overview}
+          </Column>
           {children}
         </Column>
       </ScrollView>

@@ -45,7 +45,13 @@ export function PhotoViewer({ business, initialIndex, onClose }: PhotoViewerProp
       <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.viewer}>
         <Row gap="md" style={[styles.bar, { paddingTop: insets.top + spacing.sm }]}>
           <IconButton icon="close" label="Close" variant="onGradient" onPress={onClose} />
-          <Text role="heading" variant="heading" color="onGradient" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="heading"
+            color="onGradient"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
             {name}
           </Text>
         </Row>

@@ -5,7 +5,7 @@ import {
   useListCardHistoryPagesInfiniteQuery,
   useListCardsQuery,
 } from '@/api/generated';
-import { LoyaltyCard } from '@/components/loyalty/LoyaltyCard';
+import { LoyaltyCard, LoyaltyCardSkeleton } from '@/components/loyalty/LoyaltyCard';
 import { RewardBanner } from '@/components/loyalty/RewardBanner';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/shared/Button';
@@ -13,6 +13,7 @@ import { IconButton } from '@/components/shared/IconButton';
 import { MessageView } from '@/components/shared/MessageView';
 import { getListItems, QueryList } from '@/components/shared/QueryList';
 import { Section } from '@/components/shared/Section';
+import { ListSkeleton } from '@/components/shared/Skeleton';
 import { Text } from '@/design-system';
 import { useQueryContent } from '@/hooks/useQueryContent';
 import { getBookAgainLink } from '@/utils/bookAgainLink';
@@ -76,12 +77,23 @@ export function CardDetailScreen(): ReactElement {
         header={card && <CardSummary card={card} />}
         getKey={(entry) => entry.chargeId}
         renderItem={(entry) => <CardHistoryItem entry={entry} />}
+        skeleton={
+          <>
+            {!card && <LoyaltyCardSkeleton />}
+            <ListSkeleton rowCount={3} />
+          </>
+        }
         empty={
           <MessageView
             icon="history"
             tone="neutral"
             title="No visits yet"
             message="Visits appear here after you scan."
+            action={{
+              label: 'Scan a code',
+              icon: 'qrcode-scan',
+              onPress: () => router.dismissTo('/scan'),
+            }}
           />
         }
       />

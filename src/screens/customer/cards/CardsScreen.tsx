@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { type Card, useListCardsQuery } from '@/api/generated';
-import { describeCard, LOYALTY_CARD_HEIGHT, LoyaltyCard } from '@/components/loyalty/LoyaltyCard';
+import { describeCard, LoyaltyCard, LoyaltyCardSkeleton } from '@/components/loyalty/LoyaltyCard';
 import { RewardBanner } from '@/components/loyalty/RewardBanner';
 import { Screen } from '@/components/navigation/Screen';
 import { MessageView } from '@/components/shared/MessageView';
 import { QueryList } from '@/components/shared/QueryList';
-import { Skeleton } from '@/components/shared/Skeleton';
 import { Touchable } from '@/design-system';
 import { useQueryContent } from '@/hooks/useQueryContent';
 
@@ -46,7 +45,7 @@ export function CardsScreen(): ReactElement {
           </Touchable>
         )}
         skeleton={[0, 1].map((index) => (
-          <Skeleton key={index} height={LOYALTY_CARD_HEIGHT} rounding="xl" />
+          <LoyaltyCardSkeleton key={index} />
         ))}
         empty={
           <MessageView

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/shared/Notice';
-import { Icon, type IconName, Row, Text } from '@/design-system';
+import { Icon, type IconName, MAX_PINNED_FONT_SCALE, Row, Text } from '@/design-system';
 import type { LocationStatus } from '@/store/locationSlice';
 
 const SORT_LABELS: Record<LocationStatus, { icon: IconName; text: string }> = {
@@ -24,7 +24,12 @@ export function SortLabel({ status }: { status: LocationStatus }): ReactElement 
   return (
     <Row gap="xs">
       <Icon name={icon} size={14} color="textSecondary" />
-      <Text variant="label" color="textSecondary" numberOfLines={1}>
+      <Text
+        variant="label"
+        color="textSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+      >
         {text}
       </Text>
     </Row>

@@ -6,8 +6,13 @@ import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { Screen } from '@/components/navigation/Screen';
 import { useGoBackWhen } from '@/components/navigation/useGoBackWhen';
 import { Button } from '@/components/shared/Button';
+import { ListItem } from '@/components/shared/ListItem';
+import { Panel } from '@/components/shared/Panel';
+import { TintedIcon } from '@/components/shared/TintedIcon';
+import { useAccount } from '@/hooks/useAccount';
 
 export function EditProfileScreen(): ReactElement {
+  const { email, phone } = useAccount();
   const form = useNameForm();
 
   useGoBackWhen(form.isSaved);
@@ -19,6 +24,13 @@ export function EditProfileScreen(): ReactElement {
     >
       <AccountPhotoEditor />
       <NameFields form={form} />
+      <Panel>
+        <ListItem
+          title={email ?? phone ?? ''}
+          subtitle="You sign in with this. Businesses never see it."
+          leading={<TintedIcon name="lock-outline" tone="neutral" />}
+        />
+      </Panel>
       <DiscardGuard hasUnsavedChanges={form.isDirty && !form.isSaved} />
     </Screen>
   );

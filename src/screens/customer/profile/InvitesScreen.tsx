@@ -5,9 +5,9 @@ import { InviteItem } from '@/components/shared/InviteItem';
 import { MessageView } from '@/components/shared/MessageView';
 import { Notice } from '@/components/shared/Notice';
 import { QueryList } from '@/components/shared/QueryList';
-import { Text } from '@/design-system';
 import { useQueryContent } from '@/hooks/useQueryContent';
 import { formatCount } from '@/utils/text';
+import { InviteBanner } from './InviteBanner';
 
 export function InvitesScreen(): ReactElement {
   const invitesQuery = useListMyInvitesQuery();
@@ -15,10 +15,10 @@ export function InvitesScreen(): ReactElement {
 
   const header = (
     <>
-      <Text color="textSecondary">
-        Tenora is invite-only. Each code lets one friend in, and you get a new one when it&apos;s
-        used.
-      </Text>
+      <InviteBanner
+        title="Tenora is invite-only"
+        message="Each code lets one friend in, and you get a new one when it's used."
+      />
       {usedCount > 0 && (
         <Notice
           tone="success"

@@ -8,7 +8,9 @@ import { ListItem } from '@/components/shared/ListItem';
 import { PanelList } from '@/components/shared/Panel';
 import { Section } from '@/components/shared/Section';
 import { TintedIcon } from '@/components/shared/TintedIcon';
+import { Icon, Touchable } from '@/design-system';
 import { useAccount } from '@/hooks/useAccount';
+import { InviteBanner } from './InviteBanner';
 import { RemindersItem } from './RemindersItem';
 
 export function ProfileScreen(): ReactElement {
@@ -24,13 +26,14 @@ export function ProfileScreen(): ReactElement {
           onPress={() => router.push('/edit-profile')}
         />
       </PanelList>
-      <PanelList>
-        <ListItem
+      <Touchable role="button" onPress={() => router.push('/invites')}>
+        <InviteBanner
           title="Invite friends"
-          subtitle="Share one of your codes"
-          leading={<TintedIcon name="ticket-confirmation-outline" />}
-          onPress={() => router.push('/invites')}
+          message="Share one of your codes"
+          trailing={<Icon name="chevron-right" color="onGradient" />}
         />
+      </Touchable>
+      <PanelList>
         <ListItem
           title="Favourites"
           subtitle="The places you saved"

@@ -19,7 +19,7 @@ export function RemindersItem(): ReactElement {
   return (
     <SwitchItem
       title="Reminders"
-      subtitle="Before a booking, and before a card expires"
+      subtitle="Bookings and expiring cards"
       leading={<TintedIcon name="bell-ring-outline" />}
       value={pendingValue ?? account.remindersEnabled}
       onChange={saveSetting}

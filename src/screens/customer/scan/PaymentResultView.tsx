@@ -38,8 +38,8 @@ export function PaymentResultView({ result }: { result: PaymentResult }): ReactE
 
   return (
     <Screen leadingButton="none" footer={footer}>
-      <Column align="center" gap="sm" paddingY="sm">
-        <Column paddingY="sm">
+      <Column align="center" gap="sm">
+        <Column>
           {hasEarnedReward && <Confetti />}
           <TintedIcon {...OUTCOME_ICONS[outcome]} size="large" />
         </Column>

@@ -74,7 +74,18 @@ export function RefusedChargeView({ refusal }: { refusal: Refusal }): ReactEleme
         />
       }
     >
-      <MessageView tone="danger" {...REFUSALS[refusal]} />
+      {refusal === 'charge_already_paid' ? (
+        <MessageView
+          {...REFUSALS[refusal]}
+          action={{
+            label: 'See my cards',
+            variant: 'tinted',
+            onPress: () => router.dismissTo('/cards'),
+          }}
+        />
+      ) : (
+        <MessageView tone="danger" {...REFUSALS[refusal]} />
+      )}
     </Screen>
   );
 }

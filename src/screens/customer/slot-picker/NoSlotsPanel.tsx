@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/shared/Button';
 import { Panel } from '@/components/shared/Panel';
 import { TintedIcon } from '@/components/shared/TintedIcon';
-import { Column, Text } from '@/design-system';
+import { Column, Row, Text } from '@/design-system';
 import { formatWeekdayDate } from '@/utils/dates';
 import type { SlotSelection } from './useSlotSelection';
 
@@ -28,34 +28,32 @@ export function NoSlotsPanel({ selection, nextAvailableDate }: NoSlotsPanelProps
     teamQuery.currentData?.items.some((day) => day.date === date && day.isAvailable);
 
   return (
-    <Panel padding="xl" gap="lg">
-      <Column align="center" gap="xs">
-        <Column paddingY="xs">
-          <TintedIcon name="calendar-remove-outline" tone="neutral" />
+    <Panel padding="lg" gap="md">
+      <Row gap="md">
+        <TintedIcon name="calendar-remove-outline" tone="neutral" />
+        <Column flex={1}>
+          <Text role="heading" variant="heading" numberOfLines={3}>
+            {describeEmptyDay(selection)}
+          </Text>
+          <Text variant="label" color="textSecondary">
+            {freeDate
+              ? `Nothing is free on ${formatWeekdayDate(date)}.`
+              : 'Nothing is free in the coming months. Check again soon.'}
+          </Text>
         </Column>
-        <Text role="heading" variant="heading" align="center" numberOfLines={3}>
-          {describeEmptyDay(selection)}
-        </Text>
-        <Text variant="label" color="textSecondary" align="center">
-          {freeDate
-            ? `Nothing is free on ${formatWeekdayDate(date)}.`
-            : 'Nothing is free in the coming months. Check again soon.'}
-        </Text>
-      </Column>
-      <Column gap="xs">
-        {freeDate && (
-          <Button
-            label={`Go to ${formatWeekdayDate(freeDate)}`}
-            accessibilityLabel={`Go to ${formatWeekdayDate(freeDate)}, the next free day`}
-            icon="calendar-arrow-right"
-            variant="tinted"
-            onPress={() => selectDate(freeDate)}
-          />
-        )}
-        {isAnotherMemberFree && (
-          <Button label="See who else is free" variant="plain" onPress={() => selectMember()} />
-        )}
-      </Column>
+      </Row>
+      {freeDate && (
+        <Button
+          label={`Go to ${formatWeekdayDate(freeDate)}`}
+          accessibilityLabel={`Go to ${formatWeekdayDate(freeDate)}, the next free day`}
+          icon="calendar-arrow-right"
+          variant="tinted"
+          onPress={() => selectDate(freeDate)}
+        />
+      )}
+      {isAnotherMemberFree && (
+        <Button label="See who else is free" variant="secondary" onPress={() => selectMember()} />
+      )}
     </Panel>
   );
 }

@@ -73,7 +73,7 @@ export function RescheduleScreen(): ReactElement {
     >
       <Notice
         icon="calendar-clock"
-        message={`Now booked for ${formatDateTime(start)}. It stays until you confirm a new time.`}
+        message={`You keep ${formatDateTime(start)} until you confirm a new time.`}
       />
     </SlotPicker>
   );
