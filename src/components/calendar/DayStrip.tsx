@@ -97,7 +97,7 @@ export function DayStrip({ days, selectedDate, onSelect }: DayStripProps): React
         length: stride,
         offset: spacing.gutter + index * stride,
       })}
-      windowSize={5}
+      windowSize={3}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.content}

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { BusinessDetail } from '@/api/generated';
 import { CategoryCover } from '@/components/businesses/CategoryCover';
@@ -16,7 +16,10 @@ interface BusinessGalleryProps {
   height: number;
 }
 
-export function BusinessGallery({ business, height }: BusinessGalleryProps): ReactElement {
+export const BusinessGallery = memo(function BusinessGallery({
+  business,
+  height,
+}: BusinessGalleryProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
@@ -65,7 +68,7 @@ export function BusinessGallery({ business, height }: BusinessGalleryProps): Rea
       )}
     </Column>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   statusBarScrim: { ...StyleSheet.absoluteFill, bottom: '55%', pointerEvents: 'none' },

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { BusinessDetail } from '@/api/generated';
 import { BusinessFacts } from '@/components/businesses/BusinessFacts';
 import { RatingLabel } from '@/components/businesses/RatingLabel';
@@ -7,7 +7,11 @@ import { CardProgress } from '@/components/loyalty/CardProgress';
 import { Button } from '@/components/shared/Button';
 import { Column, Row, Text, Touchable } from '@/design-system';
 
-export function BusinessOverview({ business }: { business: BusinessDetail }): ReactElement {
+export const BusinessOverview = memo(function BusinessOverview({
+  business,
+}: {
+  business: BusinessDetail;
+}): ReactElement {
   const { id, name, card, canReview, ownReview } = business;
   return (
     <>
@@ -43,4 +47,4 @@ export function BusinessOverview({ business }: { business: BusinessDetail }): Re
       )}
     </>
   );
-}
+});

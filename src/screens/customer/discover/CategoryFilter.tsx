@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { Category } from '@/api/generated';
 import { Chip, ScrollRow } from '@/components/shared/Chip';
 import { CATEGORIES, CATEGORY_STYLES, useTheme } from '@/design-system';
@@ -9,7 +9,10 @@ interface CategoryFilterProps {
   onChange: (category?: Category) => void;
 }
 
-export function CategoryFilter({ value, onChange }: CategoryFilterProps): ReactElement {
+export const CategoryFilter = memo(function CategoryFilter({
+  value,
+  onChange,
+}: CategoryFilterProps): ReactElement {
   const { isDark } = useTheme();
   return (
     <ScrollRow>
@@ -30,4 +33,4 @@ export function CategoryFilter({ value, onChange }: CategoryFilterProps): ReactE
       })}
     </ScrollRow>
   );
-}
+});
