@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
-import type { Card } from '@/api/generated';
 import { BUSINESS, CUT } from '@dev/in-memory-server/features/BusinessFeature';
 import { buildCard } from '@dev/in-memory-server/features/LoyaltyFeature';
+import { createAppWithCard } from '@test/fixtures/cards';
 import {
   advanceTime,
   createCustomerApp,
@@ -10,12 +10,6 @@ import {
   relaunchApp,
   screen,
 } from '@test/renderApp';
-
-function createAppWithCard(overrides: Partial<Card> = {}) {
-  const app = createCustomerApp();
-  app.server.records.loyalty.cards = [buildCard(overrides)];
-  return app;
-}
 
 describe('Cards', () => {
   it('shows a skeleton while loading', async () => {

@@ -1,4 +1,5 @@
 import { buildMembership, BUSINESS } from '@dev/in-memory-server/features/BusinessFeature';
+import { verifyEmail } from '@test/fixtures/session';
 import {
   advanceTime,
   createCustomerApp,
@@ -35,10 +36,7 @@ describe('joining a team', () => {
     const app = await enterTeamCodeOnWelcome();
     app.server.records.account.updateUser({ memberships: [buildMembership([])] });
 
-    await enterText('E-mail address', 'sam@example.com');
-    await press('Send code');
-    await enterText('One-time code', '123456');
-    await advanceTime(100);
+    await verifyEmail();
 
     expect(screen).toHavePathname('/business/agenda');
   });

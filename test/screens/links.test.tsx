@@ -1,10 +1,8 @@
 import { act } from '@testing-library/react-native';
 import { createChargeLink } from '@/utils/chargeLink';
-import {
-  VALID_INVITE_CODE,
-  VALID_ONE_TIME_CODE,
-} from '@dev/in-memory-server/features/AccountFeature';
+import { VALID_INVITE_CODE } from '@dev/in-memory-server/features/AccountFeature';
 import { buildCharge } from '@dev/in-memory-server/features/LoyaltyFeature';
+import { signIn, signOut } from '@test/fixtures/session';
 import {
   advanceTime,
   createBusinessApp,
@@ -49,14 +47,6 @@ async function openLink(url: string) {
 function launchFromChargeLink(app: TestApp) {
   linking.getLinkingURL = () => createChargeLink(FIRST_CHARGE.id);
   return launchApp(app, PAY_PATH);
-}
-
-async function signIn() {
-  await press(/Sign in/);
-  await enterText('E-mail address', 'sam@example.com');
-  await press('Send code');
-  await enterText('One-time code', VALID_ONE_TIME_CODE);
-  await advanceTime(100);
 }
 
 describe('a payment link', () => {
@@ -156,9 +146,7 @@ describe('a payment link while nobody is signed in', () => {
     await launchFromChargeLink(addCharges(createSignedOutApp()));
     await signIn();
     await press('Close');
-    await press('Profile', 'tab');
-    await press('Sign out');
-    await press('Sign out now');
+    await signOut();
 
     await signIn();
 

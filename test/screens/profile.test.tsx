@@ -15,95 +15,107 @@ async function editName(app = createCustomerApp()) {
   await enterText('Your name', 'Samuel Ortiz');
 }
 
-it('shows the new name after saving', async () => {
-  await editName();
+describe('Edit profile', () => {
+  it('shows the new name after saving', async () => {
+    await editName();
 
-  await press('Save');
+    await press('Save');
 
-  expect(await screen.findByRole('button', { name: /Samuel Ortiz/ })).toBeOnTheScreen();
-});
+    expect(await screen.findByRole('button', { name: /Samuel Ortiz/ })).toBeOnTheScreen();
+  });
 
-it('keeps the typed name when saving fails', async () => {
-  const app = createCustomerApp();
-  await editName(app);
-  app.server.isReachable = false;
-
-  await press('Save');
-
-  expect(await screen.findByText('No connection, try again')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Samuel Ortiz');
-});
-
-it('asks before discarding a typed name', async () => {
-  await editName();
-
-  await press('Back');
-
-  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
-});
-
-it('leaves the form after discarding', async () => {
-  await editName();
-  await press('Back');
-
-  await press('Discard changes');
-
-  expect(screen).toHavePathname('/profile');
-});
-
-it('shares an invite code', async () => {
-  const app = createCustomerApp();
-  await launchApp(app, '/invites');
-
-  await press('Share K7QM-2XYZ');
-
-  expect(app.device.sharedMessages).toEqual([
-    expect.stringContaining('Your invite code: K7QM-2XYZ'),
-  ]);
-});
-
-it('explains when every invite code is used', async () => {
-  const app = createCustomerApp();
-  app.server.records.account.invites = { items: [], usedCount: 25 };
-
-  await launchApp(app, '/invites');
-
-  expect(await screen.findByText('All your codes are used')).toBeOnTheScreen();
-});
-
-it('switches to a business', async () => {
-  await launchApp(createBusinessApp(), '/profile');
-
-  await press(/Northside Barbers/);
-  await advanceTime(100);
-
-  expect(screen).toHavePathname('/business/agenda');
-});
-
-it('returns to Welcome after signing out', async () => {
-  await launchApp(createCustomerApp(), '/profile');
-
-  await press('Sign out');
-  await press('Sign out now');
-
-  expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
-});
-
-describe('the reminders switch', () => {
-  it.each([
-    [true, false],
-    [false, true],
-  ])('is turned off with isReachable %s and then shows %s', async (isReachable, expectedValue) => {
+  it('keeps the typed name when saving fails', async () => {
     const app = createCustomerApp();
-    await launchApp(app, '/profile');
-    const remindersSwitch = await screen.findByRole('switch', { name: 'Reminders' });
-    app.server.isReachable = isReachable;
+    await editName(app);
+    app.server.isReachable = false;
 
-    fireEvent(remindersSwitch, 'valueChange', false);
+    await press('Save');
+
+    expect(await screen.findByText('No connection, try again')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Samuel Ortiz');
+  });
+
+  it('asks before discarding a typed name', async () => {
+    await editName();
+
+    await press('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('leaves the form after discarding', async () => {
+    await editName();
+    await press('Back');
+
+    await press('Discard changes');
+
+    expect(screen).toHavePathname('/profile');
+  });
+});
+
+describe('Invite friends', () => {
+  it('shares an invite code', async () => {
+    const app = createCustomerApp();
+    await launchApp(app, '/invites');
+
+    await press('Share K7QM-2XYZ');
+
+    expect(app.device.sharedMessages).toEqual([
+      expect.stringContaining('Your invite code: K7QM-2XYZ'),
+    ]);
+  });
+
+  it('explains when every invite code is used', async () => {
+    const app = createCustomerApp();
+    app.server.records.account.invites = { items: [], usedCount: 25 };
+
+    await launchApp(app, '/invites');
+
+    expect(await screen.findByText('All your codes are used')).toBeOnTheScreen();
+  });
+});
+
+describe('Profile', () => {
+  it('switches to a business', async () => {
+    await launchApp(createBusinessApp(), '/profile');
+
+    await press(/Northside Barbers/);
     await advanceTime(100);
 
-    expect(
-      screen.getByRole('switch', { name: 'Reminders', checked: expectedValue }),
-    ).toBeOnTheScreen();
+    expect(screen).toHavePathname('/business/agenda');
+  });
+
+  it('returns to Welcome after signing out', async () => {
+    await launchApp(createCustomerApp(), '/profile');
+
+    await press('Sign out');
+    await press('Sign out now');
+
+    expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
+  });
+});
+
+describe('The reminders switch', () => {
+  async function turnRemindersOff() {
+    fireEvent(await screen.findByRole('switch', { name: 'Reminders' }), 'valueChange', false);
+    await advanceTime(100);
+  }
+
+  it('stays off once it is saved', async () => {
+    await launchApp(createCustomerApp(), '/profile');
+
+    await turnRemindersOff();
+
+    expect(screen.getByRole('switch', { name: 'Reminders', checked: false })).toBeOnTheScreen();
+  });
+
+  it('returns to on when saving fails', async () => {
+    const app = createCustomerApp();
+    app.server.refuseWith('updateAccount', 'internal_error');
+    await launchApp(app, '/profile');
+
+    await turnRemindersOff();
+
+    expect(screen.getByRole('switch', { name: 'Reminders', checked: true })).toBeOnTheScreen();
   });
 });

@@ -1,37 +1,19 @@
 import type { Card } from '@/api/generated';
-import { VALID_ONE_TIME_CODE } from '@dev/in-memory-server/features/AccountFeature';
-import { buildCard } from '@dev/in-memory-server/features/LoyaltyFeature';
+import { createAppWithCard } from '@test/fixtures/cards';
+import { signIn, signOut } from '@test/fixtures/session';
 import {
   advanceTime,
   createCustomerApp,
-  enterText,
   launchApp,
-  press,
   relaunchApp,
   screen,
   type TestApp,
 } from '@test/renderApp';
 
-function createAppWithCard() {
-  const app = createCustomerApp();
-  app.server.records.loyalty.cards = [buildCard()];
-  return app;
-}
-
-async function signOut() {
-  await press('Profile', 'tab');
-  await press('Sign out');
-  await press('Sign out now');
-  await screen.findByLabelText('Invite code');
-}
-
 async function signInAsAnotherUser({ server }: TestApp) {
   const user = server.records.account.updateUser({ name: 'Mara Voss' });
   server.setHandler('verifyCode', () => ({ token: 'another-token', user }));
-  await press(/Sign in/);
-  await enterText('E-mail address', 'mara@example.com');
-  await press('Send code');
-  await enterText('One-time code', VALID_ONE_TIME_CODE);
+  await signIn('mara@example.com');
   await screen.findByRole('tab', { name: 'Discover' });
 }
 

@@ -1,4 +1,4 @@
-import { BEARD_TRIM, CUT, MEMBER_STAFF } from '@dev/in-memory-server/features/BusinessFeature';
+import { BEARD_TRIM, MEMBER_STAFF } from '@dev/in-memory-server/features/BusinessFeature';
 import { buildBusinessDetail } from '@dev/in-memory-server/features/DiscoveryFeature';
 import { LONG_MENU } from '@test/fixtures/businessPage';
 import { BOOK_URL, confirmTime, CUT_URL, listBookingRequests } from '@test/fixtures/slotPicker';
