@@ -30,6 +30,8 @@ interface RowResult {
 
 /** The apostrophe with which an export keeps a cell from being evaluated as a formula. */
 const FORMULA_ESCAPE = /^'(?=[=+\-@＝＋－＠])/;
+/** Also matches a separator line such as "-----", which is no name. */
+const ONLY_PUNCTUATION = /^[\p{P}\p{Sk}\p{Sm}\s]*$/u;
 
 function readCell(cells: string[], index: number): string {
   return (cells[index] ?? '').trim().replace(FORMULA_ESCAPE, '');
@@ -79,8 +81,9 @@ export function parseContactRow({ rowNumber, cells }: TableRow, format: RowForma
   });
 
   if (hasMisalignedCells(cells, nameText, format)) return refuseRow('cells_misaligned');
+  if (ONLY_PUNCTUATION.test(nameText)) return refuseRow('name_missing');
   const name = nameSchema.safeParse(nameText).data;
-  if (name === undefined) return refuseRow(nameText ? 'name_too_long' : 'name_missing');
+  if (name === undefined) return refuseRow('name_too_long');
   const { phone = null, otherEntries = [] } = findPhone(phoneEntries, regionCode) ?? {};
   if (phoneText && !phone)
     return refuseRow(isRoundedNumber(phoneText) ? 'phone_rounded' : 'phone_invalid');

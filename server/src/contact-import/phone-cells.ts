@@ -8,7 +8,7 @@ export interface PhoneEntry {
 
 /** What people type for "no number": only punctuation, "n/a", "none", "no phone" and the like. */
 const PLACEHOLDER =
-  /^([^\p{L}\p{N}]*|#?n[./]?a\.?|none|null|nil|unknown|tbd|x+|no( (phone|number))?)$/iu;
+  /^([^\p{L}\p{N}]*|#?n[./]?a\.?|nan|none|null|nil|unknown|tbd|x+|no( (phone|number))?)$/iu;
 const SCIENTIFIC_NOTATION = /^\d+([.,]\d+)?e\+?\d+$/i;
 /** A phone column that a spreadsheet formatted as numbers: 2125550142.00 or 2,125,550,142. */
 const FORMATTED_NUMBER = /^(\d{7,}|\d{1,3}(?:,\d{3}){2,})(?:[.,]0{1,2})?$/;

@@ -81,6 +81,7 @@ describe('reading a file', () => {
 
   it.each([
     ['name_missing', ',2125550142,'],
+    ['name_missing', '-----,,'],
     ['name_too_long', `${'a'.repeat(101)},,`],
     ['notes_too_long', `Ava,,${'a'.repeat(2001)}`],
     ['phone_invalid', 'Ava,555,'],
