@@ -4,7 +4,7 @@ beforeEach(() => jest.setSystemTime(new Date('2027-03-15T04:30:00Z')));
 
 it("shows the business's wall clock on a phone in Tokyo", () => {
   expect(new Date().getTimezoneOffset()).toBe(-540);
-  expect(formatTime('2027-03-15T15:00:00-04:00')).toBe('3:00 PM');
+  expect(formatTime('2027-03-15T15:00:00-04:00')).toBe('3:00\u00A0PM');
 });
 
 it('reads the current wall clock of a zone just after midnight', () => {
@@ -16,7 +16,7 @@ it('adds the year to a date of another year', () => {
 });
 
 it('omits the minutes of a whole hour', () => {
-  expect([formatTimeOfDay('19:00'), formatTimeOfDay('09:30')]).toEqual(['7 PM', '9:30 AM']);
+  expect([formatTimeOfDay('19:00'), formatTimeOfDay('09:30')]).toEqual(['7\u00A0PM', '9:30\u00A0AM']);
 });
 
 it('splits a duration into hours and minutes', () => {

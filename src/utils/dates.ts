@@ -8,6 +8,8 @@ dayjs.extend(relativeTime);
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 export const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
+/** The no-break space keeps "AM" and "PM" on the line of their time. */
+const MERIDIEM_FORMAT = '\u00A0A';
 const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
 
 /**
@@ -64,12 +66,13 @@ export function addDays(localDate: string, dayCount: number): string {
 
 /** "10:00 AM" */
 export function formatTime(instant: string): string {
-  return toWallClock(instant).format('h:mm A');
+  return toWallClock(instant).format(`h:mm${MERIDIEM_FORMAT}`);
 }
 
 /** "9 AM" or "9:30 AM", from "HH:MM". */
 export function formatTimeOfDay(time: string): string {
-  return toWallClock(`2000-01-01T${time}`).format(time.endsWith(':00') ? 'h A' : 'h:mm A');
+  const clockFormat = time.endsWith(':00') ? 'h' : 'h:mm';
+  return toWallClock(`2000-01-01T${time}`).format(clockFormat + MERIDIEM_FORMAT);
 }
 
 /** "Jul 4", with the year when it is not the current one. */
@@ -96,8 +99,9 @@ export function formatAge(instant: string | number): string {
 
 /** "45 min", "1 h" or "1 h 15 min" */
 export function formatMinutes(minutes: number): string {
-  const hourCount = Math.floor(minutes / 60);
-  return [hourCount > 0 && `${hourCount} h`, minutes % 60 > 0 && `${minutes % 60} min`]
+  const hourCount = Math.floor(minutes / MINUTES_PER_HOUR);
+  const minuteCount = minutes % MINUTES_PER_HOUR;
+  return [hourCount > 0 && `${hourCount} h`, minuteCount > 0 && `${minuteCount} min`]
     .filter(Boolean)
     .join(' ');
 }

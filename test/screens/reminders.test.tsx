@@ -36,7 +36,7 @@ describe('The reminder schedule', () => {
       {
         id: BOOKING_ID,
         title: 'Your booking at Northside Barbers',
-        body: 'Classic cut with Marco on Sat, Jan 16 at 3:00 PM.',
+        body: 'Classic cut with Marco on Sat, Jan 16 at 3:00\u00A0PM.',
         deliverAtMs: Date.parse('2027-01-15T15:00:00-05:00'),
       },
     ]);
