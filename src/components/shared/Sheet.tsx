@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Column, createStyles, radius, Row, spacing, Text } from '@/design-system';
 import { IconButton } from './IconButton';
+import { ToastOutlet } from './ToastHost';
 
 const SLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
 const DISMISS_DISTANCE = 100;
@@ -135,6 +136,7 @@ export function Sheet({
             )}
           </Animated.View>
         </KeyboardAvoidingView>
+        <ToastOutlet />
       </GestureHandlerRootView>
     </Modal>
   );

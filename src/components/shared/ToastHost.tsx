@@ -1,10 +1,10 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useId } from 'react';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, createStyles, Icon, radius, spacing, Text, Touchable } from '@/design-system';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { toastHidden } from '@/store/toastSlice';
+import { outletMounted, outletUnmounted, toastHidden } from '@/store/toastSlice';
 import { playHaptic } from '@/utils/haptics';
 
 const TOAST_STYLES = {
@@ -13,9 +13,8 @@ const TOAST_STYLES = {
   info: { icon: 'bell', color: 'accent', haptic: 'impact', durationMs: 5000 },
 } as const;
 
-export function ToastHost(): ReactElement | null {
-  const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+/** Announces and times the current toast. The root layout renders it once. */
+export function ToastHost(): ReactElement {
   const dispatch = useAppDispatch();
   const toast = useAppSelector((state) => state.toast.current);
   useAnnouncement(toast?.message);
@@ -26,6 +25,24 @@ export function ToastHost(): ReactElement | null {
     const timer = setTimeout(() => dispatch(toastHidden()), TOAST_STYLES[toast.kind].durationMs);
     return () => clearTimeout(timer);
   }, [dispatch, toast]);
+
+  return <ToastOutlet />;
+}
+
+/** A modal covers the root's outlet, so each one has its own. Only the topmost draws the toast. */
+export function ToastOutlet(): ReactElement | null {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const dispatch = useAppDispatch();
+  const outletId = useId();
+  const toast = useAppSelector(({ toast: { current, outletIds } }) =>
+    outletIds.at(-1) === outletId ? current : null,
+  );
+
+  useEffect(() => {
+    dispatch(outletMounted(outletId));
+    return () => void dispatch(outletUnmounted(outletId));
+  }, [dispatch, outletId]);
 
   if (!toast) return null;
   const { icon, color } = TOAST_STYLES[toast.kind];
