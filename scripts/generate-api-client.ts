@@ -45,13 +45,14 @@ function renderPagedEndpoint(path: string, { operationId, tags, parameters }: Op
   })`;
 }
 
+function isPagedOperation({ parameters }: Operation): boolean {
+  return parameters.some(({ name }) => name === 'cursor');
+}
+
 /** The code generator has no infinite queries, so this adds one for each route with a cursor. */
 function renderPagedEndpoints({ paths }: OpenApiDocument): string {
   const pagedRoutes = Object.entries(paths).flatMap(([path, { get }]) =>
-    get?.parameters.some(({ name }) => name === 'cursor') ? [{ path, operation: get }] : [],
-  );
-  const hookNames = pagedRoutes.map(
-    ({ operation }) => `use${capitalizeName(operation.operationId)}PagesInfiniteQuery`,
+    get && isPagedOperation(get) ? [{ path, operation: get }] : [],
   );
   return `import { endpointsApi } from './endpoints';
     import type * as Api from './endpoints';
@@ -64,9 +65,26 @@ function renderPagedEndpoints({ paths }: OpenApiDocument): string {
 
     export const api = endpointsApi.injectEndpoints({
       endpoints: (build) => ({ ${pagedRoutes.map(({ path, operation }) => renderPagedEndpoint(path, operation)).join(',')} }),
-    });
+    });`;
+}
 
-    export const { ${hookNames.join(', ')} } = api;`;
+function renderQueryHook(endpointName: string, suffix: 'Query' | 'InfiniteQuery'): string {
+  const hookName = `use${capitalizeName(endpointName)}${suffix}`;
+  return `export const ${hookName} = deferWhileHidden('${endpointName}', api.${hookName});`;
+}
+
+function renderQueryHooks({ paths }: OpenApiDocument): string {
+  const operations = Object.values(paths).flatMap(({ get }) => get ?? []);
+  const hooks = [
+    ...operations.map(({ operationId }) => renderQueryHook(operationId, 'Query')),
+    ...operations
+      .filter(isPagedOperation)
+      .map(({ operationId }) => renderQueryHook(`${operationId}Pages`, 'InfiniteQuery')),
+  ];
+  return `import { deferWhileHidden } from '@/api/hiddenQueries';
+    import { api } from './pagedEndpoints';
+
+    ${hooks.join('')}`;
 }
 
 /** The code generator skips schemas that no route uses, such as the socket events. */
@@ -93,13 +111,14 @@ async function generateApiClient(): Promise<void> {
     apiFile: '@/api/baseApi',
     apiImport: 'baseApi',
     exportName: 'endpointsApi',
-    hooks: true,
+    hooks: { queries: false, lazyQueries: false, mutations: true },
     tag: true,
     encodePathParams: true,
   });
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   await writeSourceFile('endpoints.ts', endpoints ?? '');
   await writeSourceFile('pagedEndpoints.ts', renderPagedEndpoints(document));
+  await writeSourceFile('queryHooks.ts', renderQueryHooks(document));
   await writeSourceFile(
     'limits.ts',
     `export const LIMITS = ${JSON.stringify(document['x-limits'])} as const;`,
@@ -110,7 +129,9 @@ async function generateApiClient(): Promise<void> {
   );
   await writeSourceFile(
     'index.ts',
-    "export * from './endpoints'; export * from './events'; export * from './limits'; export * from './pagedEndpoints';",
+    ['endpoints', 'events', 'limits', 'pagedEndpoints', 'queryHooks']
+      .map((moduleName) => `export * from './${moduleName}';`)
+      .join(''),
   );
 }
 

@@ -3,6 +3,7 @@ import type { AxiosRequestConfig } from 'axios';
 import type { AppDependencies } from '@/config/dependencies';
 import { selectToken, sessionEnded, type SessionState } from '@/store/sessionSlice';
 import { type ApiError, toApiError } from './apiError';
+import { DEFERRED_ERROR, isEndpointHidden } from './hiddenQueries';
 
 interface ApiRequest {
   url: string;
@@ -30,10 +31,11 @@ function toRequestData(body: object | undefined): { data?: object; timeout?: num
   return { data, timeout: FILE_TIMEOUT_MS };
 }
 
-const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
+const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError | typeof DEFERRED_ERROR> = async (
   { url, method = 'GET', params, body, isBinary },
-  { extra, getState, dispatch, signal },
+  { extra, getState, dispatch, signal, endpoint },
 ) => {
+  if (isEndpointHidden(endpoint)) return { error: DEFERRED_ERROR };
   const getToken = (): string | null => selectToken(getState() as { session: SessionState });
   const token = getToken();
   try {

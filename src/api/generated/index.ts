@@ -3,3 +3,4 @@ export * from './endpoints';
 export * from './events';
 export * from './limits';
 export * from './pagedEndpoints';
+export * from './queryHooks';

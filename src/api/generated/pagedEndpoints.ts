@@ -269,22 +269,3 @@ export const api = endpointsApi.injectEndpoints({
     }),
   }),
 });
-
-export const {
-  useListMyBookingsPagesInfiniteQuery,
-  useListMemberBookingsPagesInfiniteQuery,
-  useListBusinessesPagesInfiniteQuery,
-  useListNotificationsPagesInfiniteQuery,
-  useListCardHistoryPagesInfiniteQuery,
-  useListRedeemableRewardsPagesInfiniteQuery,
-  useListUnpaidChargesPagesInfiniteQuery,
-  useListFavouritesPagesInfiniteQuery,
-  useListReviewsPagesInfiniteQuery,
-  useSearchClientNamesPagesInfiniteQuery,
-  useListClientsPagesInfiniteQuery,
-  useListClientVisitsPagesInfiniteQuery,
-  useListClientNotesPagesInfiniteQuery,
-  useListSalesPagesInfiniteQuery,
-  useListTimeOffPagesInfiniteQuery,
-  useListClosuresPagesInfiniteQuery,
-} = api;

@@ -1,10 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import { useNavigation } from 'expo-router';
-import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useBottomClearance } from '@/components/navigation/useBottomClearance';
 import { Column, spacing, useTheme } from '@/design-system';
-import { useHiddenListReset } from '@/hooks/useHiddenListReset';
 import { type QueryResult, useQueryContent } from '@/hooks/useQueryContent';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { PanelSegment } from './Panel';
@@ -58,14 +57,7 @@ export function QueryList<Item>({
   const navigation = useNavigation();
   const { data, offlineSinceMs } = useQueryContent(query);
   const items = useMemo(() => getListItems(data), [data]);
-  const listRef = useRef<FlashListRef<Item>>(null);
-  const refetchFirstPage = (): PromiseLike<unknown> => query.refetch(RESTART_FROM_FIRST_PAGE);
-  const refreshControl = useRefreshControl(refetchFirstPage);
-  useHiddenListReset({
-    pageCount: data && 'pages' in data ? data.pages.length : 1,
-    refetchFirstPage,
-    scrollToTop: () => listRef.current?.scrollToTop(),
-  });
+  const refreshControl = useRefreshControl(() => query.refetch(RESTART_FROM_FIRST_PAGE));
   const bottomClearance = useBottomClearance();
   const isOffline = data !== undefined && offlineSinceMs !== undefined;
 
@@ -86,7 +78,6 @@ export function QueryList<Item>({
 
   return (
     <FlashList
-      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={renderCell}
