@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import type { TimeOff } from '@/api/generated';
 import { Screen } from '@/components/navigation/Screen';
@@ -13,7 +13,6 @@ import type { AgendaColumn } from './agendaColumns';
 import { type AgendaMode, containsDate, getPeriodHeading } from './agendaPeriod';
 import { AgendaSkeleton, ClosedDayView, EmptyHint, TodayButton } from './AgendaStates';
 import { DateButton, DayToolbar, WeekToolbar } from './AgendaToolbars';
-import { DayHeader, MemberHeader } from './ColumnHeaders';
 import type { GridCell } from './GridColumn';
 import { TimeGrid } from './TimeGrid';
 import { useAgenda } from './useAgenda';
@@ -42,27 +41,19 @@ export function AgendaScreen(): ReactElement {
     setMode(nextMode);
   }
 
-  function showWeek({ member }: AgendaColumn): void {
-    setStaffId(member.id);
-    setMode('week');
-  }
-
-  function showDay(column: AgendaColumn): void {
-    setDate(column.date);
-    setMode('day');
-  }
+  // A member's header opens their week, and a day's header opens that day.
+  const openColumn = useCallback(
+    (column: AgendaColumn) => {
+      if (mode === 'day') setStaffId(column.member.id);
+      else setDate(column.date);
+      setMode(mode === 'day' ? 'week' : 'day');
+    },
+    [mode, setDate],
+  );
 
   function closeAddSheet(): void {
     setIsAddSheetOpen(false);
     setSelectedCell(undefined);
-  }
-
-  function renderHeader(column: AgendaColumn): ReactElement {
-    return mode === 'day' ? (
-      <MemberHeader column={column} onPress={() => showWeek(column)} />
-    ) : (
-      <DayHeader column={column} isToday={column.date === today} onPress={() => showDay(column)} />
-    );
   }
 
   function renderContent(): ReactElement {
@@ -80,13 +71,13 @@ export function AgendaScreen(): ReactElement {
     return (
       <>
         <TimeGrid
-          key={`${mode}:${period.startDate}`}
+          key={mode}
           columns={columns}
           mode={mode}
           today={today}
           selectedCell={selectedCell}
           scrollX={scrollOffsets[mode]}
-          renderHeader={renderHeader}
+          onSelectColumn={openColumn}
           onRefresh={query.refetch}
           onSelectCell={setSelectedCell}
           onSelectTimeOff={setSelectedTimeOff}

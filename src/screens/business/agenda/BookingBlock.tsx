@@ -52,13 +52,24 @@ export function BookingBlock({
   const { foreground, background } = isNoShow
     ? { foreground: theme.colors.textSecondary, background: theme.colors.surfaceMuted }
     : getPersonColors(theme, column.colorIndex);
-  const verticalSlop = Math.max(0, (sizes.touchTarget - height + BLOCK_GAP) / 2);
+  // A later block is drawn above this extension, so it takes presses only from free time.
+  const bottomSlop = Math.max(0, sizes.touchTarget - height + BLOCK_GAP);
 
   const textProps = {
     numberOfLines: 1,
     maxFontSizeMultiplier: MAX_GRID_FONT_SCALE,
     style: { color: foreground },
   };
+  const nameText = (
+    <Text
+      {...textProps}
+      variant="captionStrong"
+      ellipsizeMode={isNarrow ? 'clip' : 'tail'}
+      style={[textProps.style, isNoShow && styles.struckText]}
+    >
+      {isNarrow ? client.name.split(' ')[0] : client.name}
+    </Text>
+  );
   const outcomeIcon = outcome && <Icon name={outcome.icon} size={13} tintColor={foreground} />;
   const isIconOnSecondLine = isNarrow && hasSecondLine;
 
@@ -72,7 +83,7 @@ export function BookingBlock({
         `${formatTime(booking.start)} to ${formatTime(booking.end)}`,
         outcome?.label,
       )}
-      hitSlop={{ top: verticalSlop, bottom: verticalSlop }}
+      hitSlop={{ bottom: bottomSlop }}
       onPress={() => router.push(`/business/bookings/${booking.id}`)}
       style={[
         styles.block,
@@ -88,17 +99,14 @@ export function BookingBlock({
         },
       ]}
     >
-      <Row gap="xxs">
-        <Text
-          {...textProps}
-          variant="captionStrong"
-          ellipsizeMode={isNarrow ? 'clip' : 'tail'}
-          style={[textProps.style, isNoShow && styles.struckText]}
-        >
-          {isNarrow ? client.name.split(' ')[0] : client.name}
-        </Text>
-        {!isIconOnSecondLine && outcomeIcon}
-      </Row>
+      {outcomeIcon && !isIconOnSecondLine ? (
+        <Row gap="xxs">
+          {nameText}
+          {outcomeIcon}
+        </Row>
+      ) : (
+        nameText
+      )}
       {isIconOnSecondLine && outcomeIcon}
       {!isNarrow && hasSecondLine && (
         <Text {...textProps} variant="caption">
@@ -125,7 +133,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
   },
   narrowBlock: { paddingLeft: 3, paddingRight: 0, borderLeftWidth: 2, borderRadius: 6 },
-  // A short block is above its neighbours, so that its enlarged touch target takes the press.
-  shortBlock: { zIndex: 1, justifyContent: 'center', paddingTop: 0, borderRadius: 6 },
+  shortBlock: { justifyContent: 'center', paddingTop: 0, borderRadius: 6 },
   struckText: { textDecorationLine: 'line-through' },
 });

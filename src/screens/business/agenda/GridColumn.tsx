@@ -83,8 +83,8 @@ export const GridColumn = memo(function GridColumn({
           />
         );
       })}
-      {column.bookings.map((entry) => (
-        <BookingBlock key={entry.booking.id} entry={entry} {...blockProps} />
+      {column.bookings.map((entry, index) => (
+        <BookingBlock key={index} entry={entry} {...blockProps} />
       ))}
       {hasNowLine && <NowLine date={column.date} scale={scale} left={0} />}
       {selectedMinute !== undefined && (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyles, radius, spacing, Text } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
@@ -11,7 +11,7 @@ const LABEL_HEIGHT = 16;
 const NOW_DOT_SIZE = 8;
 
 /** The hour labels, and the lines that run behind the columns. */
-export function HourAxis({ scale }: { scale: GridScale }): ReactElement {
+export const HourAxis = memo(function HourAxis({ scale }: { scale: GridScale }): ReactElement {
   const styles = useStyles();
   const hourCount = (scale.endMinute - scale.startMinute) / MINUTES_PER_HOUR;
   const hourHeight = MINUTES_PER_HOUR * scale.minuteHeight;
@@ -35,7 +35,7 @@ export function HourAxis({ scale }: { scale: GridScale }): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 interface NowLineProps {
   date: string;

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useRef } from 'react';
+import { memo, type ReactElement, useMemo, useRef } from 'react';
 import { type FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, {
   type SharedValue,
@@ -13,16 +13,17 @@ import { clampNumber } from '@/utils/numbers';
 import { type AgendaColumn, getColumnsRange } from './agendaColumns';
 import type { AgendaMode } from './agendaPeriod';
 import { MAX_GRID_FONT_SCALE } from './BookingBlock';
+import { DayHeader, MemberHeader } from './ColumnHeaders';
 import { type GridActions, type GridCell, GridColumn } from './GridColumn';
 import { getOffsetY } from './gridLayout';
 import { AXIS_WIDTH, HourAxis, NowLine } from './HourAxis';
 
 /** A week has narrower columns and shorter hours, to show more of it at once. */
 const MODE_SIZES = {
-  day: { minColumnWidth: 100, maxColumnScale: 1.3, minuteHeight: 1.8 },
-  week: { minColumnWidth: 44, maxColumnScale: 1, minuteHeight: 1.3 },
+  day: { minColumnWidth: 100, maxColumnScale: 1.3, minuteHeight: 2.4 },
+  week: { minColumnWidth: 44, maxColumnScale: 1, minuteHeight: 1.6 },
 };
-const MINUTES_SHOWN_BEFORE_NOW = 90;
+const MINUTES_SHOWN_BEFORE_NOW = 60;
 /** How much of the next column shows when not all of them fit, as a hint to scroll. */
 const NEXT_COLUMN_FRACTION = 0.3;
 
@@ -37,20 +38,23 @@ interface TimeGridProps extends GridActions {
   mode: AgendaMode;
   today: string;
   selectedCell?: GridCell;
-  /** The horizontal offset. It outlives the grid, so that another day opens on the same members. */
+  /** The horizontal offset. It outlives the grid, which a closed or loading day replaces. */
   scrollX: SharedValue<number>;
-  renderHeader: (column: AgendaColumn) => ReactElement;
+  onSelectColumn: (column: AgendaColumn) => void;
   onRefresh: () => PromiseLike<unknown>;
 }
 
-/** Columns that scroll both ways, under a header and beside an hour axis that stay in view. */
-export function TimeGrid({
+/**
+ * Columns that scroll both ways, under a header and beside an hour axis that stay in view. Columns
+ * and bookings are keyed by index, so that another date updates their views and creates few.
+ */
+export const TimeGrid = memo(function TimeGrid({
   columns,
   mode,
   today,
   selectedCell,
   scrollX,
-  renderHeader,
+  onSelectColumn,
   onRefresh,
   ...actions
 }: TimeGridProps): ReactElement {
@@ -98,9 +102,17 @@ export function TimeGrid({
     <>
       <View style={styles.header}>
         <Animated.View style={[styles.headerRow, headerStyle]}>
-          {columns.map((column) => (
-            <View key={column.key} style={{ width: columnWidth }}>
-              {renderHeader(column)}
+          {columns.map((column, index) => (
+            <View key={index} style={{ width: columnWidth }}>
+              {mode === 'day' ? (
+                <MemberHeader column={column} onPress={() => onSelectColumn(column)} />
+              ) : (
+                <DayHeader
+                  column={column}
+                  isToday={column.date === today}
+                  onPress={() => onSelectColumn(column)}
+                />
+              )}
             </View>
           ))}
         </Animated.View>
@@ -118,7 +130,7 @@ export function TimeGrid({
             ref={horizontalRef}
             horizontal
             data={columns}
-            keyExtractor={({ key }) => key}
+            keyExtractor={(_column, index) => String(index)}
             renderItem={({ item }) => (
               <GridColumn
                 column={item}
@@ -137,7 +149,7 @@ export function TimeGrid({
               offset: index * columnWidth,
             })}
             initialNumToRender={Math.ceil(availableWidth / columnWidth)}
-            windowSize={3}
+            windowSize={2}
             maxToRenderPerBatch={2}
             onScroll={handleScroll}
             snapToInterval={columnWidth}
@@ -153,7 +165,7 @@ export function TimeGrid({
       </ScrollView>
     </>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   header: { marginLeft: AXIS_WIDTH, overflow: 'hidden' },
