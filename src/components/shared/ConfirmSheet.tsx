@@ -22,7 +22,7 @@ export function ConfirmSheet({
   title,
   message,
   confirmLabel,
-  cancelLabel = 'Not now',
+  cancelLabel = 'Go back',
   isDestructive,
   isLoading,
   error,
