@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ColorName } from './themes';
 import { useTheme } from './useTheme';
 
@@ -16,7 +16,12 @@ interface IconProps {
 }
 
 /** Decorative: the surrounding control or text carries the meaning for screen readers. */
-export function Icon({ name, size = 22, color = 'text', tintColor }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color = 'text',
+  tintColor,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <MaterialCommunityIcons
@@ -26,4 +31,4 @@ export function Icon({ name, size = 22, color = 'text', tintColor }: IconProps):
       aria-hidden
     />
   );
-}
+});

@@ -1,8 +1,12 @@
-import { type StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import type { StyleSheet } from 'react-native';
 import { darkTheme, lightTheme, type Theme } from './themes';
 
+/** A context, because `useColorScheme` would add a system listener for every text and icon. */
+export const ThemeContext = createContext(lightTheme);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return use(ThemeContext);
 }
 
 /** Builds a component's styles once per theme, and returns the hook that selects them. */

@@ -30,7 +30,8 @@ export const toastSlice = createSlice({
       outletIds: state.outletIds.filter((id) => id !== outletId),
     }),
   },
-  extraReducers: (builder) => builder.addCase(sessionEnded, (state) => ({ ...state, current: null })),
+  extraReducers: (builder) =>
+    builder.addCase(sessionEnded, (state) => ({ ...state, current: null })),
 });
 
 export const { toastShown, toastHidden, outletMounted, outletUnmounted } = toastSlice.actions;

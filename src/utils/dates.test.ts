@@ -16,7 +16,10 @@ it('adds the year to a date of another year', () => {
 });
 
 it('omits the minutes of a whole hour', () => {
-  expect([formatTimeOfDay('19:00'), formatTimeOfDay('09:30')]).toEqual(['7\u00A0PM', '9:30\u00A0AM']);
+  expect([formatTimeOfDay('19:00'), formatTimeOfDay('09:30')]).toEqual([
+    '7\u00A0PM',
+    '9:30\u00A0AM',
+  ]);
 });
 
 it('splits a duration into hours and minutes', () => {

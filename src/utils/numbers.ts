@@ -1,6 +1,9 @@
+/** `toLocaleString` would construct a format for every call, which is slow on Hermes. */
+const numberFormat = new Intl.NumberFormat('en-US');
+
 /** "1,250" */
 export function formatNumber(value: number): string {
-  return value.toLocaleString('en-US');
+  return numberFormat.format(value);
 }
 
 export function clampNumber(value: number, minimum: number, maximum: number): number {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, getPersonColors, radius, Text, useTheme } from '@/design-system';
 import { Photo } from './Photo';
@@ -13,7 +13,12 @@ interface AvatarProps {
   colorIndex?: number;
 }
 
-export function Avatar({ name, photoUrl, size = 40, colorIndex }: AvatarProps): ReactElement {
+export const Avatar = memo(function Avatar({
+  name,
+  photoUrl,
+  size = 40,
+  colorIndex,
+}: AvatarProps): ReactElement {
   const characters = [...name];
   const nameIndex = characters.reduce((sum, character) => sum + character.charCodeAt(0), 0);
   const { foreground, background } = getPersonColors(useTheme(), colorIndex ?? nameIndex);
@@ -42,4 +47,4 @@ export function Avatar({ name, photoUrl, size = 40, colorIndex }: AvatarProps): 
       {photoUrl ? <Photo url={photoUrl} style={StyleSheet.absoluteFill} /> : null}
     </Column>
   );
-}
+});

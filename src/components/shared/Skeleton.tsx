@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { memo, type ReactElement, type ReactNode, useEffect } from 'react';
 import { type DimensionValue, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -47,7 +47,11 @@ export function Skeleton({ height, width, rounding = 'lg' }: SkeletonProps): Rea
   );
 }
 
-export function ListSkeleton({ rowCount = 6 }: { rowCount?: number }): ReactElement {
+export const ListSkeleton = memo(function ListSkeleton({
+  rowCount = 6,
+}: {
+  rowCount?: number;
+}): ReactElement {
   return (
     <PanelList>
       {Array.from({ length: rowCount }, (_, index) => (
@@ -61,4 +65,4 @@ export function ListSkeleton({ rowCount = 6 }: { rowCount?: number }): ReactElem
       ))}
     </PanelList>
   );
-}
+});
