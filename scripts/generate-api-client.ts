@@ -70,7 +70,7 @@ function renderPagedEndpoints({ paths }: OpenApiDocument): string {
 
 function renderQueryHook(endpointName: string, suffix: 'Query' | 'InfiniteQuery'): string {
   const hookName = `use${capitalizeName(endpointName)}${suffix}`;
-  return `export const ${hookName} = deferWhileHidden('${endpointName}', api.${hookName});`;
+  return `export const ${hookName} = wrapQueryHook('${endpointName}', api.${hookName});`;
 }
 
 function renderQueryHooks({ paths }: OpenApiDocument): string {
@@ -81,7 +81,7 @@ function renderQueryHooks({ paths }: OpenApiDocument): string {
       .filter(isPagedOperation)
       .map(({ operationId }) => renderQueryHook(`${operationId}Pages`, 'InfiniteQuery')),
   ];
-  return `import { deferWhileHidden } from '@/api/hiddenQueries';
+  return `import { wrapQueryHook } from '@/api/wrapQueryHook';
     import { api } from './pagedEndpoints';
 
     ${hooks.join('')}`;

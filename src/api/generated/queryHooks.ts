@@ -1,176 +1,164 @@
 // Generated from server/openapi.json by `npm run api:generate`.
-import { deferWhileHidden } from '@/api/hiddenQueries';
+import { wrapQueryHook } from '@/api/wrapQueryHook';
 import { api } from './pagedEndpoints';
 
-export const useGetHealthQuery = deferWhileHidden('getHealth', api.useGetHealthQuery);
-export const useGetAccountDeletionPreviewQuery = deferWhileHidden(
+export const useGetHealthQuery = wrapQueryHook('getHealth', api.useGetHealthQuery);
+export const useGetAccountDeletionPreviewQuery = wrapQueryHook(
   'getAccountDeletionPreview',
   api.useGetAccountDeletionPreviewQuery,
 );
-export const useGetAccountQuery = deferWhileHidden('getAccount', api.useGetAccountQuery);
-export const useListMyBookingsQuery = deferWhileHidden(
-  'listMyBookings',
-  api.useListMyBookingsQuery,
-);
-export const useGetBookingQuery = deferWhileHidden('getBooking', api.useGetBookingQuery);
-export const useListMemberBookingsQuery = deferWhileHidden(
+export const useGetAccountQuery = wrapQueryHook('getAccount', api.useGetAccountQuery);
+export const useListMyBookingsQuery = wrapQueryHook('listMyBookings', api.useListMyBookingsQuery);
+export const useGetBookingQuery = wrapQueryHook('getBooking', api.useGetBookingQuery);
+export const useListMemberBookingsQuery = wrapQueryHook(
   'listMemberBookings',
   api.useListMemberBookingsQuery,
 );
-export const useListBusinessesQuery = deferWhileHidden(
-  'listBusinesses',
-  api.useListBusinessesQuery,
-);
-export const useGetBusinessProfileQuery = deferWhileHidden(
+export const useListBusinessesQuery = wrapQueryHook('listBusinesses', api.useListBusinessesQuery);
+export const useGetBusinessProfileQuery = wrapQueryHook(
   'getBusinessProfile',
   api.useGetBusinessProfileQuery,
 );
-export const useGetTimeZoneOptionsQuery = deferWhileHidden(
+export const useGetTimeZoneOptionsQuery = wrapQueryHook(
   'getTimeZoneOptions',
   api.useGetTimeZoneOptionsQuery,
 );
-export const useListNotificationsQuery = deferWhileHidden(
+export const useListNotificationsQuery = wrapQueryHook(
   'listNotifications',
   api.useListNotificationsQuery,
 );
-export const useCountUnreadNotificationsQuery = deferWhileHidden(
+export const useCountUnreadNotificationsQuery = wrapQueryHook(
   'countUnreadNotifications',
   api.useCountUnreadNotificationsQuery,
 );
-export const useListSlotsQuery = deferWhileHidden('listSlots', api.useListSlotsQuery);
-export const useGetAvailabilityQuery = deferWhileHidden(
+export const useListSlotsQuery = wrapQueryHook('listSlots', api.useListSlotsQuery);
+export const useGetAvailabilityQuery = wrapQueryHook(
   'getAvailability',
   api.useGetAvailabilityQuery,
 );
-export const useListCardsQuery = deferWhileHidden('listCards', api.useListCardsQuery);
-export const useListCardHistoryQuery = deferWhileHidden(
+export const useListCardsQuery = wrapQueryHook('listCards', api.useListCardsQuery);
+export const useListCardHistoryQuery = wrapQueryHook(
   'listCardHistory',
   api.useListCardHistoryQuery,
 );
-export const useListRedeemableRewardsQuery = deferWhileHidden(
+export const useListRedeemableRewardsQuery = wrapQueryHook(
   'listRedeemableRewards',
   api.useListRedeemableRewardsQuery,
 );
-export const useGetChargeQuery = deferWhileHidden('getCharge', api.useGetChargeQuery);
-export const useListUnpaidChargesQuery = deferWhileHidden(
+export const useGetChargeQuery = wrapQueryHook('getCharge', api.useGetChargeQuery);
+export const useListUnpaidChargesQuery = wrapQueryHook(
   'listUnpaidCharges',
   api.useListUnpaidChargesQuery,
 );
-export const useListFavouritesQuery = deferWhileHidden(
-  'listFavourites',
-  api.useListFavouritesQuery,
-);
-export const useGetBusinessQuery = deferWhileHidden('getBusiness', api.useGetBusinessQuery);
-export const useListReviewsQuery = deferWhileHidden('listReviews', api.useListReviewsQuery);
-export const useGetAgendaQuery = deferWhileHidden('getAgenda', api.useGetAgendaQuery);
-export const useGetSignInMethodsQuery = deferWhileHidden(
+export const useListFavouritesQuery = wrapQueryHook('listFavourites', api.useListFavouritesQuery);
+export const useGetBusinessQuery = wrapQueryHook('getBusiness', api.useGetBusinessQuery);
+export const useListReviewsQuery = wrapQueryHook('listReviews', api.useListReviewsQuery);
+export const useGetAgendaQuery = wrapQueryHook('getAgenda', api.useGetAgendaQuery);
+export const useGetSignInMethodsQuery = wrapQueryHook(
   'getSignInMethods',
   api.useGetSignInMethodsQuery,
 );
-export const useListMyInvitesQuery = deferWhileHidden('listMyInvites', api.useListMyInvitesQuery);
-export const useListBusinessInvitesQuery = deferWhileHidden(
+export const useListMyInvitesQuery = wrapQueryHook('listMyInvites', api.useListMyInvitesQuery);
+export const useListBusinessInvitesQuery = wrapQueryHook(
   'listBusinessInvites',
   api.useListBusinessInvitesQuery,
 );
-export const useListTeamQuery = deferWhileHidden('listTeam', api.useListTeamQuery);
-export const useGetBusinessSettingsQuery = deferWhileHidden(
+export const useListTeamQuery = wrapQueryHook('listTeam', api.useListTeamQuery);
+export const useGetBusinessSettingsQuery = wrapQueryHook(
   'getBusinessSettings',
   api.useGetBusinessSettingsQuery,
 );
-export const useSearchClientNamesQuery = deferWhileHidden(
+export const useSearchClientNamesQuery = wrapQueryHook(
   'searchClientNames',
   api.useSearchClientNamesQuery,
 );
-export const useListClientsQuery = deferWhileHidden('listClients', api.useListClientsQuery);
-export const useGetClientQuery = deferWhileHidden('getClient', api.useGetClientQuery);
-export const useListClientVisitsQuery = deferWhileHidden(
+export const useListClientsQuery = wrapQueryHook('listClients', api.useListClientsQuery);
+export const useGetClientQuery = wrapQueryHook('getClient', api.useGetClientQuery);
+export const useListClientVisitsQuery = wrapQueryHook(
   'listClientVisits',
   api.useListClientVisitsQuery,
 );
-export const useExportContactsQuery = deferWhileHidden(
-  'exportContacts',
-  api.useExportContactsQuery,
-);
-export const useGetContactQuery = deferWhileHidden('getContact', api.useGetContactQuery);
-export const useListClientNotesQuery = deferWhileHidden(
+export const useExportContactsQuery = wrapQueryHook('exportContacts', api.useExportContactsQuery);
+export const useGetContactQuery = wrapQueryHook('getContact', api.useGetContactQuery);
+export const useListClientNotesQuery = wrapQueryHook(
   'listClientNotes',
   api.useListClientNotesQuery,
 );
-export const useGetSalesSummaryQuery = deferWhileHidden(
+export const useGetSalesSummaryQuery = wrapQueryHook(
   'getSalesSummary',
   api.useGetSalesSummaryQuery,
 );
-export const useListSalesQuery = deferWhileHidden('listSales', api.useListSalesQuery);
-export const useGetSaleQuery = deferWhileHidden('getSale', api.useGetSaleQuery);
-export const useExportSalesQuery = deferWhileHidden('exportSales', api.useExportSalesQuery);
-export const useGetPhotoQuery = deferWhileHidden('getPhoto', api.useGetPhotoQuery);
-export const useGetMemberScheduleQuery = deferWhileHidden(
+export const useListSalesQuery = wrapQueryHook('listSales', api.useListSalesQuery);
+export const useGetSaleQuery = wrapQueryHook('getSale', api.useGetSaleQuery);
+export const useExportSalesQuery = wrapQueryHook('exportSales', api.useExportSalesQuery);
+export const useGetPhotoQuery = wrapQueryHook('getPhoto', api.useGetPhotoQuery);
+export const useGetMemberScheduleQuery = wrapQueryHook(
   'getMemberSchedule',
   api.useGetMemberScheduleQuery,
 );
-export const useListTimeOffQuery = deferWhileHidden('listTimeOff', api.useListTimeOffQuery);
-export const useListClosuresQuery = deferWhileHidden('listClosures', api.useListClosuresQuery);
-export const useListMyBookingsPagesInfiniteQuery = deferWhileHidden(
+export const useListTimeOffQuery = wrapQueryHook('listTimeOff', api.useListTimeOffQuery);
+export const useListClosuresQuery = wrapQueryHook('listClosures', api.useListClosuresQuery);
+export const useListMyBookingsPagesInfiniteQuery = wrapQueryHook(
   'listMyBookingsPages',
   api.useListMyBookingsPagesInfiniteQuery,
 );
-export const useListMemberBookingsPagesInfiniteQuery = deferWhileHidden(
+export const useListMemberBookingsPagesInfiniteQuery = wrapQueryHook(
   'listMemberBookingsPages',
   api.useListMemberBookingsPagesInfiniteQuery,
 );
-export const useListBusinessesPagesInfiniteQuery = deferWhileHidden(
+export const useListBusinessesPagesInfiniteQuery = wrapQueryHook(
   'listBusinessesPages',
   api.useListBusinessesPagesInfiniteQuery,
 );
-export const useListNotificationsPagesInfiniteQuery = deferWhileHidden(
+export const useListNotificationsPagesInfiniteQuery = wrapQueryHook(
   'listNotificationsPages',
   api.useListNotificationsPagesInfiniteQuery,
 );
-export const useListCardHistoryPagesInfiniteQuery = deferWhileHidden(
+export const useListCardHistoryPagesInfiniteQuery = wrapQueryHook(
   'listCardHistoryPages',
   api.useListCardHistoryPagesInfiniteQuery,
 );
-export const useListRedeemableRewardsPagesInfiniteQuery = deferWhileHidden(
+export const useListRedeemableRewardsPagesInfiniteQuery = wrapQueryHook(
   'listRedeemableRewardsPages',
   api.useListRedeemableRewardsPagesInfiniteQuery,
 );
-export const useListUnpaidChargesPagesInfiniteQuery = deferWhileHidden(
+export const useListUnpaidChargesPagesInfiniteQuery = wrapQueryHook(
   'listUnpaidChargesPages',
   api.useListUnpaidChargesPagesInfiniteQuery,
 );
-export const useListFavouritesPagesInfiniteQuery = deferWhileHidden(
+export const useListFavouritesPagesInfiniteQuery = wrapQueryHook(
   'listFavouritesPages',
   api.useListFavouritesPagesInfiniteQuery,
 );
-export const useListReviewsPagesInfiniteQuery = deferWhileHidden(
+export const useListReviewsPagesInfiniteQuery = wrapQueryHook(
   'listReviewsPages',
   api.useListReviewsPagesInfiniteQuery,
 );
-export const useSearchClientNamesPagesInfiniteQuery = deferWhileHidden(
+export const useSearchClientNamesPagesInfiniteQuery = wrapQueryHook(
   'searchClientNamesPages',
   api.useSearchClientNamesPagesInfiniteQuery,
 );
-export const useListClientsPagesInfiniteQuery = deferWhileHidden(
+export const useListClientsPagesInfiniteQuery = wrapQueryHook(
   'listClientsPages',
   api.useListClientsPagesInfiniteQuery,
 );
-export const useListClientVisitsPagesInfiniteQuery = deferWhileHidden(
+export const useListClientVisitsPagesInfiniteQuery = wrapQueryHook(
   'listClientVisitsPages',
   api.useListClientVisitsPagesInfiniteQuery,
 );
-export const useListClientNotesPagesInfiniteQuery = deferWhileHidden(
+export const useListClientNotesPagesInfiniteQuery = wrapQueryHook(
   'listClientNotesPages',
   api.useListClientNotesPagesInfiniteQuery,
 );
-export const useListSalesPagesInfiniteQuery = deferWhileHidden(
+export const useListSalesPagesInfiniteQuery = wrapQueryHook(
   'listSalesPages',
   api.useListSalesPagesInfiniteQuery,
 );
-export const useListTimeOffPagesInfiniteQuery = deferWhileHidden(
+export const useListTimeOffPagesInfiniteQuery = wrapQueryHook(
   'listTimeOffPages',
   api.useListTimeOffPagesInfiniteQuery,
 );
-export const useListClosuresPagesInfiniteQuery = deferWhileHidden(
+export const useListClosuresPagesInfiniteQuery = wrapQueryHook(
   'listClosuresPages',
   api.useListClosuresPagesInfiniteQuery,
 );
