@@ -127,12 +127,20 @@ describe('Agenda', () => {
 
   it("follows the business's midnight", async () => {
     await launchApp(createBusinessApp(), AGENDA_URL);
-    await screen.findByText('Thu, Jan 14 · 0 bookings');
+    await screen.findByText('Thu, Jan 14');
 
     jest.setSystemTime(new Date('2027-01-15T00:00:00-05:00'));
     await advanceTime(15_000);
 
-    expect(await screen.findByText('Fri, Jan 15 · 0 bookings')).toBeOnTheScreen();
+    expect(await screen.findByText('Fri, Jan 15')).toBeOnTheScreen();
+  });
+
+  it('leads the owner from an empty day to the invites', async () => {
+    await launchApp(createBusinessApp(), AGENDA_URL);
+
+    await press('Invite clients');
+
+    expect(screen).toHavePathname('/business/invites');
   });
 
   it('goes to a picked date', async () => {

@@ -82,7 +82,7 @@ export function AgendaScreen(): ReactElement {
           onSelectCell={setSelectedCell}
           onSelectTimeOff={setSelectedTimeOff}
         />
-        {isEmpty && !selectedCell && <EmptyHint canEdit={canEdit} />}
+        {isEmpty && !selectedCell && <EmptyHint />}
       </>
     );
   }
@@ -93,7 +93,7 @@ export function AgendaScreen(): ReactElement {
       subtitle={
         <DateButton
           dateText={detail}
-          bookingCount={agenda?.bookings.length}
+          bookingCount={agenda?.bookings.length ?? 0}
           date={date}
           onChangeDate={setDate}
         />

@@ -1,13 +1,16 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import type { Agenda } from '@/api/generated';
+import { Button } from '@/components/shared/Button';
 import { MessageView } from '@/components/shared/MessageView';
 import { Skeleton } from '@/components/shared/Skeleton';
-import { formatTimeOffPeriod, getTimeOffTitle } from '@/components/time-off/timeOffText';
+import { formatTimeOffPeriod } from '@/components/time-off/timeOffText';
 import {
   Column,
   createStyles,
   Icon,
+  MAX_PINNED_FONT_SCALE,
   radius,
   Row,
   sizes,
@@ -15,7 +18,9 @@ import {
   Text,
   Touchable,
 } from '@/design-system';
+import { useHasPermission, useMembership } from '@/hooks/useAccount';
 import { formatWeekdayDate } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
 
 const FLOATING_BUTTON_CLEARANCE = 88;
 const SKELETON_BLOCK_HEIGHTS = [
@@ -55,10 +60,10 @@ export function ClosedDayView({ agenda, date, onShowNextDay }: ClosedDayProps): 
       <MessageView
         icon="store-off-outline"
         tone="neutral"
-        title={closure ? getTimeOffTitle(closure) : 'Closed'}
+        title="Closed"
         message={
           closure
-            ? `Closed ${formatTimeOffPeriod(closure)}`
+            ? joinDetails(closure.label, formatTimeOffPeriod(closure))
             : `There are no opening hours on ${formatWeekdayDate(date)}.`
         }
         action={{ label: 'Next day', variant: 'tinted', onPress: onShowNextDay }}
@@ -68,18 +73,32 @@ export function ClosedDayView({ agenda, date, onShowNextDay }: ClosedDayProps): 
 }
 
 /** Floats over an empty grid, and lets presses through to it. */
-export function EmptyHint({ canEdit }: { canEdit: boolean }): ReactElement {
+export function EmptyHint(): ReactElement {
   const styles = useStyles();
+  const { isOwner } = useMembership();
+  const canEdit = useHasPermission('agenda');
   return (
-    <Row gap="md" paddingX="lg" paddingY="md" style={styles.hint}>
-      <Icon name="calendar-blank-outline" size={24} color="accent" />
-      <Column style={styles.hintText}>
-        <Text variant="bodyStrong">No bookings yet</Text>
-        <Text variant="label" color="textSecondary">
-          {canEdit ? 'Tap a free time to add one.' : 'New ones appear here right away.'}
-        </Text>
-      </Column>
-    </Row>
+    <Column gap="md" paddingX="lg" paddingY="md" style={styles.hint}>
+      <Row gap="md" style={styles.hintContent}>
+        <Icon name="calendar-blank-outline" size={24} color="accent" />
+        <Column style={styles.hintText}>
+          <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+            No bookings yet
+          </Text>
+          <Text variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+            {canEdit ? 'Tap a free time to add one.' : 'New ones appear here right away.'}
+          </Text>
+        </Column>
+      </Row>
+      {isOwner && (
+        <Button
+          label="Invite clients"
+          variant="tinted"
+          isCompact
+          onPress={() => router.push('/business/invites')}
+        />
+      )}
+    </Column>
   );
 }
 
@@ -111,8 +130,9 @@ const useStyles = createStyles(({ colors, shadows }) => {
       maxWidth: '90%',
       borderRadius: radius.lg,
       backgroundColor: colors.surface,
-      pointerEvents: 'none',
+      pointerEvents: 'box-none',
     },
+    hintContent: { pointerEvents: 'none' },
     hintText: { flexShrink: 1 },
     today: {
       ...floatingSurface,

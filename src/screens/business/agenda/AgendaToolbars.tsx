@@ -6,7 +6,7 @@ import { IconButton } from '@/components/shared/IconButton';
 import { getListItems } from '@/components/shared/QueryList';
 import { MemberField } from '@/components/team/MemberField';
 import { useDevice } from '@/config/dependencies';
-import { Column, Icon, Row, spacing, Text, Touchable } from '@/design-system';
+import { Column, Icon, Row, spacing, Text, Touchable, useHasLargeText } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
 import { useQueryContent } from '@/hooks/useQueryContent';
 import { addDays } from '@/utils/dates';
@@ -26,14 +26,12 @@ export function DateButton({
   bookingCount,
   date,
   onChangeDate,
-}: DateProps & { dateText: string; bookingCount?: number }): ReactElement {
+}: DateProps & { dateText: string; bookingCount: number }): ReactElement {
   const { DateTimePicker } = useDevice();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const isCountShown = useWindowDimensions().width >= MIN_WIDTH_WITH_COUNT;
-  const text = joinDetails(
-    dateText,
-    bookingCount !== undefined && formatCount(bookingCount, 'booking'),
-  );
+  const hasLargeText = useHasLargeText();
+  const isCountShown = useWindowDimensions().width >= MIN_WIDTH_WITH_COUNT && !hasLargeText;
+  const text = joinDetails(dateText, bookingCount > 0 && formatCount(bookingCount, 'booking'));
   return (
     <>
       <Touchable

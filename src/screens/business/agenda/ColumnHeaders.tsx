@@ -40,11 +40,7 @@ export function MemberHeader({ column, onPress }: HeaderProps): ReactElement {
     >
       <Avatar name={displayName} photoUrl={photoUrl} size={30} colorIndex={column.colorIndex} />
       <Column flex={1}>
-        <Text
-          variant="labelStrong"
-          numberOfLines={absenceLabel ? 1 : 2}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <Text variant="labelStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {displayName}
         </Text>
         {absenceLabel ? (

@@ -1,6 +1,7 @@
 import type { HoursInterval, TimeOff } from '@/api/generated';
 import type { StripDay } from '@/components/calendar/DayStrip';
 import { addDays, formatDate, formatWeekdayDate, toWallClock } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
 
 export const DAYS_PER_WEEK = 7;
 const STRIP_PAST_DAY_COUNT = 6;
@@ -33,13 +34,15 @@ export function getPeriodHeading(
   const firstDay = toWallClock(startDate);
   if (startDate !== endDate) {
     return {
-      title: containsDate(period, today) ? 'This week' : firstDay.format('MMMM'),
+      title: containsDate(period, today) ? 'This week' : firstDay.format('MMM YYYY'),
       detail: `${firstDay.format('MMM D')} – ${formatDate(endDate)}`,
     };
   }
+  if (startDate === today) return { title: 'Today', detail: formatWeekdayDate(startDate) };
+  const isThisYear = firstDay.year() === toWallClock(today).year();
   return {
-    title: startDate === today ? 'Today' : firstDay.format('MMM D'),
-    detail: formatWeekdayDate(startDate),
+    title: firstDay.format('MMM D'),
+    detail: joinDetails(firstDay.format('dddd'), !isThisYear && firstDay.format('YYYY')),
   };
 }
 
