@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { hasErrorCode } from '@/api/apiError';
 import { getErrorMessage } from '@/api/errorMessages';
+import { goBack } from '@/components/navigation/goBack';
 import { Column, type IconName, Text, type Tone } from '@/design-system';
 import { Button, type ButtonProps } from './Button';
 import { TintedIcon } from './TintedIcon';
@@ -58,21 +59,31 @@ export function MessageView({
   );
 }
 
+/** Offers a retry, or the way back after a refusal that a retry cannot change. */
 export function ErrorView({
   error,
   onRetry,
-  isRetrying,
 }: {
   error: unknown;
   onRetry: () => void;
-  isRetrying?: boolean;
 }): ReactElement {
   const action: ButtonProps = {
     label: 'Try again',
     variant: 'tinted',
     onPress: onRetry,
-    isLoading: isRetrying,
   };
+  if (hasErrorCode(error, 'not_found', 'permission_denied')) {
+    const isMissing = error.code === 'not_found';
+    return (
+      <MessageView
+        icon={isMissing ? 'link-variant-off' : 'lock-outline'}
+        title={isMissing ? 'Nothing here' : 'No access'}
+        tone="neutral"
+        message={getErrorMessage(error)}
+        action={{ label: 'Go back', variant: 'tinted', onPress: goBack }}
+      />
+    );
+  }
   if (hasErrorCode(error, 'no_connection')) {
     return (
       <MessageView
