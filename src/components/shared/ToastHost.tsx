@@ -7,6 +7,8 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { outletMounted, outletUnmounted, toastHidden } from '@/store/toastSlice';
 import { playHaptic } from '@/utils/haptics';
 
+/** Back and the title bar's actions stay within reach while a toast shows. */
+const TITLE_BAR_CLEARANCE = 64;
 const TOAST_STYLES = {
   success: { icon: 'check-circle', color: 'success', haptic: 'success', durationMs: 3000 },
   error: { icon: 'alert-circle', color: 'danger', haptic: 'error', durationMs: 5000 },
@@ -47,7 +49,10 @@ export function ToastOutlet(): ReactElement | null {
   if (!toast) return null;
   const { icon, color } = TOAST_STYLES[toast.kind];
   return (
-    <Animated.View entering={FadeInUp} style={[styles.container, { top: top + spacing.sm }]}>
+    <Animated.View
+      entering={FadeInUp}
+      style={[styles.container, { top: top + TITLE_BAR_CLEARANCE }]}
+    >
       <Touchable role="alert" onPress={() => dispatch(toastHidden())} style={styles.toast}>
         <Icon name={icon} color={color} />
         <Column flex={1}>
