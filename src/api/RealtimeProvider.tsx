@@ -21,7 +21,7 @@ type Tag = (typeof addTagTypes)[number];
 const INVALIDATED_TAGS: Record<Exclude<keyof RealtimeEvents, 'push'>, Tag[]> = {
   'charge:paid': ['charges', 'sales', 'clients'],
   'charge:changed': ['charges', 'sales', 'clients'],
-  'booking:changed': ['bookings'],
+  'booking:changed': ['bookings', 'clients'],
   'schedule:changed': ['schedules', 'bookings'],
   'notification:created': ['notifications', 'bookings', 'cards'],
 };
