@@ -91,10 +91,9 @@ export function formatDateTime(instant: string): string {
   return `${formatWeekdayDate(instant)} at ${formatTime(instant)}`;
 }
 
-/** "5 minutes ago" */
+/** "5 minutes ago" or "just now" */
 export function formatAge(instant: string | number): string {
-  const now = Date.now();
-  return dayjs(Math.min(dayjs(instant).valueOf(), now)).from(now);
+  return dayjs().diff(instant, 'minute') < 1 ? 'just now' : dayjs(instant).fromNow();
 }
 
 /** "45 min", "1 h" or "1 h 15 min" */
