@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createBusiness, createCharge, createUniqueEmail, signInAs } from '../support/api';
 import { pickCsvFile, receiveSharedFile, uploadAccountPhoto } from '../support/files';
+import { pressInSheet } from '../support/pressInSheet';
 import { expect, pressButton, test } from '../support/test';
 
 test('acceptance 11: client detail shows name and photo, and no e-mail', async ({ openPhone }) => {
@@ -62,7 +63,7 @@ test('deleting a contact returns to the list without them', async ({ openPhone }
 
   await pressButton(page, 'Edit contact');
   await pressButton(page, 'Delete contact');
-  await pressButton(page, 'Delete');
+  await pressInSheet(page, 'Delete contact');
 
   await expect(page.getByText('No clients yet')).toBeVisible();
 });

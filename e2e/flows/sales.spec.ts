@@ -33,3 +33,13 @@ test("exported sales list the period's charges after a byte order mark", async (
   expect(file.name).toBe('sales-2027-01-11-to-2027-01-17.csv');
   expect(file.text).toMatch(/^\uFEFF.*\r\n.*Sam Ortiz.*42\.00/);
 });
+
+test('sliding across the chart selects the bar under the pointer', async ({ openPhone }) => {
+  const { business } = await createRegular(13);
+  const page = await openPhone({ user: business.owner, path: '/business/sales' });
+  const endBar = page.getByRole('radio', { name: /^Wed, Jan 13/ });
+
+  await page.getByRole('radio', { name: /^Mon, Jan 11/ }).dragTo(endBar, { steps: 10 });
+
+  await expect(endBar).toBeChecked();
+});

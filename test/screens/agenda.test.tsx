@@ -214,7 +214,7 @@ describe('Agenda', () => {
     await launchApp(app, AGENDA_URL);
 
     await press('Break · Dana · Thu, Jan 14, 12:00 PM – 1:00 PM');
-    await press('Remove');
+    await press('Remove time off');
     await screen.findByText('Time off removed');
 
     expect(screen.queryByText('Break')).toBeNull();

@@ -2,6 +2,8 @@ import { act } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 import type { Charge, ChargeDetails } from '@/api/generated';
 import { buildStaffCharge } from '@dev/in-memory-server/features/ChargeFeature';
+import { SAM } from '@test/fixtures/charge';
+import { pressInSheet } from '@test/pressInSheet';
 import {
   advanceTime,
   createBusinessApp,
@@ -12,10 +14,9 @@ import {
 } from '@test/renderApp';
 
 const CHARGE_ID = buildStaffCharge().id;
-const SAM = { id: 'customer-sam', name: 'Sam Ortiz', photoUrl: null };
 const WITH_DISCOUNT = { discountCents: 1000, amountCents: 1800 };
 
-async function openCharge(overrides?: Partial<Charge>, details?: Partial<ChargeDetails>) {
+async function openChargeStatus(overrides?: Partial<Charge>, details?: Partial<ChargeDetails>) {
   const app = createBusinessApp();
   app.server.records.loyalty.charges = [buildStaffCharge(overrides, details)];
   await launchApp(app, `/business/charges/${CHARGE_ID}`);
@@ -37,7 +38,7 @@ function changeAppState(state: AppStateStatus) {
 
 describe('waiting for the scan', () => {
   it('counts down', async () => {
-    await openCharge();
+    await openChargeStatus();
 
     await advanceTime(28_000);
 
@@ -45,14 +46,14 @@ describe('waiting for the scan', () => {
   });
 
   it("shows a reward's arithmetic", async () => {
-    await openCharge(WITH_DISCOUNT, { customer: SAM, rewardId: 'reward-1' });
+    await openChargeStatus(WITH_DISCOUNT, { customer: SAM, rewardId: 'reward-1' });
 
     expect(screen.getByText('$18.00')).toBeOnTheScreen();
     expect(screen.getByText('$28.00 − $10.00 Treat')).toBeOnTheScreen();
   });
 
   it("shows the payment when charge:paid arrives in the charge's room", async () => {
-    const app = await openCharge();
+    const app = await openChargeStatus();
     expect(app.server.socket.rooms).toContain(`charge:${CHARGE_ID}`);
     payOnServer(app);
 
@@ -63,7 +64,7 @@ describe('waiting for the scan', () => {
   });
 
   it('does not poll while the socket is live', async () => {
-    const { server } = await openCharge();
+    const { server } = await openChargeStatus();
     const requestCount = server.listRequests('getCharge').length;
 
     await advanceTime(10_000);
@@ -72,7 +73,7 @@ describe('waiting for the scan', () => {
   });
 
   it('polls within 3 seconds after the socket drops', async () => {
-    const app = await openCharge();
+    const app = await openChargeStatus();
     act(() => app.server.socket.dropConnection());
     payOnServer(app);
 
@@ -82,7 +83,7 @@ describe('waiting for the scan', () => {
   });
 
   it('fetches a payment that it missed when the socket reconnects', async () => {
-    const app = await openCharge();
+    const app = await openChargeStatus();
     act(() => app.server.socket.dropConnection());
     payOnServer(app);
 
@@ -94,7 +95,7 @@ describe('waiting for the scan', () => {
 
   it('fetches a payment that it missed when the app returns to the foreground', async () => {
     jest.mocked(AppState.addEventListener).mockClear();
-    const app = await openCharge();
+    const app = await openChargeStatus();
     changeAppState('background');
     payOnServer(app);
 
@@ -105,7 +106,7 @@ describe('waiting for the scan', () => {
   });
 
   it('keeps the code on screen without a connection', async () => {
-    const { server } = await openCharge();
+    const { server } = await openChargeStatus();
     server.isReachable = false;
     act(() => server.socket.dropConnection());
 
@@ -116,7 +117,7 @@ describe('waiting for the scan', () => {
   });
 
   it('shows the expiry when the countdown ends', async () => {
-    const { server } = await openCharge({ expiresInSeconds: 5 });
+    const { server } = await openChargeStatus({ expiresInSeconds: 5 });
     server.records.loyalty.charges = [buildStaffCharge({ status: 'expired' })];
 
     await advanceTime(5000);
@@ -125,16 +126,16 @@ describe('waiting for the scan', () => {
   });
 
   it('cancels after a confirmation', async () => {
-    await openCharge();
+    await openChargeStatus();
 
     await press('Cancel charge');
-    await press('Yes, cancel it');
+    await pressInSheet('Cancel this $28.00 charge?', 'Cancel charge');
 
     expect(await screen.findByText('Charge cancelled')).toBeOnTheScreen();
   });
 
   it('warns that recording without a scan drops the reward', async () => {
-    await openCharge(WITH_DISCOUNT, { customer: SAM, rewardId: 'reward-1' });
+    await openChargeStatus(WITH_DISCOUNT, { customer: SAM, rewardId: 'reward-1' });
 
     await press("Can't scan?");
 
@@ -149,7 +150,7 @@ describe('result', () => {
     ['already_counted_today', 'Paid', /Already counted today/],
     ['below_minimum', 'Paid', /Below minimum/],
   ] as const)('of %s is "%s", with its reason and payer', async (outcome, title, reason) => {
-    await openCharge({ status: 'paid' }, { customer: SAM, outcome, cardCount: 0 });
+    await openChargeStatus({ status: 'paid' }, { customer: SAM, outcome, cardCount: 0 });
 
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
     expect(screen.getByText(reason)).toBeOnTheScreen();
@@ -157,7 +158,7 @@ describe('result', () => {
   });
 
   it('says that a reward was spent', async () => {
-    await openCharge(
+    await openChargeStatus(
       { status: 'paid', ...WITH_DISCOUNT },
       { customer: SAM, outcome: 'visit_added', cardCount: 1, rewardId: 'reward-1' },
     );
@@ -166,7 +167,7 @@ describe('result', () => {
   });
 
   it('replaces an expired charge with a new code', async () => {
-    const { server } = await openCharge({ status: 'expired' });
+    const { server } = await openChargeStatus({ status: 'expired' });
 
     await press('Show a new code');
 
@@ -178,7 +179,7 @@ describe('result', () => {
   });
 
   it('shows no code to a member without the charge permission', async () => {
-    await openCharge({ details: null });
+    await openChargeStatus({ details: null });
 
     expect(screen.getByText(/You don't have permission/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Payment QR code')).toBeNull();

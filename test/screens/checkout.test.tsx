@@ -1,10 +1,10 @@
 import type { Booking } from '@/api/generated';
 import { buildBooking } from '@dev/in-memory-server/features/BookingsFeature';
 import { CUT } from '@dev/in-memory-server/features/BusinessFeature';
-import { createBusinessApp, launchApp, press, screen, type TestApp } from '@test/renderApp';
+import { listSentCharges, SAM } from '@test/fixtures/charge';
+import { createBusinessApp, launchApp, press, screen } from '@test/renderApp';
 
 const BOOKING_ID = buildBooking().id;
-const SAM = { id: 'customer-sam', name: 'Sam Ortiz', photoUrl: null };
 
 /** Sam booked the $28 cut while it cost $25, and holds a $10 reward. */
 async function openCheckout(detailOverrides: Partial<NonNullable<Booking['details']>> = {}) {
@@ -29,17 +29,13 @@ async function openCheckout(detailOverrides: Partial<NonNullable<Booking['detail
   return app;
 }
 
-function getSentCharge({ server }: TestApp) {
-  return server.listRequests('createCharge')[0]?.body;
-}
-
 it('charges the booked services at their booked prices', async () => {
   const app = await openCheckout();
 
   await press('Show QR code');
 
   expect(await screen.findByLabelText('Payment QR code')).toBeOnTheScreen();
-  expect(getSentCharge(app)).toMatchObject({
+  expect(listSentCharges(app)[0]).toMatchObject({
     bookingId: BOOKING_ID,
     serviceIds: ['service-cut'],
     subtotalCents: 2500,
@@ -60,7 +56,7 @@ it("offers the customer's reward without selecting it", async () => {
 
   await press('Show QR code');
 
-  expect(getSentCharge(app)).not.toHaveProperty('rewardId');
+  expect(listSentCharges(app)[0]).not.toHaveProperty('rewardId');
 });
 
 it('redeems the offered reward', async () => {
@@ -69,7 +65,7 @@ it('redeems the offered reward', async () => {
   await press(/Redeem their Treat/);
   await press('Show QR code');
 
-  expect(getSentCharge(app)).toMatchObject({ rewardId: 'reward-1' });
+  expect(listSentCharges(app)[0]).toMatchObject({ rewardId: 'reward-1' });
 });
 
 it("records a contact's booking as paid at once", async () => {

@@ -1,5 +1,6 @@
 import { buildNote } from '@dev/in-memory-server/features/ClientsFeature';
 import { CONTACT, createAppWithClient, openClient } from '@test/fixtures/clients';
+import { pressInSheet } from '@test/pressInSheet';
 import { enterText, press, screen } from '@test/renderApp';
 
 describe('Notes', () => {
@@ -61,7 +62,7 @@ describe('Notes', () => {
     await openExistingNote();
 
     await press('Delete note');
-    await press('Delete');
+    await pressInSheet('Delete this note?', 'Delete note');
 
     expect(await screen.findByText('No notes yet')).toBeOnTheScreen();
   });

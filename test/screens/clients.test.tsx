@@ -78,6 +78,12 @@ describe('Client detail', () => {
     expect(app.server.listRequests('listClientNotes')).toEqual([]);
   });
 
+  it('says when the client was deleted', async () => {
+    await launchApp(createBusinessApp(), `${CLIENTS_URL}/customer-deleted`);
+
+    expect(await screen.findByText('This client is no longer here')).toBeOnTheScreen();
+  });
+
   it("calls a contact's phone number", async () => {
     const app = createAppWithClient(CONTACT);
     app.server.records.clients.phone = '+12125550142';

@@ -1,4 +1,5 @@
 import { CONTACT, createAppWithClient, openClient } from '@test/fixtures/clients';
+import { pressInSheet } from '@test/pressInSheet';
 import { enterText, launchApp, press, screen } from '@test/renderApp';
 
 describe('Contacts', () => {
@@ -35,9 +36,9 @@ describe('Contacts', () => {
     server.loseNextResponse('deleteContact');
 
     await press('Delete contact');
-    await press('Delete');
+    await pressInSheet('Delete Leo Park?', 'Delete contact');
     await screen.findByText('No connection, try again');
-    await press('Delete');
+    await pressInSheet('Delete Leo Park?', 'Delete contact');
 
     expect(await screen.findByText('No clients yet')).toBeOnTheScreen();
   });
@@ -47,7 +48,7 @@ describe('Contacts', () => {
     server.refuseWith('deleteContact', 'contact_has_bookings');
 
     await press('Delete contact');
-    await press('Delete');
+    await pressInSheet('Delete Leo Park?', 'Delete contact');
 
     expect(await screen.findByText('Cancel their upcoming bookings first.')).toBeOnTheScreen();
   });

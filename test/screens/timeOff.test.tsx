@@ -1,6 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
 import { buildTimeOff, CLIENT } from '@dev/in-memory-server/features/AgendaFeature';
 import { buildBooking } from '@dev/in-memory-server/features/BookingsFeature';
+import { pressInSheet } from '@test/pressInSheet';
 import { createBusinessApp, enterText, launchApp, press, screen } from '@test/renderApp';
 
 async function pickValue(fieldLabel: string, inputLabel: 'Date' | 'Time', value: string) {
@@ -93,7 +94,7 @@ describe('Time off', () => {
 
     await press(/Ava Brooks/);
     await press('Cancel booking');
-    await press('Yes, cancel it');
+    await pressInSheet('Cancel this booking?', 'Cancel booking');
     await press('Back');
 
     const row = await screen.findByRole('button', { name: /Ava Brooks/ });
@@ -107,8 +108,8 @@ describe('Time off', () => {
     await launchApp(app, '/business/time-off');
 
     await press(/^Remove Dana · Break/);
-    await press('Remove');
-    await press('Remove');
+    await press('Remove time off');
+    await press('Remove time off');
 
     expect(await screen.findByText('Time off removed')).toBeOnTheScreen();
   });
@@ -130,7 +131,7 @@ describe('Closures', () => {
     await launchApp(app, '/business/closures');
 
     await press(/^Remove Holiday/);
-    await press('Remove');
+    await press('Remove closure');
 
     expect(await screen.findByText('No closures planned')).toBeOnTheScreen();
   });

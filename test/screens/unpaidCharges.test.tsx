@@ -33,7 +33,7 @@ describe('unpaid charges', () => {
     const app = await openUnpaidCharges();
 
     await press('Cancel charge of $28.00');
-    await press('Yes, cancel it');
+    await press('Cancel charge');
 
     expect(await screen.findByText('Nothing unpaid')).toBeOnTheScreen();
     expect(app.server.records.loyalty.charges).toMatchObject([{ status: 'cancelled' }]);

@@ -15,7 +15,7 @@ export function StaffBookingItem({ booking }: { booking: Booking | ClientBooking
   const staffName = isFullBooking ? booking.staff.name : booking.staffName;
   const startText = joinDetails(formatWeekdayDate(booking.start), formatTime(booking.start));
   const servicesText = `${joinNames(booking.services)} with ${staffName}`;
-  const isSettled = isFullBooking && !['booked', 'rescheduled'].includes(booking.status);
+  const hasFinalStatus = isFullBooking && !['booked', 'rescheduled'].includes(booking.status);
 
   return (
     <ListItem
@@ -28,7 +28,7 @@ export function StaffBookingItem({ booking }: { booking: Booking | ClientBooking
           <TintedIcon name="calendar-clock" />
         )
       }
-      detail={isSettled ? <BookingStatusPill status={booking.status} /> : undefined}
+      detail={hasFinalStatus ? <BookingStatusPill status={booking.status} /> : undefined}
       onPress={() => router.push(`/business/bookings/${booking.id}`)}
     />
   );

@@ -14,7 +14,7 @@ import { Sheet } from '@/components/shared/Sheet';
 import { TintedIcon } from '@/components/shared/TintedIcon';
 import { Column } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useSearchText } from '@/hooks/useSearchText';
 import { CLIENT_KIND_LABELS } from './clientText';
 import { NewContactForm } from './NewContactForm';
 
@@ -41,9 +41,8 @@ export function ClientPickerSheet({
   onClose,
 }: ClientPickerSheetProps): ReactElement {
   const { businessId } = useMembership();
-  const [typedText, setTypedText] = useState('');
+  const { inputText, setInputText, searchText } = useSearchText();
   const [isCreatingContact, setIsCreatingContact] = useState(false);
-  const searchText = useDebouncedValue(typedText.trim()) || undefined;
   const query = useSearchClientNamesPagesInfiniteQuery(
     { businessId, kind, searchText },
     RESTART_FROM_FIRST_PAGE,
@@ -60,7 +59,7 @@ export function ClientPickerSheet({
     return (
       <Sheet title="New contact" isScrollable={false} onClose={onClose}>
         <NewContactForm
-          initialName={typedText.trim()}
+          initialName={inputText.trim()}
           onSelect={selectClient}
           onCancel={() => setIsCreatingContact(false)}
         />
@@ -73,8 +72,8 @@ export function ClientPickerSheet({
       <Column paddingX="gutter">
         <SearchField
           placeholder={`Search ${listName}`}
-          value={typedText}
-          onChangeText={setTypedText}
+          value={inputText}
+          onChangeText={setInputText}
         />
       </Column>
       <QueryList

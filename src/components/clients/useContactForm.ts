@@ -4,6 +4,7 @@ import { type Control, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { type ApiError, hasErrorCode } from '@/api/apiError';
 import { getErrorMessage } from '@/api/errorMessages';
+import type { MutationResult } from '@/api/mutationResult';
 import { getRegionCode } from '@/config/region';
 import { createNameSchema } from '@/utils/formSchemas';
 
@@ -14,7 +15,7 @@ const contactFormSchema = z.object({
   phone: z.string().trim(),
 });
 
-export type ContactFormValues = z.infer<typeof contactFormSchema>;
+type ContactFormValues = z.infer<typeof contactFormSchema>;
 
 export interface ContactForm {
   control: Control<ContactFormValues>;
@@ -30,7 +31,7 @@ export interface ContactForm {
 /** The form for creating or editing a contact. `saveContact` returns its mutation's result. */
 export function useContactForm(
   defaultValues: ContactFormValues,
-  saveContact: (body: ContactFormValues & { regionCode?: string }) => Promise<{ error?: unknown }>,
+  saveContact: (body: ContactFormValues & { regionCode?: string }) => Promise<MutationResult>,
 ): ContactForm {
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(contactFormSchema),

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { hasErrorCode } from '@/api/apiError';
 import {
   type TimeOff,
   useDeleteClosureMutation,
   useDeleteTimeOffMutation,
   useGetBusinessProfileQuery,
 } from '@/api/generated';
+import { isRecordDeleted } from '@/api/mutationResult';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { ListItem } from '@/components/shared/ListItem';
 import { Panel } from '@/components/shared/Panel';
@@ -29,24 +29,24 @@ export function RemoveTimeOffSheet({ timeOff, onClose }: RemoveTimeOffSheetProps
     ({ id }) => id === timeOff.staffId,
   );
   const isClosure = timeOff.staffId === null;
+  const noun = isClosure ? 'closure' : 'time off';
   const deletion = isClosure ? closureDeletion : timeOffDeletion;
 
   async function removeTimeOff(): Promise<void> {
-    const { error } = await (isClosure
+    const result = await (isClosure
       ? deleteClosure({ businessId, closureId: timeOff.id })
       : deleteTimeOff({ businessId, timeOffId: timeOff.id }));
-    // A retry after a lost response finds the record already deleted.
-    if (error && !hasErrorCode(error, 'not_found')) return;
+    if (!isRecordDeleted(result)) return;
     showSuccess(isClosure ? 'Closure removed' : 'Time off removed');
     onClose();
   }
 
   return (
     <ConfirmSheet
-      title={isClosure ? 'Remove this closure?' : 'Remove this time off?'}
+      title={`Remove this ${noun}?`}
       message="Customers will be able to book this time again."
-      confirmLabel="Remove"
-      cancelLabel="Keep it"
+      confirmLabel={`Remove ${noun}`}
+      cancelLabel={`Keep ${noun}`}
       isDestructive
       isLoading={deletion.isLoading}
       error={deletion.error}

@@ -1,1 +1,1 @@
-export { ClosuresScreen as default } from '@/screens/business/time-off/TimeOffListScreens';
+export { ClosuresScreen as default } from '@/screens/business/time-off/ClosuresScreen';

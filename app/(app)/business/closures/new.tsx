@@ -1,1 +1,1 @@
-export { NewClosureScreen as default } from '@/screens/business/time-off/TimeOffFormScreens';
+export { NewClosureScreen as default } from '@/screens/business/time-off/NewClosureScreen';

@@ -1,1 +1,1 @@
-export { TimeOffScreen as default } from '@/screens/business/time-off/TimeOffListScreens';
+export { TimeOffScreen as default } from '@/screens/business/time-off/TimeOffScreen';

@@ -1,1 +1,1 @@
-export { NewTimeOffScreen as default } from '@/screens/business/time-off/TimeOffFormScreens';
+export { NewTimeOffScreen as default } from '@/screens/business/time-off/NewTimeOffScreen';

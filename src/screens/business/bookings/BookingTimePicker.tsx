@@ -49,10 +49,11 @@ export function BookingTimePicker({
   const { staffId, date, start } = value;
   const hasServices = Boolean(movedBooking ?? serviceIds?.length);
   const criteria = { businessId, staffId, serviceIds, bookingId: movedBooking?.id };
-  // `data` outlasts a change of member, so the days stay in view while they reload.
+  // Unlike `currentData`, `data` keeps the previous days visible while another member's load.
   const availability = useGetAvailabilityQuery(hasServices ? criteria : skipToken).data;
   const slotsQuery = useListSlotsQuery(hasServices ? { ...criteria, date } : skipToken);
-  const members = (useQueryContent(useGetBusinessProfileQuery({ businessId })).data?.staff ?? [])
+  const profile = useQueryContent(useGetBusinessProfileQuery({ businessId })).data;
+  const members = (profile?.staff ?? [])
     .filter(({ id, acceptsBookings }) => acceptsBookings || id === movedBooking?.staffId)
     .map(({ id, displayName, photoUrl }) => ({ id, name: displayName, photoUrl }));
 

@@ -1,70 +1,20 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { type Booking, type BookingClient, useCancelBookingMutation } from '@/api/generated';
-import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
+import type { Booking, BookingClient } from '@/api/generated';
 import { ListItem } from '@/components/shared/ListItem';
 import { PanelList } from '@/components/shared/Panel';
 import { TintedIcon } from '@/components/shared/TintedIcon';
-import { useCacheBooking } from '@/hooks/useCacheBooking';
-import { useToast } from '@/hooks/useToast';
-import { formatDateTime } from '@/utils/dates';
+import { CancelBookingSheet } from './CancelBookingSheet';
+import { openNewBooking } from './newBookingRoute';
 
-interface ActionProps {
+interface ChangeActionsProps {
   booking: Booking;
   client: BookingClient;
 }
 
-function CancelSheet({
-  booking,
-  client,
-  onClose,
-}: ActionProps & { onClose: () => void }): ReactElement {
-  const { showSuccess } = useToast();
-  const cacheBooking = useCacheBooking();
-  const [cancelBooking, { error, isLoading }] = useCancelBookingMutation();
-  const clientMessage =
-    client.kind === 'customer'
-      ? `We'll let ${client.name} know.`
-      : `${client.name} doesn't use the app, so tell them yourself.`;
-
-  async function confirmCancellation(): Promise<void> {
-    const { data } = await cancelBooking({ bookingId: booking.id });
-    if (!data) return;
-    onClose();
-    cacheBooking(data);
-    showSuccess('Booking cancelled');
-  }
-
-  return (
-    <ConfirmSheet
-      title="Cancel this booking?"
-      message={`${formatDateTime(booking.start)} becomes free for others. ${clientMessage}`}
-      confirmLabel="Yes, cancel it"
-      cancelLabel="Keep booking"
-      isDestructive
-      isLoading={isLoading}
-      error={error}
-      onConfirm={confirmCancellation}
-      onClose={onClose}
-    />
-  );
-}
-
 /** Moves or cancels a booking that is still open, and otherwise books its client again. */
-export function ChangeActions({ booking, client }: ActionProps): ReactElement {
+export function ChangeActions({ booking, client }: ChangeActionsProps): ReactElement {
   const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
-
-  function openNewBooking(): void {
-    router.push({
-      pathname: '/business/bookings/new',
-      params: {
-        clientId: client.id,
-        clientKind: client.kind,
-        clientName: client.name,
-        staffId: booking.staffId,
-      },
-    });
-  }
 
   if (!booking.canChange) {
     return (
@@ -72,7 +22,7 @@ export function ChangeActions({ booking, client }: ActionProps): ReactElement {
         <ListItem
           title="Book again"
           leading={<TintedIcon name="calendar-plus" />}
-          onPress={openNewBooking}
+          onPress={() => openNewBooking(client, booking.staffId)}
         />
       </PanelList>
     );
@@ -94,7 +44,7 @@ export function ChangeActions({ booking, client }: ActionProps): ReactElement {
         />
       </PanelList>
       {isCancelSheetOpen && (
-        <CancelSheet
+        <CancelBookingSheet
           booking={booking}
           client={client}
           onClose={() => setIsCancelSheetOpen(false)}

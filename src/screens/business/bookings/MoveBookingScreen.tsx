@@ -31,7 +31,7 @@ function MoveBookingForm({ booking }: { booking: Booking }): ReactElement {
   const isChanged = start !== initialTime.start || staffId !== initialTime.staffId;
 
   const request = start && isChanged ? { start, staffId } : undefined;
-  const { submit, feedback } = useBookingSubmit(request, 'Move anyway', async (body) => {
+  const { submit, feedback } = useBookingSubmit(request, async (body) => {
     const result = await moveBooking({ bookingId: booking.id, body });
     if (result.data) {
       cacheBooking(result.data);

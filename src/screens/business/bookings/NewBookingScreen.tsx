@@ -1,11 +1,6 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
-import {
-  type ClientKind,
-  type ClientName,
-  useCreateBookingMutation,
-  useGetBusinessProfileQuery,
-} from '@/api/generated';
+import { useCreateBookingMutation, useGetBusinessProfileQuery } from '@/api/generated';
 import { SummaryBar } from '@/components/bookings/SummaryBar';
 import { ClientPickerSheet } from '@/components/clients/ClientPickerSheet';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
@@ -24,24 +19,10 @@ import { useToast } from '@/hooks/useToast';
 import { formatDateTime, getToday, LOCAL_DATE_FORMAT, toWallClock } from '@/utils/dates';
 import { createId } from '@/utils/ids';
 import { joinNames } from '@/utils/text';
-import { type BookingTimeParams, describeBookingTime, readBookingTime } from './bookingTime';
+import { describeBookingTime, readBookingTime } from './bookingTime';
 import { BookingTimePicker } from './BookingTimePicker';
+import { type NewBookingParams, readClient } from './newBookingRoute';
 import { useBookingSubmit } from './useBookingSubmit';
-
-type NewBookingParams = BookingTimeParams & {
-  clientId?: string;
-  clientKind?: ClientKind;
-  clientName?: string;
-};
-
-function readClient({
-  clientId,
-  clientKind,
-  clientName,
-}: NewBookingParams): ClientName | undefined {
-  if (!clientId || !clientKind || !clientName) return undefined;
-  return { id: clientId, kind: clientKind, name: clientName, photoUrl: null };
-}
 
 function NewBookingForm(): ReactElement {
   const params = useLocalSearchParams<NewBookingParams>();
@@ -63,19 +44,19 @@ function NewBookingForm(): ReactElement {
     client && start
       ? { id, businessId, serviceIds, start, staffId, [clientField]: client.id }
       : undefined;
-  const { submit, feedback } = useBookingSubmit(request, 'Book anyway', async (body) => {
+  const { submit, feedback } = useBookingSubmit(request, async (body) => {
     const result = await createBooking({ body });
     if (result.data) showSuccess(`Booked for ${formatDateTime(result.data.start)}`);
     return result;
   });
 
-  const isFromClientPage = params.clientId !== undefined;
+  const hasPresetClient = params.clientId !== undefined;
   useEffect(() => {
     if (!booking) return;
     const date = toWallClock(booking.start).format(LOCAL_DATE_FORMAT);
-    if (isFromClientPage) goBack();
+    if (hasPresetClient) goBack();
     else router.dismissTo({ pathname: '/business/agenda', params: { date } });
-  }, [booking, isFromClientPage]);
+  }, [booking, hasPresetClient]);
 
   function getNextAction(): ButtonProps {
     if (!client) return { label: 'Pick client', onPress: () => setOpenSheet('client') };

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { hasErrorCode } from '@/api/apiError';
+import type { MutationResult } from '@/api/mutationResult';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { ErrorNotice, Notice } from '@/components/shared/Notice';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -24,8 +25,7 @@ interface BookingSubmit {
  */
 export function useBookingSubmit<Request extends object>(
   request: Request | undefined,
-  confirmLabel: string,
-  sendRequest: (body: Request & { allowOutsideHours: boolean }) => Promise<{ error?: unknown }>,
+  sendRequest: (body: Request & { allowOutsideHours: boolean }) => Promise<MutationResult>,
 ): BookingSubmit {
   const [lastAttempt, setLastAttempt] = useState<Attempt>();
   const requestKey = JSON.stringify(request ?? null);
@@ -46,10 +46,10 @@ export function useBookingSubmit<Request extends object>(
       return <ErrorNotice error={attempt?.error} />;
     return (
       <ConfirmSheet
-        title="Outside working hours"
-        message="Some of this booking falls outside working hours, or in time off."
-        confirmLabel={confirmLabel}
-        cancelLabel="Pick another time"
+        title="Book outside working hours?"
+        message="Some of this booking falls outside working hours or in time off, when the team member may be away."
+        confirmLabel="Book this time"
+        cancelLabel="Go back"
         onConfirm={() => void sendBooking(true)}
         onClose={() => setLastAttempt(undefined)}
       />

@@ -5,16 +5,16 @@ import { Text } from '@/design-system';
 import { useSecondsUntil } from '@/hooks/useSecondsUntil';
 import { formatCountdown } from '@/utils/dates';
 
-interface CountdownProps {
+export interface CountdownProps {
   charge: Charge;
   /** When the response with `charge.expiresInSeconds` arrived. */
   fetchedAtMs: number;
 }
 
 function useRemainingSeconds({ charge, fetchedAtMs }: CountdownProps): number {
-  const seconds = useSecondsUntil(fetchedAtMs + charge.expiresInSeconds * 1000);
+  const remainingSeconds = useSecondsUntil(fetchedAtMs + charge.expiresInSeconds * 1000);
   // A refetch between two ticks moves the deadline, but not the hook's current time.
-  return Math.min(seconds, charge.expiresInSeconds);
+  return Math.min(remainingSeconds, charge.expiresInSeconds);
 }
 
 export function CountdownText({

@@ -1,19 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { Charge } from '@/api/generated';
+import type { Charge, ChargeDetails } from '@/api/generated';
 import { ChargeBreakdown } from '@/components/loyalty/ChargeBreakdown';
 import { Screen } from '@/components/navigation/Screen';
 import { TintedIcon } from '@/components/shared/TintedIcon';
 import { Column, type IconName, Text, type Tone } from '@/design-system';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-interface ResultText {
+export interface ChargeViewProps {
+  charge: Charge;
+  details: ChargeDetails;
+}
+
+interface ChargeResultLayoutProps {
   title: string;
   message: string;
   icon: IconName;
   tone: Tone;
-}
-
-interface ChargeResultLayoutProps extends ResultText {
   charge: Charge;
   footer: ReactNode;
   /** Shown between the message and the charge's amounts. */

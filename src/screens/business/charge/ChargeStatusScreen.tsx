@@ -6,9 +6,10 @@ import { Screen } from '@/components/navigation/Screen';
 import { ErrorView } from '@/components/shared/MessageView';
 import { QueryFallback } from '@/components/shared/QueryView';
 import { Skeleton } from '@/components/shared/Skeleton';
-import { ExpiredChargeView, WithdrawnChargeView } from './ClosedChargeViews';
+import { ExpiredChargeView } from './ExpiredChargeView';
 import { PaidChargeView } from './PaidChargeView';
 import { PendingChargeView } from './PendingChargeView';
+import { WithdrawnChargeView } from './WithdrawnChargeView';
 
 export function ChargeStatusScreen(): ReactElement {
   const { chargeId } = useLocalSearchParams<{ chargeId: string }>();

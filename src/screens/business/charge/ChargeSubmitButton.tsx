@@ -26,7 +26,7 @@ export function ChargeSubmitButton({
   const payer = useWatch({ control: form.control, name: 'payer' });
   const { createCharge, isCreating, error, clearError } = useChargeCreation();
   const [unconfirmedCents, setUnconfirmedCents] = useState<number>();
-  const isPaidAtOnce = payer.kind === 'contact' || payer.kind === 'walkIn';
+  const isPaidImmediately = payer.kind === 'contact' || payer.kind === 'walkIn';
 
   // An error describes the draft that was sent, so the next edit removes it.
   useEffect(() => {
@@ -57,8 +57,8 @@ export function ChargeSubmitButton({
     <>
       <ErrorNotice error={error} />
       <Button
-        label={isPaidAtOnce ? 'Record sale' : 'Show QR code'}
-        icon={isPaidAtOnce ? 'check' : 'qrcode'}
+        label={isPaidImmediately ? 'Record sale' : 'Show QR code'}
+        icon={isPaidImmediately ? 'check' : 'qrcode'}
         isLoading={isCreating}
         onPress={checkAmountAndSubmit}
       />
@@ -67,7 +67,7 @@ export function ChargeSubmitButton({
           title={`Charge ${formatCents(unconfirmedCents)}?`}
           message={`That's more than ${formatPrice(CONFIRMATION_THRESHOLD_CENTS)}. Check the amount before it goes into your sales.`}
           confirmLabel={`Charge ${formatCents(unconfirmedCents)}`}
-          cancelLabel="Change the amount"
+          cancelLabel="Go back"
           onConfirm={submitDraft}
           onClose={() => setUnconfirmedCents(undefined)}
         />

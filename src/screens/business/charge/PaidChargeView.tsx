@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import type { Charge, ChargeDetails, PayOutcome } from '@/api/generated';
+import type { PayOutcome } from '@/api/generated';
 import { formatCardCount, STAMP_COUNT } from '@/components/loyalty/cardText';
 import { goBack } from '@/components/navigation/goBack';
 import { Avatar } from '@/components/shared/Avatar';
@@ -11,7 +11,7 @@ import { Pill } from '@/components/shared/Pill';
 import { TintedIcon } from '@/components/shared/TintedIcon';
 import { playHaptic } from '@/utils/haptics';
 import { formatCents } from '@/utils/money';
-import { ChargeResultLayout } from './ChargeResultLayout';
+import { ChargeResultLayout, type ChargeViewProps } from './ChargeResultLayout';
 
 const COUNTED_TITLE = 'Paid – visit counted';
 const OUTCOME_TEXTS: Record<PayOutcome, { title: string; message: string }> = {
@@ -26,7 +26,7 @@ const OUTCOME_TEXTS: Record<PayOutcome, { title: string; message: string }> = {
 };
 const WITHOUT_CARD_TEXT = { title: 'Paid', message: 'Recorded in your sales, with no card.' };
 
-function PayerPanel({ charge, details }: PaidChargeViewProps): ReactElement {
+function PayerPanel({ charge, details }: ChargeViewProps): ReactElement {
   const { customer, contact, outcome, cardCount } = details;
   const name = customer?.name ?? contact?.name;
   const hasEarnedReward = outcome === 'reward_earned';
@@ -54,12 +54,7 @@ function PayerPanel({ charge, details }: PaidChargeViewProps): ReactElement {
   );
 }
 
-interface PaidChargeViewProps {
-  charge: Charge;
-  details: ChargeDetails;
-}
-
-export function PaidChargeView({ charge, details }: PaidChargeViewProps): ReactElement {
+export function PaidChargeView({ charge, details }: ChargeViewProps): ReactElement {
   const { outcome, rewardId } = details;
   useEffect(() => playHaptic('success'), []);
 

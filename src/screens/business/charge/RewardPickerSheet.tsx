@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { type RedeemableReward, useListRedeemableRewardsPagesInfiniteQuery } from '@/api/generated';
 import { SearchField } from '@/components/form/SearchField';
 import { Avatar } from '@/components/shared/Avatar';
@@ -8,7 +8,7 @@ import { QueryList } from '@/components/shared/QueryList';
 import { Sheet } from '@/components/shared/Sheet';
 import { Column } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useSearchText } from '@/hooks/useSearchText';
 import { formatCents } from '@/utils/money';
 
 interface RewardPickerSheetProps {
@@ -25,15 +25,14 @@ export function RewardPickerSheet({
   onClose,
 }: RewardPickerSheetProps): ReactElement {
   const { businessId } = useMembership();
-  const [typedText, setTypedText] = useState('');
-  const searchText = useDebouncedValue(typedText.trim()) || undefined;
+  const { inputText, setInputText, searchText } = useSearchText();
   const query = useListRedeemableRewardsPagesInfiniteQuery({ businessId, customerId, searchText });
 
   return (
     <Sheet title="Redeem a Treat" isScrollable={false} onClose={onClose}>
       {!customerId && (
         <Column paddingX="gutter">
-          <SearchField placeholder="Search by name" value={typedText} onChangeText={setTypedText} />
+          <SearchField placeholder="Search by name" value={inputText} onChangeText={setInputText} />
         </Column>
       )}
       <QueryList

@@ -9,14 +9,14 @@ import { createId } from '@/utils/ids';
 import type { ChargeFields } from './chargeDraft';
 
 interface ChargeCreation {
-  /** Gives undefined after a failure. */
+  /** Resolves to undefined after a failure. */
   createCharge: (fields: ChargeFields) => Promise<Charge | undefined>;
   isCreating: boolean;
   error: unknown;
   clearError: () => void;
 }
 
-/** Creates charges under an id that changes only once the server is known to hold it. */
+/** Creates charges under an id that changes only after the server confirms that it has stored it. */
 export function useChargeCreation(): ChargeCreation {
   const { businessId } = useMembership();
   const dispatch = useAppDispatch();

@@ -1,50 +1,18 @@
 import { type ReactElement, useState } from 'react';
-import {
-  type Charge,
-  type ClientName,
-  useCancelChargeMutation,
-  useRecordChargeMutation,
-} from '@/api/generated';
-import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
+import { type Charge, type ClientName, useRecordChargeMutation } from '@/api/generated';
 import { Notice } from '@/components/shared/Notice';
 import { useToast } from '@/hooks/useToast';
 import { formatCents } from '@/utils/money';
+import { CancelChargeSheet } from './CancelChargeSheet';
 import { ContactOrWalkInSheet } from './ContactOrWalkInSheet';
 
-interface UnpaidChargeActions {
+export interface UnpaidChargeActions {
   startRecording: (charge: Charge) => void;
   startCancelling: (charge: Charge) => void;
   /** The charge whose record request is in flight. */
   recordingChargeId?: string;
   /** The open sheet, for the caller to render. */
   sheet: ReactElement | undefined;
-}
-
-function CancelChargeSheet({
-  charge,
-  onClose,
-}: {
-  charge: Charge;
-  onClose: () => void;
-}): ReactElement {
-  const [cancelCharge, { isLoading, error }] = useCancelChargeMutation();
-  const rewardSentence = charge.discountCents > 0 ? ' The client keeps their Treat.' : '';
-  return (
-    <ConfirmSheet
-      title={`Cancel this ${formatCents(charge.amountCents)} charge?`}
-      message={`Its code stops working and no sale is recorded.${rewardSentence}`}
-      confirmLabel="Yes, cancel it"
-      cancelLabel="Keep it"
-      isDestructive
-      isLoading={isLoading}
-      error={error}
-      onConfirm={async () => {
-        const { data } = await cancelCharge({ chargeId: charge.id });
-        if (data) onClose();
-      }}
-      onClose={onClose}
-    />
-  );
 }
 
 function describeRecording({ discountCents, subtotalCents }: Charge): string {

@@ -1,15 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { hasErrorCode } from '@/api/apiError';
 import {
-  type ClientDetail,
   useGetClientQuery,
   useListClientNotesPagesInfiniteQuery,
   useListClientVisitsPagesInfiniteQuery,
 } from '@/api/generated';
+import { goBack } from '@/components/navigation/goBack';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
 import { ListItem } from '@/components/shared/ListItem';
+import { MessageView } from '@/components/shared/MessageView';
 import { Panel } from '@/components/shared/Panel';
 import { QueryList } from '@/components/shared/QueryList';
 import { QueryFallback } from '@/components/shared/QueryView';
@@ -19,9 +21,20 @@ import { TintedIcon } from '@/components/shared/TintedIcon';
 import { Row } from '@/design-system';
 import { useHasPermission, useMembership } from '@/hooks/useAccount';
 import { useQueryContent } from '@/hooks/useQueryContent';
+import { openNewBooking } from '../bookings/newBookingRoute';
 import { ClientNotes } from './ClientNotes';
 import { ClientOverview } from './ClientOverview';
 import { ClientVisitItem } from './ClientVisitItem';
+
+const DELETED_CLIENT = (
+  <MessageView
+    icon="account-off-outline"
+    tone="neutral"
+    title="This client is no longer here"
+    message="Their details were deleted. Past sales and bookings stay in your records."
+    action={{ label: 'Go back', variant: 'tinted', onPress: goBack }}
+  />
+);
 
 const SKELETON = (
   <>
@@ -45,13 +58,6 @@ const NO_VISITS = (
   </Panel>
 );
 
-function openNewBooking({ id, kind, name }: ClientDetail): void {
-  router.push({
-    pathname: '/business/bookings/new',
-    params: { clientId: id, clientKind: kind, clientName: name },
-  });
-}
-
 export function ClientDetailScreen(): ReactElement {
   const { businessId } = useMembership();
   const { clientId } = useLocalSearchParams<{ clientId: string }>();
@@ -73,7 +79,11 @@ export function ClientDetailScreen(): ReactElement {
   if (!client) {
     return (
       <Screen title="Client">
-        <QueryFallback query={{ ...clientQuery, refetch }} skeleton={SKELETON} />
+        {hasErrorCode(clientQuery.error, 'not_found') ? (
+          DELETED_CLIENT
+        ) : (
+          <QueryFallback query={{ ...clientQuery, refetch }} skeleton={SKELETON} />
+        )}
       </Screen>
     );
   }

@@ -13,7 +13,7 @@ import { Column, Icon, Row, Text, Touchable } from '@/design-system';
 import { formatDate } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
-/** Stands in the route for a contact's general notes, which have no id or author. */
+/** The `noteId` route parameter of a contact's general notes, which have no id or author. */
 export const GENERAL_NOTE_ID = 'general';
 const COLLAPSED_NOTE_COUNT = 3;
 

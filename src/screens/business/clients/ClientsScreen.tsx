@@ -12,7 +12,7 @@ import { MessageView } from '@/components/shared/MessageView';
 import { QueryList, RESTART_FROM_FIRST_PAGE } from '@/components/shared/QueryList';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { useMembership } from '@/hooks/useAccount';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useSearchText } from '@/hooks/useSearchText';
 import { formatDate } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 import { ContactFilesSheet } from './ContactFilesSheet';
@@ -88,10 +88,9 @@ function NoClientsView({ filter, searchText }: NoClientsViewProps): ReactElement
 
 export function ClientsScreen(): ReactElement {
   const { businessId } = useMembership();
-  const [typedText, setTypedText] = useState('');
+  const { inputText, setInputText, searchText } = useSearchText();
   const [filter, setFilter] = useState<ClientFilter>('all');
   const [isFilesSheetOpen, setIsFilesSheetOpen] = useState(false);
-  const searchText = useDebouncedValue(typedText.trim()) || undefined;
   const kind = filter === 'all' ? undefined : filter;
   const clientsQuery = useListClientsPagesInfiniteQuery(
     { businessId, kind, searchText },
@@ -118,7 +117,7 @@ export function ClientsScreen(): ReactElement {
       title="Clients"
       actions={actions}
       toolbar={
-        <SearchField placeholder="Search clients" value={typedText} onChangeText={setTypedText} />
+        <SearchField placeholder="Search clients" value={inputText} onChangeText={setInputText} />
       }
       isScrollable={false}
     >

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { hasErrorCode } from '@/api/apiError';
 import {
   useDeleteClientNoteMutation,
   useListClientNotesPagesInfiniteQuery,
   useSetContactNotesMutation,
   useUpdateClientNoteMutation,
 } from '@/api/generated';
+import { isRecordDeleted, type MutationResult } from '@/api/mutationResult';
 import { goBack } from '@/components/navigation/goBack';
 import { Screen } from '@/components/navigation/Screen';
 import { MessageView } from '@/components/shared/MessageView';
@@ -15,7 +15,7 @@ import { QueryView } from '@/components/shared/QueryView';
 import { Skeleton } from '@/components/shared/Skeleton';
 import { useMembership } from '@/hooks/useAccount';
 import { GENERAL_NOTE_ID } from './ClientNotes';
-import { type MutationResult, NoteEditor } from './NoteEditor';
+import { NoteEditor } from './NoteEditor';
 
 export function EditNoteScreen(): ReactElement {
   const { businessId } = useMembership();
@@ -36,16 +36,15 @@ export function EditNoteScreen(): ReactElement {
   const [initialText, setInitialText] = useState(storedText);
   if (storedText && !initialText) setInitialText(storedText);
 
-  function saveNote(text: string): MutationResult {
+  function saveNote(text: string): Promise<MutationResult> {
     return isGeneralNote
       ? setContactNotes({ businessId, contactId: clientId, body: { text } })
       : updateNote({ businessId, noteId, body: { text } });
   }
 
-  async function removeNote(): MutationResult {
+  async function removeNote(): Promise<MutationResult> {
     const result = await (isGeneralNote ? saveNote('') : deleteNote({ businessId, noteId }));
-    // `not_found` follows an attempt that succeeded but whose response was lost.
-    return hasErrorCode(result.error, 'not_found') ? {} : result;
+    return isRecordDeleted(result) ? {} : result;
   }
 
   if (initialText) {

@@ -2,9 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { hasErrorCode } from '@/api/apiError';
 import { useCreateClientNoteMutation, useUpdateClientNoteMutation } from '@/api/generated';
+import type { MutationResult } from '@/api/mutationResult';
 import { useMembership } from '@/hooks/useAccount';
 import { createId } from '@/utils/ids';
-import { type MutationResult, NoteEditor } from './NoteEditor';
+import { NoteEditor } from './NoteEditor';
 
 export function NewNoteScreen(): ReactElement {
   const { businessId } = useMembership();
@@ -13,7 +14,7 @@ export function NewNoteScreen(): ReactElement {
   const [createNote] = useCreateClientNoteMutation();
   const [updateNote] = useUpdateClientNoteMutation();
 
-  async function saveNote(text: string): MutationResult {
+  async function saveNote(text: string): Promise<MutationResult> {
     const result = await createNote({ businessId, clientId, body: { id, text } });
     // An attempt whose response was lost has stored the note, and the text has changed since.
     if (hasErrorCode(result.error, 'id_conflict'))

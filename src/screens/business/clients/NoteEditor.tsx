@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { LIMITS } from '@/api/generated';
+import type { MutationResult } from '@/api/mutationResult';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { FormTextField } from '@/components/form/TextField';
 import { Screen } from '@/components/navigation/Screen';
@@ -18,14 +19,12 @@ const formSchema = z.object({
   text: createTextSchema(LIMITS.noteLength).min(1, 'Write your note first.'),
 });
 
-export type MutationResult = Promise<{ error?: unknown }>;
-
 interface NoteEditorProps {
   title: string;
   initialText: string;
-  onSave: (text: string) => MutationResult;
+  onSave: (text: string) => Promise<MutationResult>;
   /** Omitted for a note that is not saved yet. */
-  onDelete?: () => MutationResult;
+  onDelete?: () => Promise<MutationResult>;
 }
 
 /** A whole screen, which goes back once the note is saved or deleted. */
@@ -46,7 +45,10 @@ export function NoteEditor({
 
   useGoBackWhen(status === 'finished');
 
-  async function trackMutation(mutation: MutationResult, successMessage: string): Promise<void> {
+  async function trackMutation(
+    mutation: Promise<MutationResult>,
+    successMessage: string,
+  ): Promise<void> {
     setStatus('pending');
     const result = await mutation;
     setError(result.error);
@@ -89,7 +91,7 @@ export function NoteEditor({
         <ConfirmSheet
           title="Delete this note?"
           message="It's removed for the whole team and can't be brought back."
-          confirmLabel="Delete"
+          confirmLabel="Delete note"
           cancelLabel="Keep note"
           isDestructive
           isLoading={status === 'pending'}

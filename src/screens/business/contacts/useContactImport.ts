@@ -24,7 +24,7 @@ export interface ContactImportFlow {
   confirmImport: () => Promise<void>;
 }
 
-/** Picks a file, previews it and imports it. The app's copy of the file lasts as long as the caller. */
+/** Picks a file, previews it and imports it. The app's copy of the file is deleted on unmount. */
 export function useContactImport(): ContactImportFlow {
   const { businessId } = useMembership();
   const { csvFiles } = useDevice();

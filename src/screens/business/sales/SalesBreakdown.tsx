@@ -77,7 +77,6 @@ export function SalesBreakdown({ summary }: { summary: SalesSummary }): ReactEle
           ))}
         </ExpandablePanelList>
       </Section>
-      <Section title="All sales" />
     </>
   );
 }

@@ -4,12 +4,13 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Rect } from 'react-native-svg';
 import type { SalesBucket, SalesPeriod } from '@/api/generated';
 import { Column, Row, spacing, Text, Touchable, useTheme } from '@/design-system';
+import { playHaptic } from '@/utils/haptics';
 import { formatPrice } from '@/utils/money';
 import { clampNumber } from '@/utils/numbers';
+import { ChartLabel } from './ChartLabel';
 import { describeBucket, getAxisLabel } from './salesText';
 
 const LABEL_HEIGHT = 22;
-const LABEL_WIDTH = 96;
 /** Keeps the amount over the first and last bar inside the panel. */
 const LABEL_MIN_INSET = 20;
 const MAX_BAR_HEIGHT = 120;
@@ -40,17 +41,22 @@ export function SalesChart({ period, buckets }: SalesChartProps): ReactElement {
   const getBarHeight = ({ totalCents }: SalesBucket): number =>
     Math.max((totalCents / maxCents) * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT);
 
-  const slide = Gesture.Pan()
+  function selectBarAt(x: number): void {
+    const index = clampNumber(Math.floor(x / columnWidth), 0, buckets.length - 1);
+    if (index === selectedIndex) return;
+    playHaptic('selection');
+    setChosenIndex(index);
+  }
+
+  const panGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-spacing.sm, spacing.sm])
     .failOffsetY([-spacing.md, spacing.md])
-    .onChange(({ x }) =>
-      setChosenIndex(clampNumber(Math.floor(x / columnWidth), 0, buckets.length - 1)),
-    );
+    .onChange(({ x }) => selectBarAt(x));
 
   return (
     <Column gap="sm">
-      <GestureDetector gesture={slide}>
+      <GestureDetector gesture={panGesture}>
         <View collapsable={false} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
           <View aria-hidden style={styles.plot}>
             <Svg width="100%" height={BASELINE_Y}>
@@ -111,30 +117,7 @@ export function SalesChart({ period, buckets }: SalesChartProps): ReactElement {
   );
 }
 
-interface ChartLabelProps {
-  text: string | undefined;
-  centerX: number;
-  top: number;
-  isEmphasized?: boolean;
-}
-
-function ChartLabel({ text, centerX, top, isEmphasized }: ChartLabelProps): ReactElement | null {
-  if (text === undefined) return null;
-  return (
-    <Text
-      variant={isEmphasized ? 'labelStrong' : 'caption'}
-      color={isEmphasized ? 'text' : 'textSecondary'}
-      align="center"
-      maxFontSizeMultiplier={1.2}
-      style={[styles.label, { top, left: centerX - LABEL_WIDTH / 2 }]}
-    >
-      {text}
-    </Text>
-  );
-}
-
 const styles = StyleSheet.create({
   plot: { height: BASELINE_Y + LABEL_HEIGHT },
-  label: { position: 'absolute', width: LABEL_WIDTH },
   column: { flex: 1 },
 });

@@ -11,6 +11,7 @@ import { IconButton } from '@/components/shared/IconButton';
 import { MessageView } from '@/components/shared/MessageView';
 import { QueryList, RESTART_FROM_FIRST_PAGE } from '@/components/shared/QueryList';
 import { QueryFallback } from '@/components/shared/QueryView';
+import { Section } from '@/components/shared/Section';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { ListSkeleton, Skeleton } from '@/components/shared/Skeleton';
 import { Column } from '@/design-system';
@@ -61,7 +62,7 @@ function NoSalesView({ summary }: { summary: SalesSummary }): ReactElement {
 export function SalesScreen(): ReactElement {
   const { businessId } = useMembership();
   const [period, setPeriod] = useState<SalesPeriod>('week');
-  // Undefined stands for today, which the server determines in the business's time zone.
+  // Undefined means today, which the server determines in the business's time zone.
   const [date, setDate] = useState<string>();
   const [isExportOpen, setIsExportOpen] = useState(false);
 
@@ -71,7 +72,7 @@ export function SalesScreen(): ReactElement {
     RESTART_FROM_FIRST_PAGE,
   );
   const currentSummary = useQueryContent(summaryQuery).data;
-  // The last period stays, dimmed, while the next one loads, so that its arrows keep their place.
+  // The last period stays, dimmed, while the next one loads, so that its arrows do not move.
   const summary = currentSummary ?? (summaryQuery.isFetching ? summaryQuery.data : undefined);
   const refetch = (): Promise<unknown> =>
     Promise.all([summaryQuery.refetch(), salesQuery.refetch()]);
@@ -111,7 +112,12 @@ export function SalesScreen(): ReactElement {
           header={
             <Column gap="lg" style={{ opacity: currentSummary ? 1 : 0.5 }}>
               <PeriodPanel summary={summary} onDateChange={setDate} />
-              {summary.saleCount > 0 && <SalesBreakdown summary={summary} />}
+              {summary.saleCount > 0 && (
+                <>
+                  <SalesBreakdown summary={summary} />
+                  <Section title="All sales" />
+                </>
+              )}
             </Column>
           }
           getKey={(sale) => sale.id}

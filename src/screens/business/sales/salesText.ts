@@ -4,6 +4,8 @@ import { formatCents } from '@/utils/money';
 import { formatCount, joinDetails } from '@/utils/text';
 
 const HOURS_PER_AXIS_LABEL = 6;
+/** Labels 3 AM, 9 AM, 3 PM and 9 PM, so that none overflows the chart's edge. */
+const FIRST_LABELLED_HOUR = 3;
 const DAYS_PER_AXIS_LABEL = 7;
 
 /** "Thu, Jan 14", "Jan 4 – 10" or "January 2027" */
@@ -46,7 +48,9 @@ export function getAxisLabel(period: SalesPeriod, { start }: SalesBucket): strin
   if (period === 'week') return time.format('dd').charAt(0);
   if (period === 'month')
     return time.date() % DAYS_PER_AXIS_LABEL === 1 ? time.format('D') : undefined;
-  return time.hour() % HOURS_PER_AXIS_LABEL === 3 ? time.format('h A') : undefined;
+  return time.hour() % HOURS_PER_AXIS_LABEL === FIRST_LABELLED_HOUR
+    ? time.format('h A')
+    : undefined;
 }
 
 export function getSaleClientName({ client, clientKind }: Sale): string {

@@ -4,7 +4,7 @@ import { LOCAL_DATE_FORMAT, MINUTES_PER_DAY, toWallClock } from '@/utils/dates';
 import { createTextSchema } from '@/utils/formSchemas';
 
 const DEFAULT_START_TIME = '12:00';
-const DEFAULT_MINUTES = 60;
+const DEFAULT_DURATION_MINUTES = 60;
 
 const periodSchema = z.object({
   isAllDay: z.boolean(),
@@ -27,7 +27,7 @@ export const timeOffFormSchema = z.object({
 });
 export type TimeOffValues = z.infer<typeof timeOffFormSchema>;
 
-function getEnd(
+function calculateEnd(
   startDate: string,
   startTime: string,
   minutes: number,
@@ -36,7 +36,7 @@ function getEnd(
   return { endDate: end.format(LOCAL_DATE_FORMAT), endTime: end.format('HH:mm') };
 }
 
-function getMinutes({ startDate, startTime, endDate, endTime }: PeriodValues): number {
+function getDurationMinutes({ startDate, startTime, endDate, endTime }: PeriodValues): number {
   return toWallClock(`${endDate}T${endTime}`).diff(
     toWallClock(`${startDate}T${startTime}`),
     'minute',
@@ -50,7 +50,7 @@ export function createPeriod(date: string, time?: string): PeriodValues {
     isAllDay: time === undefined,
     startDate: date,
     startTime,
-    ...getEnd(date, startTime, DEFAULT_MINUTES),
+    ...calculateEnd(date, startTime, DEFAULT_DURATION_MINUTES),
   };
 }
 
@@ -60,12 +60,18 @@ export function movePeriodStart(
   start: Partial<Pick<PeriodValues, 'startDate' | 'startTime'>>,
 ): PeriodValues {
   const { startDate, startTime } = { ...period, ...start };
-  return { ...period, startDate, startTime, ...getEnd(startDate, startTime, getMinutes(period)) };
+  return {
+    ...period,
+    startDate,
+    startTime,
+    ...calculateEnd(startDate, startTime, getDurationMinutes(period)),
+  };
 }
 
 /** A period shorter than a day becomes one whole day, also when it runs past midnight. */
 export function setAllDay(period: PeriodValues, isAllDay: boolean): PeriodValues {
-  const isOvernight = period.endDate > period.startDate && getMinutes(period) < MINUTES_PER_DAY;
+  const isOvernight =
+    period.endDate > period.startDate && getDurationMinutes(period) < MINUTES_PER_DAY;
   return isAllDay && isOvernight ? createPeriod(period.startDate) : { ...period, isAllDay };
 }
 

@@ -1,20 +1,15 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { type Charge, type ChargeDetails, useCancelChargeMutation } from '@/api/generated';
+import { type Charge, useCancelChargeMutation } from '@/api/generated';
 import { Button } from '@/components/shared/Button';
 import { ErrorNotice } from '@/components/shared/Notice';
 import { Row } from '@/design-system';
-import { ChargeResultLayout } from './ChargeResultLayout';
+import { ChargeResultLayout, type ChargeViewProps } from './ChargeResultLayout';
 import { useChargeCreation } from './useChargeCreation';
 import { useUnpaidChargeActions } from './useUnpaidChargeActions';
 
-interface ClosedChargeViewProps {
-  charge: Charge;
-  details: ChargeDetails;
-}
-
 /** Creates a copy of the charge, then cancels the original so that the sale is not listed twice. */
-function NewCodeButton({ charge, details }: ClosedChargeViewProps): ReactElement {
+function NewCodeButton({ charge, details }: ChargeViewProps): ReactElement {
   const { createCharge, isCreating, error } = useChargeCreation();
   const [cancelCharge, cancellation] = useCancelChargeMutation();
   const [createdCopy, setCreatedCopy] = useState<Charge>();
@@ -48,7 +43,7 @@ function NewCodeButton({ charge, details }: ClosedChargeViewProps): ReactElement
   );
 }
 
-export function ExpiredChargeView({ charge, details }: ClosedChargeViewProps): ReactElement {
+export function ExpiredChargeView({ charge, details }: ChargeViewProps): ReactElement {
   const actions = useUnpaidChargeActions();
   const footer = (
     <>
@@ -81,25 +76,5 @@ export function ExpiredChargeView({ charge, details }: ClosedChargeViewProps): R
       charge={charge}
       footer={footer}
     />
-  );
-}
-
-/** A cancelled or voided charge. */
-export function WithdrawnChargeView({ charge, details }: ClosedChargeViewProps): ReactElement {
-  const { bookingId } = details;
-  const text =
-    charge.status === 'voided'
-      ? { title: 'Sale voided', message: 'It no longer counts in sales or on a card.' }
-      : { title: 'Charge cancelled', message: 'Its code no longer works. Nothing was recorded.' };
-  const footer = bookingId ? (
-    <Button
-      label="Back to checkout"
-      onPress={() => router.replace(`/business/checkout?bookingId=${bookingId}`)}
-    />
-  ) : (
-    <Button label="New charge" onPress={() => router.dismissTo('/business/charge')} />
-  );
-  return (
-    <ChargeResultLayout {...text} icon="cancel" tone="neutral" charge={charge} footer={footer} />
   );
 }

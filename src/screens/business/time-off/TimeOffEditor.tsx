@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useCreateClosureMutation, useCreateTimeOffMutation } from '@/api/generated';
@@ -13,7 +13,7 @@ import { Chip, ScrollRow } from '@/components/shared/Chip';
 import { ErrorNotice } from '@/components/shared/Notice';
 import { MemberField } from '@/components/team/MemberField';
 import { formatTimeOffPeriod } from '@/components/time-off/timeOffText';
-import { useHasPermission, useMembership } from '@/hooks/useAccount';
+import { useMembership } from '@/hooks/useAccount';
 import { useToast } from '@/hooks/useToast';
 import { getToday, parseLocalDate, parseTimeOfDay } from '@/utils/dates';
 import { createId } from '@/utils/ids';
@@ -34,7 +34,7 @@ const TEXTS = {
   },
 };
 
-function TimeOffForm({ kind }: { kind: keyof typeof TEXTS }): ReactElement {
+export function TimeOffEditor({ kind }: { kind: keyof typeof TEXTS }): ReactElement {
   const params = useLocalSearchParams<{ staffId?: string; date?: string; time?: string }>();
   const { businessId, staffId, timeZone } = useMembership();
   const { showSuccess } = useToast();
@@ -137,14 +137,4 @@ function TimeOffForm({ kind }: { kind: keyof typeof TEXTS }): ReactElement {
       <DiscardGuard hasUnsavedChanges={formState.isDirty && !result} />
     </Screen>
   );
-}
-
-export function NewTimeOffScreen(): ReactElement {
-  const canEdit = useHasPermission('agenda');
-  return canEdit ? <TimeOffForm kind="timeOff" /> : <Redirect href="/business/time-off" />;
-}
-
-export function NewClosureScreen(): ReactElement {
-  const { isOwner } = useMembership();
-  return isOwner ? <TimeOffForm kind="closure" /> : <Redirect href="/business/closures" />;
 }

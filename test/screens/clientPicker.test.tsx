@@ -1,0 +1,81 @@
+import type { ClientName } from '@/api/generated';
+import { listSentCharges, openCharge, pressKeys } from '@test/fixtures/charge';
+import {
+  advanceTime,
+  createBusinessApp,
+  enterText,
+  press,
+  screen,
+  type TestApp,
+} from '@test/renderApp';
+
+const IVY: ClientName = { id: 'contact-ivy', name: 'Ivy Chen', photoUrl: null, kind: 'contact' };
+
+describe('Client picker', () => {
+  async function openNewContactForm(app: TestApp) {
+    await openCharge(app);
+    await press(/Client without the app/);
+    await press(/New contact/);
+  }
+
+  it('records the sale against a contact found by name', async () => {
+    const app = createBusinessApp();
+    app.server.records.clientNames.clients = [IVY];
+    await openCharge(app);
+
+    await pressKeys('5', '00');
+    await press(/Client without the app/);
+    await enterText('Search contacts', ' ivy');
+    await advanceTime(200);
+    await press(/Ivy Chen/);
+    await press('Record sale');
+
+    expect(listSentCharges(app)).toMatchObject([{ contactId: 'contact-ivy' }]);
+  });
+
+  it('creates one contact when a lost response is retried, and selects it', async () => {
+    const app = createBusinessApp();
+    app.server.loseNextResponse('createContact');
+    await openNewContactForm(app);
+    await enterText('Name', 'Leo Park');
+    await press('Save contact');
+
+    await press('Save contact');
+
+    expect(await screen.findByRole('button', { name: 'Remove the client' })).toBeOnTheScreen();
+    expect(app.server.records.clientNames.clients).toMatchObject([{ name: 'Leo Park' }]);
+  });
+
+  it('requires a name', async () => {
+    await openNewContactForm(createBusinessApp());
+
+    await press('Save contact');
+
+    expect(await screen.findByText('Enter their name.')).toBeOnTheScreen();
+  });
+
+  it('explains a phone number that the server refuses', async () => {
+    const app = createBusinessApp();
+    app.server.refuseWith('createContact', 'invalid_input');
+    await openNewContactForm(app);
+    await enterText('Name', 'Leo Park');
+    await enterText('Phone (optional)', '555');
+
+    await press('Save contact');
+
+    expect(await screen.findByText(/Check the number/)).toBeOnTheScreen();
+  });
+
+  it('offers the contact who already has the phone number', async () => {
+    const app = createBusinessApp();
+    app.server.refuseWith('createContact', 'contact_duplicate', { conflict: IVY });
+    await openNewContactForm(app);
+    await enterText('Name', 'Ivy');
+    await enterText('Phone (optional)', '+1 212 555 0142');
+    await press('Save contact');
+
+    await press(/Use this contact instead/);
+
+    expect(screen.getByRole('button', { name: /Ivy Chen/ })).toBeOnTheScreen();
+  });
+});
