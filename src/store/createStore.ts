@@ -25,7 +25,7 @@ import { toastSlice } from './toastSlice';
 
 export const TOKEN_STORAGE_KEY = 'sessionToken';
 /** Increase the version when a cached response changes shape, so that older caches are ignored. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 const PERSIST_THROTTLE_MS = 500;
 const PERSISTED_SLICES = [preferencesSlice, favouritesSlice, snapshotsSlice];
 

@@ -85,6 +85,7 @@ export class BookingPresenter {
     const isPaid = charge?.status === 'paid';
     return {
       client: this.toClient(booking, record),
+      isClientDeleted: record.isClientDeleted,
       charge: charge && { id: charge.id, status: getChargeStatus(charge, now) },
       canCharge: !isPaid && isChargeable(booking) && caller.member.permissions.includes('charge'),
       settableStatuses: canManageAgenda(caller) ? listSettableStatuses(booking, isPaid, now) : [],

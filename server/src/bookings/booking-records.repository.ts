@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, asc, desc, eq, gt, not, type SQL, sql } from 'drizzle-orm';
 import { businessLabelColumns } from '../businesses/businesses.repository.js';
 import type { BusinessLabel } from '../businesses/businesses.schemas.js';
+import { isClientDeleted } from '../clients/deleted-client.js';
 import { Database } from '../database/database.js';
 import { NIL_UUID } from '../database/query-helpers.js';
 import { type BookingRow, bookings } from '../database/tables/bookings.js';
@@ -26,6 +27,7 @@ export interface BookingRecord extends ClientFields {
   business: BusinessLabel & Pick<BusinessRow, 'address' | 'lat' | 'lng' | 'timeZone' | 'closedAt'>;
   staffName: string;
   staffPhotoId: string | null;
+  isClientDeleted: boolean;
   charge: Pick<ChargeRow, 'id' | 'status' | 'expiresAt'> | null;
 }
 
@@ -170,6 +172,7 @@ export class BookingRecordsRepository {
         staffName: staffMembers.displayName,
         staffPhotoId: users.photoId,
         ...clientColumns,
+        isClientDeleted,
         charge: { id: charges.id, status: charges.status, expiresAt: charges.expiresAt },
       })
       .from(bookings)

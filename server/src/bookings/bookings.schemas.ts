@@ -87,6 +87,7 @@ export type BookingCore = z.infer<typeof bookingCoreSchema>;
 const bookingDetailsSchema = z
   .object({
     client: bookingClientSchema,
+    isClientDeleted: z.boolean().describe('If true, `getClient` gives 404 for the client.'),
     charge: z
       .object({ id: idOutput, status: chargeStatusSchema })
       .nullable()

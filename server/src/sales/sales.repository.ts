@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, gte, isNotNull, lt, sql } from 'drizzle-orm';
 import { joinsChargeCustomer, paidAtColumn } from '../charges/charge-columns.js';
+import { isClientDeleted } from '../clients/deleted-client.js';
 import { Database } from '../database/database.js';
 import { isBeforeKey } from '../database/query-helpers.js';
 import { contacts, customerProfiles } from '../database/tables/clients.js';
@@ -21,6 +22,7 @@ export type SaleRow = Pick<ChargeRow, ChargeField> & {
 
 type SaleDetailRow = SaleRow &
   Pick<ChargeRow, 'bookingId' | 'outcome' | 'voidedAt'> & {
+    isClientDeleted: boolean;
     enteredByName: string;
     voidedByName: string | null;
     /** Whether the same customer has a later paid charge at this business. */
@@ -52,6 +54,7 @@ const saleColumns = {
 
 const saleDetailColumns = {
   ...saleColumns,
+  isClientDeleted,
   bookingId: charges.bookingId,
   outcome: charges.outcome,
   voidedAt: charges.voidedAt,

@@ -108,6 +108,7 @@ export const salePageSchema = createPageSchema(saleSchema);
 
 export const saleDetailSchema = saleSchema
   .extend({
+    isClientDeleted: z.boolean().describe('If true, `getClient` gives 404 for the client.'),
     enteredByName: z.string(),
     bookingId: idOutput.nullable(),
     outcome: payOutcomeSchema.nullable().describe("The effect on the customer's card."),

@@ -40,6 +40,7 @@ export class SalesService {
     const voidRefusal = isPaid ? getVoidRefusal(row, member, this.clock.getNow()) : null;
     return {
       ...this.toSale(row, member.timeZone),
+      isClientDeleted: row.isClientDeleted,
       enteredByName: row.enteredByName,
       bookingId: row.bookingId,
       outcome: row.outcome,

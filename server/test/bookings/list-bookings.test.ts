@@ -69,6 +69,7 @@ it('shows a member without permissions the client and no action', async () => {
   expect(body.canChange).toBe(false);
   expect(body.details).toEqual({
     client: { kind: 'customer', id: customer.id, name: 'Sam Ortiz', photoUrl: null },
+    isClientDeleted: false,
     charge: null,
     canCharge: false,
     settableStatuses: [],

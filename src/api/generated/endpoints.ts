@@ -1771,6 +1771,8 @@ export type BookingClient = {
 export type ChargeStatus = 'pending' | 'paid' | 'expired' | 'cancelled' | 'voided';
 export type BookingDetails = {
   client: BookingClient;
+  /** If true, `getClient` gives 404 for the client. */
+  isClientDeleted: boolean;
   /** Its pending, expired or paid charge. */
   charge: {
     id: string;
@@ -2292,6 +2294,8 @@ export type SaleDetail = {
   /** Above 0 when a reward was redeemed. */
   discountCents: number;
   amountCents: number;
+  /** If true, `getClient` gives 404 for the client. */
+  isClientDeleted: boolean;
   enteredByName: string;
   bookingId: string | null;
   /** The effect on the customer's card. */
