@@ -1,5 +1,6 @@
 import { createRegular } from '../support/createRegular';
 import { receiveSharedFile } from '../support/files';
+import { pressInSheet } from '../support/pressInSheet';
 import { expect, openTab, pressButton, test } from '../support/test';
 
 test('voiding the tenth visit restores 9/10 and reduces sales', async ({ openPhone }) => {
@@ -10,8 +11,8 @@ test('voiding the tenth visit restores 9/10 and reduces sales', async ({ openPho
   await expect(page.getByText('$420.00').first()).toBeVisible();
 
   await pressButton(page, /Sam Ortiz Jan 14/);
-  await pressButton(page, 'Void');
   await pressButton(page, 'Void sale');
+  await pressInSheet(page, 'Void sale');
   await expect(page.getByText(/Voided by Marco Bellini/)).toBeVisible();
   await pressButton(page, 'Back');
 

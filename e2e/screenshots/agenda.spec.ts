@@ -2,13 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { bookContact, pressFreeTime } from '../support/agenda';
 import { createBusiness, signInAs } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
+import { LONG_NAME } from '../support/longName';
+import { pressInSheet } from '../support/pressInSheet';
 import { expect, openTab, pressButton, test } from '../support/test';
 
-const LONG_NAME =
-  'Maximiliana Featherstonehaugh-Cholmondeley de la Santísima Trinidad y Todos los Santos de Albuquerque'.slice(
-    0,
-    100,
-  );
 const BOOKING_LABEL = / with .* to /;
 
 function signInAsOwner() {
@@ -86,13 +83,17 @@ test('new booking with one member', async ({ openPhone }) => {
   await page.getByRole('textbox', { name: 'Time' }).fill('18:30');
   await pressButton(page, 'Set');
   await pressButton(page, 'Book');
-  await expect(page.getByText('Outside working hours', { exact: true })).toBeVisible();
+  await expect(page.getByText('Book outside working hours?')).toBeVisible();
   await captureScreen(page, 'agenda/outside-hours');
 
-  await pressButton(page, 'Book anyway');
+  await pressButton(page, 'Book this time');
   await page.getByRole('button', { name: BOOKING_LABEL }).click();
   await pressButton(page, /Cancel booking/);
   await captureScreen(page, 'agenda/cancel-long-name');
+
+  await pressInSheet(page, 'Cancel booking');
+  await expect(page.getByText('Book again')).toBeVisible();
+  await captureScreen(page, 'agenda/booking-cancelled');
 });
 
 test('twelve members', async ({ openPhone }) => {

@@ -9,10 +9,11 @@ import {
 } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
 import { START_TIME } from '../support/createConfig';
+import { LONG_NAME } from '../support/longName';
 import { payVisits } from '../support/payVisits';
+import { pressInSheet } from '../support/pressInSheet';
 import { expect, pressButton, test } from '../support/test';
 
-const LONG_NAME = 'Maximiliana Featherstonehaugh-Wolfeschlegelstein '.repeat(3).slice(0, 100);
 /** Keeps these businesses out of the first pages of Discover. */
 const REMOTE_COORDINATES = { lat: 42.9, lng: -78.9 };
 
@@ -49,6 +50,25 @@ test('the charge form', async ({ openPhone }) => {
   await pressButton(page, 'Charge $450.00');
   await expect(page.getByText('No connection, try again')).toBeVisible();
   await captureScreen(page, 'charge/form-offline');
+});
+
+test('a new business without rewards or contacts', async ({ openPhone }) => {
+  const { owner } = await createBusiness(REMOTE_COORDINATES);
+  const page = await openPhone({ user: owner, path: '/business/charge' });
+  await pressButton(page, /Redeem a Treat/);
+  await expect(page.getByText('No Treats to redeem')).toBeVisible();
+  await captureScreen(page, 'charge/reward-picker-empty');
+
+  await pressButton(page, 'Back to the charge');
+  await page.getByRole('checkbox', { name: 'Classic cut' }).click();
+  await pressButton(page, 'Show QR code');
+  await pressButton(page, "Can't scan?");
+  await expect(page.getByText('No contacts yet')).toBeVisible();
+  await captureScreen(page, 'charge/record-sale');
+
+  await pressButton(page, /Walk-in/);
+  await expect(page.getByRole('heading', { name: 'Paid', exact: true })).toBeVisible();
+  await captureScreen(page, 'charge/paid-walk-in');
 });
 
 test('a code from shown to paid', async ({ openPhone }) => {
@@ -91,6 +111,10 @@ test('checkout with a reward and long names', async ({ openPhone }) => {
   await customer.call('POST', `/charges/${page.url().split('/').at(-1)}/pay`);
   await expect(page.getByText(/Treat used/)).toBeVisible();
   await captureScreen(page, 'charge/paid-reward');
+
+  await page.goto(`/business/checkout?bookingId=${booking.id}`);
+  await expect(page.getByText('Already paid')).toBeVisible();
+  await captureScreen(page, 'charge/checkout-paid');
 });
 
 test('unpaid charges', async ({ openPhone }) => {
@@ -125,7 +149,9 @@ test('unpaid charges', async ({ openPhone }) => {
   await captureScreen(page, 'charge/expired');
 
   await pressButton(page, 'Cancel charge');
-  await pressButton(page, 'Yes, cancel it');
+  await captureScreen(page, 'charge/cancel');
+
+  await pressInSheet(page, 'Cancel charge');
   await expect(page.getByText('Charge cancelled')).toBeVisible();
   await captureScreen(page, 'charge/cancelled');
 

@@ -2,15 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { createBusiness, signInAs } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
 import { pickCsvFile } from '../support/files';
+import { LONG_NAME } from '../support/longName';
+import { pressInSheet } from '../support/pressInSheet';
 import { expect, openTab, pressButton, test } from '../support/test';
-
-const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley '.repeat(3).slice(0, 100);
 
 test('clients', async ({ openPhone }) => {
   const user = await signInAs({ target: 'marco@tenora.example' });
   const page = await openPhone({ user, path: '/business/clients' });
   await expect(page.getByText(/Last visit/).first()).toBeVisible();
   await captureScreen(page, 'clients/list');
+
+  await page.getByRole('searchbox').fill('Zacarias');
+  await expect(page.getByText('Nobody by that name')).toBeVisible();
+  await captureScreen(page, 'clients/no-match');
 
   await page.getByRole('searchbox').fill('Sam Ortiz');
   await pressButton(page, /Sam Ortiz/);
@@ -23,6 +27,11 @@ test('clients', async ({ openPhone }) => {
   await pressButton(page, 'Add note');
   await expect(page.getByText('New note')).toBeVisible();
   await captureScreen(page, 'clients/note');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, /Low taper/);
+  await pressButton(page, 'Delete note');
+  await captureScreen(page, 'clients/delete-note');
 });
 
 test('a contact with a long name', async ({ openPhone }) => {
@@ -34,11 +43,17 @@ test('a contact with a long name', async ({ openPhone }) => {
   await captureScreen(page, 'clients/contact');
 
   await pressButton(page, 'Edit contact');
-  await expect(page.getByText('Delete contact')).toBeVisible();
+  await expect(page.getByText('Save contact')).toBeVisible();
   await captureScreen(page, 'clients/edit-contact');
 
   await pressButton(page, 'Delete contact');
   await captureScreen(page, 'clients/delete-contact');
+
+  await pressInSheet(page, 'Delete contact');
+  await expect(page.getByText('Contact deleted')).toBeVisible();
+  await page.goto(`/business/clients/${contact.id}`);
+  await expect(page.getByText('This client is no longer here')).toBeVisible();
+  await captureScreen(page, 'clients/deleted');
 });
 
 test('no clients and the import guide', async ({ openPhone }) => {
@@ -46,6 +61,12 @@ test('no clients and the import guide', async ({ openPhone }) => {
   await expect(page.getByText('No clients yet')).toBeVisible();
   await captureScreen(page, 'clients/empty');
 
+  await pressButton(page, 'New contact');
+  await pressButton(page, 'Save contact');
+  await expect(page.getByText('Enter their name.')).toBeVisible();
+  await captureScreen(page, 'clients/new-contact');
+
+  await pressButton(page, 'Back');
   await pressButton(page, 'Import or export');
   await captureScreen(page, 'import/menu');
 

@@ -1,21 +1,16 @@
-import type { Booking } from '@/api/generated';
+import type { BookingDetails } from '@/api/generated';
 import { buildBooking } from '@dev/in-memory-server/features/BookingsFeature';
 import { CUT } from '@dev/in-memory-server/features/BusinessFeature';
 import { listSentCharges, SAM } from '@test/fixtures/charge';
+import { buildBookingDetails } from '@test/fixtures/staffBookings';
 import { createBusinessApp, launchApp, press, screen } from '@test/renderApp';
 
 const BOOKING_ID = buildBooking().id;
 
 /** Sam booked the $28 cut while it cost $25, and holds a $10 reward. */
-async function openCheckout(detailOverrides: Partial<NonNullable<Booking['details']>> = {}) {
+async function openCheckout(detailOverrides: Partial<BookingDetails> = {}) {
   const app = createBusinessApp();
-  const details = {
-    client: { ...SAM, kind: 'customer' as const },
-    charge: null,
-    canCharge: true,
-    settableStatuses: [],
-    ...detailOverrides,
-  };
+  const details = buildBookingDetails({ client: { ...SAM, kind: 'customer' }, ...detailOverrides });
   app.server.records.charge.rewards = [{ id: 'reward-1', capCents: 1000, customer: SAM }];
   app.server.setHandler('getBooking', () =>
     buildBooking({

@@ -36,9 +36,9 @@ describe('Contacts', () => {
     server.loseNextResponse('deleteContact');
 
     await press('Delete contact');
-    await pressInSheet('Delete Leo Park?', 'Delete contact');
+    await pressInSheet('Delete this contact?', 'Delete contact');
     await screen.findByText('No connection, try again');
-    await pressInSheet('Delete Leo Park?', 'Delete contact');
+    await pressInSheet('Delete this contact?', 'Delete contact');
 
     expect(await screen.findByText('No clients yet')).toBeOnTheScreen();
   });
@@ -48,7 +48,7 @@ describe('Contacts', () => {
     server.refuseWith('deleteContact', 'contact_has_bookings');
 
     await press('Delete contact');
-    await pressInSheet('Delete Leo Park?', 'Delete contact');
+    await pressInSheet('Delete this contact?', 'Delete contact');
 
     expect(await screen.findByText('Cancel their upcoming bookings first.')).toBeOnTheScreen();
   });

@@ -1,5 +1,6 @@
 import type { Permission, SaleDetail } from '@/api/generated';
 import { buildSale } from '@dev/in-memory-server/features/SalesFeature';
+import { pressInSheet } from '@test/pressInSheet';
 import { advanceTime, createBusinessApp, launchApp, press, screen } from '@test/renderApp';
 
 const SALES_URL = '/business/sales';
@@ -12,10 +13,20 @@ async function openSale(overrides: Partial<SaleDetail>, permissions?: Permission
 }
 
 describe('Sale detail', () => {
-  it('names the lost reward before voiding', async () => {
+  it('has no link to a deleted client', async () => {
+    await openSale({
+      isClientDeleted: true,
+      client: { id: 'customer-ava', name: 'Deleted customer', photoUrl: null },
+    });
+
+    expect(await screen.findByText('Deleted customer')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Deleted customer/ })).toBeNull();
+  });
+
+  it('names the consequences before voiding', async () => {
     await openSale({ outcome: 'reward_earned' });
 
-    await press('Void');
+    await press('Void sale');
 
     expect(screen.getByText(/They lose the Treat this visit earned/)).toBeOnTheScreen();
     expect(screen.getByText('Your sales go down by $28.00.')).toBeOnTheScreen();
@@ -24,8 +35,8 @@ describe('Sale detail', () => {
   it('shows who voided the sale', async () => {
     await openSale({});
 
-    await press('Void');
     await press('Void sale');
+    await pressInSheet('Void this sale?', 'Void sale');
 
     expect(await screen.findByText(/Voided by Marco on Thu, Jan 14/)).toBeOnTheScreen();
   });
@@ -34,8 +45,8 @@ describe('Sale detail', () => {
     const { server } = await openSale({});
     server.loseNextResponse('voidCharge');
 
-    await press('Void');
     await press('Void sale');
+    await pressInSheet('Void this sale?', 'Void sale');
     await advanceTime(100);
 
     expect(screen.getByText('Voided')).toBeOnTheScreen();
@@ -50,6 +61,6 @@ describe('Sale detail', () => {
     await openSale({ canVoid: false, voidRefusal }, ['sales']);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Void' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Void sale' })).toBeNull();
   });
 });

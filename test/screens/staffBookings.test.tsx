@@ -1,7 +1,7 @@
 import type { Booking, BookingDetails, Permission } from '@/api/generated';
-import { CLIENT } from '@dev/in-memory-server/features/AgendaFeature';
 import { buildBooking } from '@dev/in-memory-server/features/BookingsFeature';
 import { MEMBER_STAFF } from '@dev/in-memory-server/features/BusinessFeature';
+import { buildBookingDetails } from '@test/fixtures/staffBookings';
 import { pressInSheet } from '@test/pressInSheet';
 import { createBusinessApp, launchApp, press, screen } from '@test/renderApp';
 
@@ -15,7 +15,7 @@ function createAppWithBooking(
   const app = createBusinessApp(permissions);
   app.server.records.bookings.bookings = [
     buildBooking({
-      details: { client: CLIENT, charge: null, canCharge: true, settableStatuses: [], ...details },
+      details: buildBookingDetails(details),
       ...overrides,
     }),
   ];
@@ -85,6 +85,16 @@ describe('Staff booking', () => {
     expect(app.server.listRequests('moveBooking')).toMatchObject([
       { body: { staffId: MEMBER_STAFF.id, start: '2027-01-16T09:00:00-05:00' } },
     ]);
+  });
+
+  it('has no link to a deleted client and no Book again', async () => {
+    await launchApp(
+      createAppWithBooking({ isClientDeleted: true }, { canChange: false }),
+      BOOKING_URL,
+    );
+    await screen.findByText('Ava Brooks');
+
+    expect(screen.queryByRole('button', { name: /Ava Brooks|Book again/ })).toBeNull();
   });
 
   it('has no action for a member without permissions', async () => {

@@ -1,6 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
-import { buildTimeOff, CLIENT } from '@dev/in-memory-server/features/AgendaFeature';
+import { buildTimeOff } from '@dev/in-memory-server/features/AgendaFeature';
 import { buildBooking } from '@dev/in-memory-server/features/BookingsFeature';
+import { buildBookingDetails } from '@test/fixtures/staffBookings';
 import { pressInSheet } from '@test/pressInSheet';
 import { createBusinessApp, enterText, launchApp, press, screen } from '@test/renderApp';
 
@@ -13,7 +14,7 @@ async function pickValue(fieldLabel: string, inputLabel: 'Date' | 'Time', value:
 function createAppWithAffectedBooking() {
   const app = createBusinessApp();
   const booking = buildBooking({
-    details: { client: CLIENT, charge: null, canCharge: true, settableStatuses: [] },
+    details: buildBookingDetails(),
   });
   app.server.records.bookings.bookings = [booking];
   app.server.records.agenda.affectedBookings = [booking];

@@ -39,6 +39,7 @@ export function buildSale(overrides: Partial<SaleDetail> = {}): SaleDetail {
     discountCents: 0,
     amountCents: 2800,
     enteredByName: OWNER_STAFF.displayName,
+    isClientDeleted: false,
     bookingId: null,
     outcome: 'visit_added',
     voidedAt: null,

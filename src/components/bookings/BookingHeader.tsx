@@ -2,7 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Booking } from '@/api/generated';
 import { GradientFill } from '@/components/shared/GradientFill';
-import { CATEGORY_STYLES, Column, Icon, radius, Row, Text, useTheme } from '@/design-system';
+import {
+  CATEGORY_STYLES,
+  Column,
+  Icon,
+  MAX_PINNED_FONT_SCALE,
+  radius,
+  Row,
+  Text,
+  useHasLargeText,
+  useTheme,
+} from '@/design-system';
 import { formatMinutes, formatTime } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 import { BookingStatusPill } from './BookingStatusPill';
@@ -13,10 +23,12 @@ export const BOOKING_HEADER_HEIGHT = 160;
 /** The day and time on the category's gradient, or struck out on grey once cancelled. */
 export function BookingHeader({ booking }: { booking: Booking }): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { icon, gradient } = CATEGORY_STYLES[booking.business.category];
   const isCancelled = booking.status === 'cancelled';
   const color = isCancelled ? 'textSecondary' : 'onGradient';
   const timeRange = `${formatTime(booking.start)} – ${formatTime(booking.end)}`;
+  const duration = formatMinutes(booking.totalMinutes);
 
   return (
     <Column
@@ -42,8 +54,8 @@ export function BookingHeader({ booking }: { booking: Booking }): ReactElement {
         >
           {formatBookingDay(booking)}
         </Text>
-        <Text variant="button" color={color}>
-          {joinDetails(timeRange, formatMinutes(booking.totalMinutes))}
+        <Text variant="button" color={color} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+          {hasLargeText ? `${timeRange}\n${duration}` : joinDetails(timeRange, duration)}
         </Text>
       </Column>
     </Column>

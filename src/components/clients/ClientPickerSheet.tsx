@@ -86,7 +86,7 @@ export function ClientPickerSheet({
               {!searchText && extraOption}
               <ListItem
                 title="New contact"
-                subtitle={searchText ? `Add “${searchText}”` : 'Save their name for next time'}
+                subtitle={searchText ? `Add “${searchText}”` : 'Save them for next time'}
                 leading={<TintedIcon name="account-plus-outline" />}
                 onPress={() => setIsCreatingContact(true)}
               />

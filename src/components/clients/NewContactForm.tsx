@@ -2,7 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { type ClientName, useCreateContactMutation } from '@/api/generated';
 import { Button } from '@/components/shared/Button';
-import { Column, Row } from '@/design-system';
+import { SplitRow } from '@/components/shared/SplitRow';
+import { Column } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
 import { createId } from '@/utils/ids';
 import { ContactFields } from './ContactFields';
@@ -37,10 +38,13 @@ export function NewContactForm({
           <ContactFields form={form} onSelectDuplicate={onSelect} />
         </Column>
       </ScrollView>
-      <Row gap="md" paddingX="gutter" paddingY="md" wrap>
-        <Button label="Back" variant="secondary" isFlexible onPress={onCancel} />
-        <Button label="Save contact" isFlexible isLoading={form.isSaving} onPress={form.submit} />
-      </Row>
+      <Column paddingX="gutter" paddingY="md">
+        <SplitRow
+          widthRatio={0.5}
+          leading={<Button label="Back" variant="secondary" onPress={onCancel} />}
+          trailing={<Button label="Save contact" isLoading={form.isSaving} onPress={form.submit} />}
+        />
+      </Column>
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactElement, useState } from 'react';
-import { hasErrorCode } from '@/api/apiError';
 import {
   type Booking,
   useGetAvailabilityQuery,
@@ -9,22 +8,23 @@ import {
 } from '@/api/generated';
 import { MemberRow } from '@/components/bookings/MemberRow';
 import { DayPicker } from '@/components/calendar/DayPicker';
-import { SlotGrid, SlotGridSkeleton } from '@/components/calendar/SlotGrid';
 import { PickerField } from '@/components/form/PickerField';
-import { ErrorNotice, Notice } from '@/components/shared/Notice';
-import { QueryView } from '@/components/shared/QueryView';
+import { ListItem } from '@/components/shared/ListItem';
+import { Panel } from '@/components/shared/Panel';
 import { Section } from '@/components/shared/Section';
+import { TintedIcon } from '@/components/shared/TintedIcon';
 import { useDevice } from '@/config/dependencies';
 import { useMembership } from '@/hooks/useAccount';
 import { useQueryContent } from '@/hooks/useQueryContent';
-import { formatTime, formatWeekdayDate } from '@/utils/dates';
+import { formatTime } from '@/utils/dates';
 import {
   type BookingTime,
   changeDate,
-  findSlot,
+  describeBookingTime,
   getTimeOfDay,
   toWallClockStart,
 } from './bookingTime';
+import { FreeSlots } from './FreeSlots';
 
 const DEFAULT_TIME = '12:00';
 
@@ -57,38 +57,6 @@ export function BookingTimePicker({
     .filter(({ id, acceptsBookings }) => acceptsBookings || id === movedBooking?.staffId)
     .map(({ id, displayName, photoUrl }) => ({ id, name: displayName, photoUrl }));
 
-  function renderSlots(): ReactElement {
-    if (hasErrorCode(slotsQuery.error, 'staff_not_bookable', 'staff_inactive', 'service_inactive'))
-      return <ErrorNotice error={slotsQuery.error} />;
-    return (
-      <QueryView query={slotsQuery} skeleton={<SlotGridSkeleton />}>
-        {({ items, nextAvailableDate }) =>
-          items.length > 0 ? (
-            <SlotGrid
-              slots={items}
-              selectedStart={findSlot(items, start)?.start}
-              onSelect={(slotStart) => onChange({ ...value, start: slotStart })}
-            />
-          ) : (
-            <Notice
-              tone="neutral"
-              icon="calendar-remove-outline"
-              message={`No free times on ${formatWeekdayDate(date)}.`}
-              action={
-                nextAvailableDate
-                  ? {
-                      label: 'Next free day',
-                      onPress: () => onChange({ staffId, date: nextAvailableDate }),
-                    }
-                  : undefined
-              }
-            />
-          )
-        }
-      </QueryView>
-    );
-  }
-
   return (
     <>
       <Section title="With">
@@ -98,15 +66,15 @@ export function BookingTimePicker({
           onSelect={(id) => onChange({ ...value, staffId: id })}
         />
       </Section>
-      {hasServices && availability && (
-        <DayPicker
-          availability={availability}
-          date={date}
-          onSelect={(nextDate) => onChange(changeDate(value, nextDate))}
-        />
-      )}
-      {hasServices && (
+      {hasServices ? (
         <>
+          {availability && (
+            <DayPicker
+              availability={availability}
+              date={date}
+              onSelect={(nextDate) => onChange(changeDate(value, nextDate))}
+            />
+          )}
           <PickerField
             label="Time"
             value={start && formatTime(start)}
@@ -114,8 +82,18 @@ export function BookingTimePicker({
             icon="clock-edit-outline"
             onPress={() => setIsTimePickerOpen(true)}
           />
-          {renderSlots()}
+          <FreeSlots query={slotsQuery} value={value} onChange={onChange} />
         </>
+      ) : (
+        <Section title="When">
+          <Panel>
+            <ListItem
+              title={describeBookingTime(value)}
+              subtitle="Pick services to see the free times"
+              leading={<TintedIcon name="calendar-clock" tone="neutral" />}
+            />
+          </Panel>
+        </Section>
       )}
       {isTimePickerOpen && (
         <DateTimePicker

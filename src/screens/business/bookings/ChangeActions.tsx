@@ -13,10 +13,11 @@ interface ChangeActionsProps {
 }
 
 /** Moves or cancels a booking that is still open, and otherwise books its client again. */
-export function ChangeActions({ booking, client }: ChangeActionsProps): ReactElement {
+export function ChangeActions({ booking, client }: ChangeActionsProps): ReactElement | null {
   const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
 
   if (!booking.canChange) {
+    if (booking.details?.isClientDeleted) return null;
     return (
       <PanelList>
         <ListItem

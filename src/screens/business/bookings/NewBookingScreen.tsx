@@ -8,7 +8,7 @@ import { goBack } from '@/components/navigation/goBack';
 import { Screen } from '@/components/navigation/Screen';
 import { ServiceChoiceSheet } from '@/components/services/ServiceChoice';
 import { Avatar } from '@/components/shared/Avatar';
-import type { ButtonProps } from '@/components/shared/Button';
+import { Button } from '@/components/shared/Button';
 import { ListItem } from '@/components/shared/ListItem';
 import { PanelList } from '@/components/shared/Panel';
 import { QueryView } from '@/components/shared/QueryView';
@@ -58,16 +58,25 @@ function NewBookingForm(): ReactElement {
     else router.dismissTo({ pathname: '/business/agenda', params: { date } });
   }, [booking, hasPresetClient]);
 
-  function getNextAction(): ButtonProps {
-    if (!client) return { label: 'Pick client', onPress: () => setOpenSheet('client') };
+  function renderFooter(): ReactElement {
+    if (!client) return <Button label="Pick client" onPress={() => setOpenSheet('client')} />;
     if (services.length === 0)
-      return { label: 'Pick services', onPress: () => setOpenSheet('services') };
-    return {
-      label: 'Book',
-      isDisabled: !start,
-      isLoading: isLoading || booking !== undefined,
-      onPress: submit,
-    };
+      return <Button label="Pick services" onPress={() => setOpenSheet('services')} />;
+    return (
+      <>
+        {feedback}
+        <SummaryBar
+          title={describeBookingTime(time)}
+          services={services}
+          action={{
+            label: 'Book',
+            isDisabled: !start,
+            isLoading: isLoading || booking !== undefined,
+            onPress: submit,
+          }}
+        />
+      </>
+    );
   }
 
   function confirmServices(ids: string[]): void {
@@ -76,29 +85,14 @@ function NewBookingForm(): ReactElement {
   }
 
   return (
-    <Screen
-      title="New booking"
-      isFooterBar
-      footer={
-        profile && (
-          <>
-            {feedback}
-            <SummaryBar
-              title={describeBookingTime(time)}
-              services={services}
-              action={getNextAction()}
-            />
-          </>
-        )
-      }
-    >
+    <Screen title="New booking" isFooterBar footer={profile && renderFooter()}>
       <QueryView query={profileQuery}>
         {(business) => (
           <>
             <PanelList>
               <ListItem
                 title={client?.name ?? 'Client'}
-                subtitle={client ? 'Client' : 'Search, or add someone new'}
+                subtitle={client ? 'Client' : 'Search or add someone'}
                 leading={
                   client ? (
                     <Avatar name={client.name} photoUrl={client.photoUrl} />
@@ -110,7 +104,7 @@ function NewBookingForm(): ReactElement {
               />
               <ListItem
                 title={joinNames(services) || 'Services'}
-                subtitle={services.length > 0 ? 'Services' : 'Pick them to see the free times'}
+                subtitle={services.length > 0 ? 'Services' : 'Pick one or more'}
                 leading={<TintedIcon name="format-list-checks" />}
                 onPress={() => setOpenSheet('services')}
               />

@@ -45,6 +45,7 @@ function BookingContent({ booking }: { booking: Booking }): ReactElement {
   const canReadClients = useHasPermission('clients');
   const canEdit = useHasPermission('agenda');
   const client = booking.details?.client;
+  const isClientDeleted = booking.details?.isClientDeleted;
   return (
     <>
       <BookingHeader booking={booking} />
@@ -53,10 +54,12 @@ function BookingContent({ booking }: { booking: Booking }): ReactElement {
         {client && (
           <ListItem
             title={client.name}
-            subtitle={CLIENT_KIND_LABELS[client.kind]}
+            subtitle={isClientDeleted ? undefined : CLIENT_KIND_LABELS[client.kind]}
             leading={<Avatar name={client.name} photoUrl={client.photoUrl} />}
             onPress={
-              canReadClients ? () => router.push(`/business/clients/${client.id}`) : undefined
+              canReadClients && !isClientDeleted
+                ? () => router.push(`/business/clients/${client.id}`)
+                : undefined
             }
           />
         )}
@@ -83,6 +86,7 @@ export function StaffBookingScreen(): ReactElement {
     <Screen
       title="Booking"
       onRefresh={query.refetch}
+      isFooterBar
       footer={chargeAction && <Button {...chargeAction} />}
     >
       <QueryView

@@ -37,7 +37,7 @@ export function ChargeResultLayout({
     <Screen leadingButton="close" footer={footer}>
       <Column align="center" justify="center" gap="lg" style={{ flexGrow: 1 }}>
         <TintedIcon name={icon} tone={tone} size="large" />
-        <Column gap="xs">
+        <Column gap="xs" paddingX="sm">
           <Text role="heading" variant="display" align="center">
             {title}
           </Text>

@@ -17,7 +17,7 @@ export function ContactOrWalkInSheet(props: ContactOrWalkInSheetProps): ReactEle
   const walkInOption = (
     <ListItem
       title="Walk-in"
-      subtitle="Record the sale without a name"
+      subtitle="A sale without a name"
       leading={<TintedIcon name="walk" />}
       onPress={() => {
         props.onSelect(null);

@@ -8,11 +8,14 @@ import { ListItem } from '@/components/shared/ListItem';
 import { Notice } from '@/components/shared/Notice';
 import { Panel } from '@/components/shared/Panel';
 import { Pill } from '@/components/shared/Pill';
+import { SegmentedBar } from '@/components/shared/SegmentedBar';
 import { TintedIcon } from '@/components/shared/TintedIcon';
+import { Column, spacing } from '@/design-system';
 import { playHaptic } from '@/utils/haptics';
 import { formatCents } from '@/utils/money';
 import { ChargeResultLayout, type ChargeViewProps } from './ChargeResultLayout';
 
+const AVATAR_SIZE = 56;
 const COUNTED_TITLE = 'Paid – visit counted';
 const OUTCOME_TEXTS: Record<PayOutcome, { title: string; message: string }> = {
   visit_added: { title: COUNTED_TITLE, message: 'Their card has a new stamp.' },
@@ -30,7 +33,7 @@ function PayerPanel({ charge, details }: ChargeViewProps): ReactElement {
   const { customer, contact, outcome, cardCount } = details;
   const name = customer?.name ?? contact?.name;
   const hasEarnedReward = outcome === 'reward_earned';
-  // The server has already reset a completed card, but this moment shows it full.
+  // The server has already reset a completed card, but this screen shows it full.
   const count = hasEarnedReward ? STAMP_COUNT : cardCount;
   return (
     <Panel paddingY="xs">
@@ -39,7 +42,7 @@ function PayerPanel({ charge, details }: ChargeViewProps): ReactElement {
         subtitle={`Paid ${formatCents(charge.amountCents)}`}
         leading={
           name ? (
-            <Avatar name={name} photoUrl={customer?.photoUrl} size={56} />
+            <Avatar name={name} photoUrl={customer?.photoUrl} size={AVATAR_SIZE} />
           ) : (
             <TintedIcon name="walk" />
           )
@@ -50,6 +53,11 @@ function PayerPanel({ charge, details }: ChargeViewProps): ReactElement {
           )
         }
       />
+      {count !== null && (
+        <Column paddingX="lg" style={{ paddingBottom: spacing.md }}>
+          <SegmentedBar filledCount={count} segmentCount={STAMP_COUNT} />
+        </Column>
+      )}
     </Panel>
   );
 }

@@ -9,7 +9,7 @@ import { Button } from '@/components/shared/Button';
 import { GradientFill } from '@/components/shared/GradientFill';
 import { IconButton } from '@/components/shared/IconButton';
 import { Pill } from '@/components/shared/Pill';
-import { BRAND_GRADIENT, Column, Row, spacing, Text } from '@/design-system';
+import { BRAND_GRADIENT, Column, MAX_PINNED_FONT_SCALE, Row, spacing, Text } from '@/design-system';
 import { formatCents } from '@/utils/money';
 import { joinNames } from '@/utils/text';
 import { CountdownText } from './ChargeCountdown';
@@ -36,7 +36,12 @@ function ChargeHeadline({ charge }: { charge: Charge }): ReactElement {
           />
         )}
         {services.length > 0 && (
-          <Text color="onGradientSecondary" align="center" numberOfLines={2}>
+          <Text
+            color="onGradientSecondary"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          >
             {joinNames(services)}
           </Text>
         )}
@@ -92,7 +97,13 @@ export function PendingChargeView({
         <Column align="center" justify="center" style={styles.code}>
           <PaymentQrCode chargeId={charge.id} />
         </Column>
-        <Text variant="heading" color="onGradient" align="center" numberOfLines={2}>
+        <Text
+          variant="heading"
+          color="onGradient"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        >
           {isOffline ? 'No connection. Retrying…' : waitingText}
         </Text>
         <CountdownText charge={charge} fetchedAtMs={fetchedAtMs} onExpire={refetchCharge} />

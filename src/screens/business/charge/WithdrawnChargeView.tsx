@@ -9,7 +9,7 @@ export function WithdrawnChargeView({ charge, details }: ChargeViewProps): React
   const text =
     charge.status === 'voided'
       ? { title: 'Sale voided', message: 'It no longer counts in sales or on a card.' }
-      : { title: 'Charge cancelled', message: 'Its code no longer works. Nothing was recorded.' };
+      : { title: 'Charge cancelled', message: 'No sale was recorded.' };
   const footer = bookingId ? (
     <Button
       label="Back to checkout"

@@ -94,7 +94,7 @@ function NoteList({ clientId, query }: ClientNotesProps): ReactElement {
         <ListItem
           leading={<TintedIcon name="note-edit-outline" />}
           title="No notes yet"
-          subtitle="Keep what matters for next time. They never see it."
+          subtitle="Keep what matters for next time."
           onPress={() => openNote(clientId, 'new')}
         />
       </Panel>

@@ -51,6 +51,7 @@ export function EditNoteScreen(): ReactElement {
     return (
       <NoteEditor
         title={isGeneralNote ? 'General notes' : 'Edit note'}
+        clientId={clientId}
         initialText={initialText}
         onSave={saveNote}
         onDelete={removeNote}

@@ -22,5 +22,5 @@ export function NewNoteScreen(): ReactElement {
     return result;
   }
 
-  return <NoteEditor title="New note" initialText="" onSave={saveNote} />;
+  return <NoteEditor title="New note" clientId={clientId} initialText="" onSave={saveNote} />;
 }

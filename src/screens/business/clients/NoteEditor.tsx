@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { LIMITS } from '@/api/generated';
+import { LIMITS, useGetClientQuery } from '@/api/generated';
 import type { MutationResult } from '@/api/mutationResult';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { FormTextField } from '@/components/form/TextField';
@@ -11,7 +11,8 @@ import { useGoBackWhen } from '@/components/navigation/useGoBackWhen';
 import { Button } from '@/components/shared/Button';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { IconButton } from '@/components/shared/IconButton';
-import { ErrorNotice } from '@/components/shared/Notice';
+import { ErrorNotice, Notice } from '@/components/shared/Notice';
+import { useMembership } from '@/hooks/useAccount';
 import { useToast } from '@/hooks/useToast';
 import { createTextSchema } from '@/utils/formSchemas';
 
@@ -21,6 +22,7 @@ const formSchema = z.object({
 
 interface NoteEditorProps {
   title: string;
+  clientId: string;
   initialText: string;
   onSave: (text: string) => Promise<MutationResult>;
   /** Omitted for a note that is not saved yet. */
@@ -30,10 +32,16 @@ interface NoteEditorProps {
 /** A whole screen, which goes back once the note is saved or deleted. */
 export function NoteEditor({
   title,
+  clientId,
   initialText,
   onSave,
   onDelete,
 }: NoteEditorProps): ReactElement {
+  const { businessId } = useMembership();
+  const { data: client } = useGetClientQuery(
+    { businessId, clientId },
+    { refetchOnMountOrArgChange: false },
+  );
   const toast = useToast();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
@@ -61,6 +69,7 @@ export function NoteEditor({
   return (
     <Screen
       title={title}
+      subtitle={client?.name}
       actions={
         onDelete && (
           <IconButton
@@ -83,9 +92,12 @@ export function NoteEditor({
         name="text"
         label="Note"
         placeholder="How they like it, allergies, what to ask next time"
-        hint="Only team members with the Notes permission can read this. The client never sees it."
         multiline
         autoFocus={!onDelete}
+      />
+      <Notice
+        icon="lock-outline"
+        message="Only team members with the Notes permission can read this. The client never sees it."
       />
       {onDelete && isDeleteOpen && status !== 'finished' && (
         <ConfirmSheet

@@ -1,34 +1,55 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { ContactFields } from '@/components/clients/ContactFields';
 import type { ContactForm } from '@/components/clients/useContactForm';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { Screen } from '@/components/navigation/Screen';
+import { Avatar } from '@/components/shared/Avatar';
 import { Button } from '@/components/shared/Button';
+import { Notice } from '@/components/shared/Notice';
+import { TintedIcon } from '@/components/shared/TintedIcon';
+import { Column } from '@/design-system';
+
+const AVATAR_SIZE = 88;
+
+function ContactAvatar({ form }: { form: ContactForm }): ReactElement {
+  const name = useWatch({ control: form.control, name: 'name' }).trim();
+  return (
+    <Column align="center">
+      {name ? (
+        <Avatar name={name} size={AVATAR_SIZE} />
+      ) : (
+        <TintedIcon name="account-plus-outline" size="large" />
+      )}
+    </Column>
+  );
+}
 
 interface ContactEditorProps {
   title: string;
   form: ContactForm;
   isSaved: boolean;
-  children?: ReactNode;
+  /** `IconButton`s in the title bar. */
+  actions?: ReactNode;
 }
 
-export function ContactEditor({
-  title,
-  form,
-  isSaved,
-  children,
-}: ContactEditorProps): ReactElement {
+export function ContactEditor({ title, form, isSaved, actions }: ContactEditorProps): ReactElement {
   return (
     <Screen
       title={title}
+      actions={actions}
       footer={<Button label="Save contact" isLoading={form.isSaving} onPress={form.submit} />}
     >
+      <ContactAvatar form={form} />
       <ContactFields
         form={form}
         onSelectDuplicate={({ id }) => router.replace(`/business/clients/${id}`)}
       />
-      {children}
+      <Notice
+        icon="information-outline"
+        message="A contact is a client without the app. You can book them, charge them and keep notes, but they have no loyalty card."
+      />
       <DiscardGuard hasUnsavedChanges={form.isDirty && !isSaved} />
     </Screen>
   );

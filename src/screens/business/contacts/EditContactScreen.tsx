@@ -7,12 +7,16 @@ import { Screen } from '@/components/navigation/Screen';
 import { useGoBackWhen } from '@/components/navigation/useGoBackWhen';
 import { QueryFallback } from '@/components/shared/QueryView';
 import { Skeleton } from '@/components/shared/Skeleton';
+import { Column } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
 import { ContactEditor } from './ContactEditor';
-import { DeleteContactItem } from './DeleteContactItem';
+import { DeleteContactButton } from './DeleteContactButton';
 
 const SKELETON = (
   <>
+    <Column align="center">
+      <Skeleton height={88} width={88} rounding="full" />
+    </Column>
     <Skeleton height={78} />
     <Skeleton height={78} />
   </>
@@ -29,9 +33,12 @@ function LoadedContactEditor({ contact }: { contact: Contact }): ReactElement {
   useGoBackWhen(isSuccess);
 
   return (
-    <ContactEditor title="Edit contact" form={form} isSaved={isSuccess}>
-      <DeleteContactItem contact={contact} />
-    </ContactEditor>
+    <ContactEditor
+      title="Edit contact"
+      form={form}
+      isSaved={isSuccess}
+      actions={<DeleteContactButton contact={contact} />}
+    />
   );
 }
 

@@ -3,10 +3,13 @@ import type { ContactImport } from '@/api/generated';
 import { goBack } from '@/components/navigation/goBack';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/shared/Button';
+import { DetailItem } from '@/components/shared/ListItem';
 import { MessageView } from '@/components/shared/MessageView';
 import { Notice } from '@/components/shared/Notice';
+import { PanelList } from '@/components/shared/Panel';
 import { Text } from '@/design-system';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { formatNumber } from '@/utils/numbers';
 import { formatCount } from '@/utils/text';
 import { ImportGuide } from './ImportGuide';
 import { ImportRowList } from './ImportRowList';
@@ -97,11 +100,6 @@ function PreviewStep({ flow, preview }: PreviewStepProps): ReactElement {
 function ResultStep({ result }: { result: ContactImport }): ReactElement {
   const { addedCount, duplicateCount, refusedCount } = result;
   const title = `${formatCount(addedCount, 'contact')} added`;
-  const sentences = [
-    duplicateCount > 0 && `We skipped ${formatCount(duplicateCount, 'duplicate')}.`,
-    refusedCount > 0 &&
-      `${formatCount(refusedCount, 'row')} couldn't be read. Fix the file and import it again: nobody is added twice.`,
-  ];
   useAnnouncement(title);
   return (
     <Screen leadingButton="none" footer={<Button label="Done" onPress={goBack} />}>
@@ -109,8 +107,22 @@ function ResultStep({ result }: { result: ContactImport }): ReactElement {
         icon="account-multiple-check-outline"
         tone="success"
         title={title}
-        message={sentences.filter(Boolean).join(' ') || "You'll find them under Clients."}
+        message={
+          refusedCount > 0
+            ? 'Fix the other rows and import the file again. Nobody is added twice.'
+            : "You'll find them under Clients."
+        }
       />
+      {duplicateCount + refusedCount > 0 && (
+        <PanelList>
+          <DetailItem label="Duplicates skipped" value={formatNumber(duplicateCount)} />
+          <DetailItem
+            label="Rows to fix"
+            value={formatNumber(refusedCount)}
+            valueColor={refusedCount > 0 ? 'danger' : undefined}
+          />
+        </PanelList>
+      )}
     </Screen>
   );
 }

@@ -1,24 +1,23 @@
 import type { ReactElement } from 'react';
-import { Divider, Panel } from '@/components/shared/Panel';
-import { Column, createStyles, Icon, radius, Row, Text } from '@/design-system';
+import { ListItem } from '@/components/shared/ListItem';
+import { Divider, Panel, PanelList } from '@/components/shared/Panel';
+import { TintedIcon } from '@/components/shared/TintedIcon';
+import { Column, createStyles, radius, Row, Text } from '@/design-system';
 import { FILE_LIMITS_TEXT } from './importText';
 
-const FORMAT_RULES = [
-  'A Name column, or First name and Last name. Phone and Notes are optional.',
-  `Saved as “CSV UTF-8”, with up to ${FILE_LIMITS_TEXT}.`,
-  'Anyone you already have is skipped, so nothing is added twice.',
-];
+/** The relative widths of the Name, Phone and Notes columns. */
+const COLUMN_FLEX = [1, 1.25, 1];
 
 function ExampleRow({ cells, isHeader }: { cells: string[]; isHeader?: boolean }): ReactElement {
   const styles = useStyles();
   return (
     <Row gap="sm" paddingX="lg" paddingY="md" style={isHeader && styles.header}>
-      {cells.map((cell) => (
-        <Column key={cell} flex={1}>
+      {cells.map((cell, index) => (
+        <Column key={cell} flex={COLUMN_FLEX[index]}>
           <Text
             variant={isHeader ? 'captionStrong' : 'caption'}
             color={isHeader ? 'accent' : 'textSecondary'}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={1.3}
           >
             {cell}
           </Text>
@@ -41,14 +40,23 @@ export function ImportGuide(): ReactElement {
         <Divider />
         <ExampleRow cells={['Next client', '718 555 0199', 'Mornings']} />
       </Panel>
-      <Column gap="md">
-        {FORMAT_RULES.map((rule) => (
-          <Row key={rule} gap="md" align="flex-start">
-            <Icon name="check-circle-outline" color="accent" />
-            <Text>{rule}</Text>
-          </Row>
-        ))}
-      </Column>
+      <PanelList>
+        <ListItem
+          leading={<TintedIcon name="table-account" />}
+          title="A Name column"
+          subtitle="Or First name and Last name. Phone and Notes are optional."
+        />
+        <ListItem
+          leading={<TintedIcon name="file-delimited-outline" />}
+          title="Saved as “CSV UTF-8”"
+          subtitle={`Up to ${FILE_LIMITS_TEXT}.`}
+        />
+        <ListItem
+          leading={<TintedIcon name="account-check-outline" />}
+          title="Nobody is added twice"
+          subtitle="Anyone you already have is skipped."
+        />
+      </PanelList>
     </>
   );
 }

@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useCreateContactMutation } from '@/api/generated';
 import { useContactForm } from '@/components/clients/useContactForm';
-import { Notice } from '@/components/shared/Notice';
 import { useMembership } from '@/hooks/useAccount';
 import { createId } from '@/utils/ids';
 import { ContactEditor } from './ContactEditor';
@@ -20,12 +19,5 @@ export function NewContactScreen(): ReactElement {
     if (isSuccess) router.replace(`/business/clients/${id}`);
   }, [id, isSuccess]);
 
-  return (
-    <ContactEditor title="New contact" form={form} isSaved={isSuccess}>
-      <Notice
-        icon="information-outline"
-        message="A contact is a client without the app. You can book them, charge them and keep notes, but they have no loyalty card."
-      />
-    </ContactEditor>
-  );
+  return <ContactEditor title="New contact" form={form} isSaved={isSuccess} />;
 }

@@ -7,6 +7,7 @@ import { Pill } from '@/components/shared/Pill';
 import { Column, Row, spacing, Text } from '@/design-system';
 import { formatCents } from '@/utils/money';
 import { formatNumber } from '@/utils/numbers';
+import { trimNightHours } from './chartAxis';
 import { SalesChart } from './SalesChart';
 import { describeComparison, formatPeriod } from './salesText';
 
@@ -68,7 +69,11 @@ export function PeriodPanel({ summary, onDateChange }: PeriodPanelProps): ReactE
         )}
       </Column>
       {summary.saleCount > 0 && (
-        <SalesChart key={period + startDate} period={period} buckets={buckets} />
+        <SalesChart
+          key={period + startDate}
+          period={period}
+          buckets={period === 'day' ? trimNightHours(buckets) : buckets}
+        />
       )}
     </Panel>
   );

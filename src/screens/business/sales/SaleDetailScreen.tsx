@@ -1,11 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
-import { getErrorMessage } from '@/api/errorMessages';
+import type { ReactElement } from 'react';
 import { type SaleDetail, useGetSaleQuery } from '@/api/generated';
 import { OUTCOME_LABELS } from '@/components/loyalty/cardText';
 import { ChargeBreakdown } from '@/components/loyalty/ChargeBreakdown';
 import { Screen } from '@/components/navigation/Screen';
-import { Button } from '@/components/shared/Button';
 import { DetailItem, ListItem } from '@/components/shared/ListItem';
 import { Notice } from '@/components/shared/Notice';
 import { PanelList } from '@/components/shared/Panel';
@@ -14,11 +12,10 @@ import { QueryView } from '@/components/shared/QueryView';
 import { ListSkeleton, Skeleton } from '@/components/shared/Skeleton';
 import { Column, Text } from '@/design-system';
 import { useHasPermission, useMembership } from '@/hooks/useAccount';
-import { useQueryContent } from '@/hooks/useQueryContent';
 import { formatDateTime } from '@/utils/dates';
+import { SaleActions } from './SaleActions';
 import { SaleAmount, SaleAvatar } from './SaleItem';
 import { getSaleClientName } from './salesText';
-import { VoidSaleSheet } from './VoidSaleSheet';
 
 const SKELETON = (
   <>
@@ -27,15 +24,9 @@ const SKELETON = (
   </>
 );
 
-function describeVoidRefusal(code: NonNullable<SaleDetail['voidRefusal']>): string {
-  return code === 'permission_denied'
-    ? 'Voiding a sale needs the Charge and Sales permissions. Ask the owner.'
-    : getErrorMessage({ code });
-}
-
 function SaleReceipt({ sale }: { sale: SaleDetail }): ReactElement {
   const canReadClients = useHasPermission('clients');
-  const { client, outcome, bookingId, voidedAt, voidedByName, voidRefusal } = sale;
+  const { client, outcome, voidedAt, voidedByName } = sale;
   return (
     <>
       <Column align="center" gap="xs" paddingY="sm">
@@ -62,25 +53,16 @@ function SaleReceipt({ sale }: { sale: SaleDetail }): ReactElement {
           title={getSaleClientName(sale)}
           subtitle={outcome && !voidedAt ? OUTCOME_LABELS[outcome] : undefined}
           onPress={
-            client && canReadClients
+            client && canReadClients && !sale.isClientDeleted
               ? () => router.push(`/business/clients/${client.id}`)
               : undefined
           }
         />
-      </PanelList>
-      <ChargeBreakdown charge={sale} staffName={sale.staffName} />
-      <PanelList>
+        <DetailItem label="With" value={sale.staffName} />
         <DetailItem label="Entered by" value={sale.enteredByName} />
-        {bookingId && (
-          <ListItem
-            title="Open the booking"
-            onPress={() => router.push(`/business/bookings/${bookingId}`)}
-          />
-        )}
       </PanelList>
-      {voidRefusal && (
-        <Notice tone="neutral" icon="lock-outline" message={describeVoidRefusal(voidRefusal)} />
-      )}
+      <ChargeBreakdown charge={sale} />
+      <SaleActions sale={sale} />
     </>
   );
 }
@@ -89,25 +71,12 @@ export function SaleDetailScreen(): ReactElement {
   const { businessId } = useMembership();
   const { chargeId } = useLocalSearchParams<{ chargeId: string }>();
   const saleQuery = useGetSaleQuery({ businessId, chargeId });
-  const { data: sale } = useQueryContent(saleQuery);
-  const [isVoidOpen, setIsVoidOpen] = useState(false);
 
   return (
-    <Screen
-      title="Sale"
-      onRefresh={saleQuery.refetch}
-      footer={
-        sale?.canVoid && (
-          <Button label="Void" icon="cancel" variant="danger" onPress={() => setIsVoidOpen(true)} />
-        )
-      }
-    >
+    <Screen title="Sale" onRefresh={saleQuery.refetch}>
       <QueryView query={saleQuery} skeleton={SKELETON}>
-        {(loadedSale) => <SaleReceipt sale={loadedSale} />}
+        {(sale) => <SaleReceipt sale={sale} />}
       </QueryView>
-      {isVoidOpen && sale?.status === 'paid' && (
-        <VoidSaleSheet sale={sale} onClose={() => setIsVoidOpen(false)} />
-      )}
     </Screen>
   );
 }

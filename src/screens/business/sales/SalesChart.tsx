@@ -7,8 +7,9 @@ import { Column, Row, spacing, Text, Touchable, useTheme } from '@/design-system
 import { playHaptic } from '@/utils/haptics';
 import { formatPrice } from '@/utils/money';
 import { clampNumber } from '@/utils/numbers';
+import { getAxisLabel } from './chartAxis';
 import { ChartLabel } from './ChartLabel';
-import { describeBucket, getAxisLabel } from './salesText';
+import { describeBucket } from './salesText';
 
 const LABEL_HEIGHT = 22;
 /** Keeps the amount over the first and last bar inside the panel. */
@@ -76,7 +77,7 @@ export function SalesChart({ period, buckets }: SalesChartProps): ReactElement {
             {buckets.map((bucket, index) => (
               <ChartLabel
                 key={bucket.start}
-                text={getAxisLabel(period, bucket)}
+                text={getAxisLabel(period, bucket, buckets.length)}
                 centerX={getCenterX(index)}
                 top={BASELINE_Y + spacing.xs}
               />

@@ -61,7 +61,7 @@ export function VoidSaleSheet({ sale, onClose }: VoidSaleSheetProps): ReactEleme
     >
       <Column gap="md">
         {listConsequences(sale).map(({ icon, text }) => (
-          <Row key={text} gap="md" align="flex-start">
+          <Row key={text} gap="md">
             <Icon name={icon} color="accent" />
             <Text>{text}</Text>
           </Row>

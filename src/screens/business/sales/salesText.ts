@@ -3,11 +3,6 @@ import { formatDate, formatWeekdayDate, toWallClock } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
 import { formatCount, joinDetails } from '@/utils/text';
 
-const HOURS_PER_AXIS_LABEL = 6;
-/** Labels 3 AM, 9 AM, 3 PM and 9 PM, so that none overflows the chart's edge. */
-const FIRST_LABELLED_HOUR = 3;
-const DAYS_PER_AXIS_LABEL = 7;
-
 /** "Thu, Jan 14", "Jan 4 – 10" or "January 2027" */
 export function formatPeriod({
   period,
@@ -40,17 +35,6 @@ export function describeBucket(period: SalesPeriod, bucket: SalesBucket): string
     saleCount > 0 && formatCents(totalCents),
     saleCount > 0 ? formatCount(saleCount, 'sale') : 'No sales',
   );
-}
-
-/** Returns undefined for a bar that has no label, because the bars are too narrow for one each. */
-export function getAxisLabel(period: SalesPeriod, { start }: SalesBucket): string | undefined {
-  const time = toWallClock(start);
-  if (period === 'week') return time.format('dd').charAt(0);
-  if (period === 'month')
-    return time.date() % DAYS_PER_AXIS_LABEL === 1 ? time.format('D') : undefined;
-  return time.hour() % HOURS_PER_AXIS_LABEL === FIRST_LABELLED_HOUR
-    ? time.format('h A')
-    : undefined;
 }
 
 export function getSaleClientName({ client, clientKind }: Sale): string {

@@ -115,7 +115,7 @@ export function TimeOffEditor({ kind }: { kind: keyof typeof TEXTS }): ReactElem
         control={control}
         name="label"
         label="Reason (optional)"
-        placeholder="Only your team sees it"
+        hint="Only your team sees it."
         returnKeyType="done"
       />
       <Controller

@@ -3,13 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { type Contact, useDeleteContactMutation } from '@/api/generated';
 import { isRecordDeleted } from '@/api/mutationResult';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
-import { ListItem } from '@/components/shared/ListItem';
-import { Panel } from '@/components/shared/Panel';
-import { TintedIcon } from '@/components/shared/TintedIcon';
+import { IconButton } from '@/components/shared/IconButton';
 import { useMembership } from '@/hooks/useAccount';
 import { useToast } from '@/hooks/useToast';
 
-export function DeleteContactItem({ contact }: { contact: Contact }): ReactElement {
+export function DeleteContactButton({ contact }: { contact: Contact }): ReactElement {
   const { businessId } = useMembership();
   const toast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -24,16 +22,16 @@ export function DeleteContactItem({ contact }: { contact: Contact }): ReactEleme
   }
 
   return (
-    <Panel>
-      <ListItem
-        leading={<TintedIcon name="trash-can-outline" tone="danger" />}
-        title="Delete contact"
-        titleColor="danger"
+    <>
+      <IconButton
+        icon="trash-can-outline"
+        label="Delete contact"
+        color="danger"
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <ConfirmSheet
-          title={`Delete ${contact.name}?`}
+          title="Delete this contact?"
           message="Their name, phone number and notes are erased for good. Past sales and bookings stay, under “Deleted contact”."
           confirmLabel="Delete contact"
           cancelLabel="Keep contact"
@@ -44,6 +42,6 @@ export function DeleteContactItem({ contact }: { contact: Contact }): ReactEleme
           onClose={() => setIsConfirming(false)}
         />
       )}
-    </Panel>
+    </>
   );
 }
