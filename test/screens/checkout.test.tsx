@@ -1,7 +1,7 @@
 import type { BookingDetails } from '@/api/generated';
 import { buildBooking } from '@dev/in-memory-server/features/BookingsFeature';
 import { CUT } from '@dev/in-memory-server/features/BusinessFeature';
-import { listSentCharges, SAM } from '@test/fixtures/charge';
+import { IVY, listSentCharges, SAM } from '@test/fixtures/charge';
 import { buildBookingDetails } from '@test/fixtures/staffBookings';
 import { createBusinessApp, launchApp, press, screen } from '@test/renderApp';
 
@@ -64,13 +64,20 @@ it('redeems the offered reward', async () => {
 });
 
 it("records a contact's booking as paid at once", async () => {
-  await openCheckout({
-    client: { id: 'contact-ivy', name: 'Ivy Chen', photoUrl: null, kind: 'contact' },
-  });
+  await openCheckout({ client: IVY });
 
   await press('Record sale');
 
   expect(await screen.findByRole('heading', { name: 'Paid' })).toBeOnTheScreen();
+});
+
+it('returns to the agenda after the payment', async () => {
+  await openCheckout({ client: IVY });
+  await press('Record sale');
+
+  await press('Done');
+
+  expect(screen).toHavePathname('/business/agenda');
 });
 
 it('says that a paid booking needs no charge', async () => {

@@ -1,5 +1,4 @@
-import type { ClientName } from '@/api/generated';
-import { listSentCharges, openCharge, pressKeys } from '@test/fixtures/charge';
+import { IVY, listSentCharges, openCharge, pressKeys } from '@test/fixtures/charge';
 import {
   advanceTime,
   createBusinessApp,
@@ -8,8 +7,6 @@ import {
   screen,
   type TestApp,
 } from '@test/renderApp';
-
-const IVY: ClientName = { id: 'contact-ivy', name: 'Ivy Chen', photoUrl: null, kind: 'contact' };
 
 describe('Client picker', () => {
   async function openNewContactForm(app: TestApp) {

@@ -1,3 +1,4 @@
+import { waitForElementToBeRemoved } from '@testing-library/react-native';
 import { CUT } from '@dev/in-memory-server/features/BusinessFeature';
 import { buildClient, buildNote } from '@dev/in-memory-server/features/ClientsFeature';
 import { buildCard } from '@dev/in-memory-server/features/LoyaltyFeature';
@@ -17,12 +18,12 @@ describe('Clients', () => {
     const app = createAppWithClient();
     app.server.records.clients.clients.push(buildClient(CONTACT));
     await launchApp(app, CLIENTS_URL);
+    await screen.findByText('Ava Brooks');
 
     await enterText('Search clients', 'leo ');
-    await advanceTime(300);
 
-    expect(await screen.findByText('Leo Park')).toBeOnTheScreen();
-    expect(screen.queryByText('Ava Brooks')).toBeNull();
+    await waitForElementToBeRemoved(() => screen.queryByText('Ava Brooks'));
+    expect(screen.getByText('Leo Park')).toBeOnTheScreen();
   });
 
   it('shows the cached list with last visits after a cold start without a connection', async () => {

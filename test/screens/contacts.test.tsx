@@ -22,6 +22,17 @@ describe('Contacts', () => {
     expect(screen).toHavePathname('/business/clients/contact-leo');
   });
 
+  it.each(['contacts/new', 'contacts/import', 'clients/contact-leo/notes/new'])(
+    'redirects a member with only the charge permission from %s',
+    async (path) => {
+      await launchApp(createAppWithClient(CONTACT, ['charge']), `/business/${path}`);
+
+      await screen.findByRole('heading', { name: 'Today' });
+
+      expect(screen).toHavePathname('/business/agenda');
+    },
+  );
+
   it('shows the edited name', async () => {
     await openContactForm();
 

@@ -39,10 +39,17 @@ export function BookingHeader({ booking }: { booking: Booking }): ReactElement {
     >
       {!isCancelled && <GradientFill gradient={gradient} />}
       <Row gap="md" justify="space-between">
-        <BookingStatusPill
-          status={booking.status}
-          isPaid={booking.details?.charge?.status === 'paid'}
-        />
+        <Row
+          style={[
+            styles.pillOutline,
+            { borderColor: isCancelled ? colors.transparent : colors.onGradientSecondary },
+          ]}
+        >
+          <BookingStatusPill
+            status={booking.status}
+            isPaid={booking.details?.charge?.status === 'paid'}
+          />
+        </Row>
         <Icon name={icon} size={30} color={color} />
       </Row>
       <Column gap="xs">
@@ -64,5 +71,7 @@ export function BookingHeader({ booking }: { booking: Booking }): ReactElement {
 
 const styles = StyleSheet.create({
   header: { minHeight: BOOKING_HEADER_HEIGHT, borderRadius: radius.xl, overflow: 'hidden' },
+  // In the dark theme, a pill's fill is as dark as the gradient.
+  pillOutline: { flexShrink: 1, borderWidth: 1, borderRadius: radius.full },
   cancelled: { textDecorationLine: 'line-through' },
 });

@@ -105,7 +105,11 @@ export function ClientPickerSheet({
           <MessageView
             icon="account-search-outline"
             title={searchText ? 'Nobody by that name' : `No ${listName} yet`}
-            message="Add them as a new contact."
+            message={
+              searchText
+                ? 'Check the spelling, or add them above.'
+                : 'Everyone you save appears here.'
+            }
           />
         }
       />

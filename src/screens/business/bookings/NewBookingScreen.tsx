@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useCreateBookingMutation, useGetBusinessProfileQuery } from '@/api/generated';
 import { SummaryBar } from '@/components/bookings/SummaryBar';
 import { ClientPickerSheet } from '@/components/clients/ClientPickerSheet';
+import { CLIENT_KIND_LABELS } from '@/components/clients/clientText';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { goBack } from '@/components/navigation/goBack';
 import { Screen } from '@/components/navigation/Screen';
@@ -18,7 +19,7 @@ import { useQueryContent } from '@/hooks/useQueryContent';
 import { useToast } from '@/hooks/useToast';
 import { formatDateTime, getToday, LOCAL_DATE_FORMAT, toWallClock } from '@/utils/dates';
 import { createId } from '@/utils/ids';
-import { joinNames } from '@/utils/text';
+import { formatCount, joinNames } from '@/utils/text';
 import { describeBookingTime, readBookingTime } from './bookingTime';
 import { BookingTimePicker } from './BookingTimePicker';
 import { type NewBookingParams, readClient } from './newBookingRoute';
@@ -92,7 +93,7 @@ function NewBookingForm(): ReactElement {
             <PanelList>
               <ListItem
                 title={client?.name ?? 'Client'}
-                subtitle={client ? 'Client' : 'Search or add someone'}
+                subtitle={client ? CLIENT_KIND_LABELS[client.kind] : 'Search or add someone'}
                 leading={
                   client ? (
                     <Avatar name={client.name} photoUrl={client.photoUrl} />
@@ -104,7 +105,9 @@ function NewBookingForm(): ReactElement {
               />
               <ListItem
                 title={joinNames(services) || 'Services'}
-                subtitle={services.length > 0 ? 'Services' : 'Pick one or more'}
+                subtitle={
+                  services.length > 0 ? formatCount(services.length, 'service') : 'Pick one or more'
+                }
                 leading={<TintedIcon name="format-list-checks" />}
                 onPress={() => setOpenSheet('services')}
               />

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import type { PayOutcome } from '@/api/generated';
 import { formatCardCount, STAMP_COUNT } from '@/components/loyalty/cardText';
@@ -63,7 +64,7 @@ function PayerPanel({ charge, details }: ChargeViewProps): ReactElement {
 }
 
 export function PaidChargeView({ charge, details }: ChargeViewProps): ReactElement {
-  const { outcome, rewardId } = details;
+  const { outcome, rewardId, bookingId } = details;
   useEffect(() => playHaptic('success'), []);
 
   return (
@@ -72,7 +73,12 @@ export function PaidChargeView({ charge, details }: ChargeViewProps): ReactEleme
       icon="check-bold"
       tone="success"
       charge={charge}
-      footer={<Button label="Done" onPress={goBack} />}
+      footer={
+        <Button
+          label="Done"
+          onPress={bookingId ? () => router.dismissTo('/business/agenda') : goBack}
+        />
+      }
     >
       <PayerPanel charge={charge} details={details} />
       {rewardId && (

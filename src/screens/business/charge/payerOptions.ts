@@ -62,7 +62,7 @@ export function listCounterOptions(
       tint: 'accentTint',
       title: name,
       shortTitle: name,
-      subtitle: 'Recorded as paid, with no code',
+      subtitle: 'Pays without a code',
       onPress: pickContact,
       removal: { label: 'Remove the client', onPress: resetPayer },
     },

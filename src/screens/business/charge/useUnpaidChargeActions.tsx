@@ -15,10 +15,12 @@ export interface UnpaidChargeActions {
   sheet: ReactElement | undefined;
 }
 
-function describeRecording({ discountCents, subtotalCents }: Charge): string {
-  return discountCents > 0
-    ? `This records the full ${formatCents(subtotalCents)} as paid. The Treat isn't used and no visit is added.`
-    : 'This records the sale as paid. No visit is added to a card.';
+function describeRecording({ discountCents, subtotalCents, details }: Charge): string {
+  if (discountCents > 0)
+    return `This records the full ${formatCents(subtotalCents)} as paid. The Treat isn't used and no visit is added.`;
+  if (details?.bookingId && details.customer)
+    return `This marks ${details.customer.name}'s booking as paid, but adds no visit to their card.`;
+  return 'This records the sale as paid. No visit is added to a card.';
 }
 
 /** What staff can do with a charge that nobody has scanned. */

@@ -3,15 +3,14 @@ import { memo, type ReactElement, useState } from 'react';
 import { type ClientSummary, useListClientsPagesInfiniteQuery } from '@/api/generated';
 import { CLIENT_KIND_LABELS } from '@/components/clients/clientText';
 import { Avatar } from '@/components/shared/Avatar';
-import { Button } from '@/components/shared/Button';
 import { ListItem } from '@/components/shared/ListItem';
-import { MessageView } from '@/components/shared/MessageView';
 import { QueryList, RESTART_FROM_FIRST_PAGE } from '@/components/shared/QueryList';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { useMembership } from '@/hooks/useAccount';
 import { usePreviousRows } from '@/hooks/usePreviousRows';
 import { formatDate } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
+import { NoClientsView } from './NoClientsView';
 
 const FILTER_OPTIONS = [
   { value: 'all', label: 'All' },
@@ -35,53 +34,6 @@ const ClientItem = memo(function ClientItem({ client }: { client: ClientSummary 
   );
 });
 
-interface NoClientsViewProps {
-  filter: ClientFilter;
-  searchText?: string;
-}
-
-function NoClientsView({ filter, searchText }: NoClientsViewProps): ReactElement {
-  const action = {
-    label: 'Add a contact',
-    onPress: () =>
-      router.push({ pathname: '/business/contacts/new', params: { name: searchText ?? '' } }),
-  };
-  if (searchText) {
-    return (
-      <MessageView
-        icon="account-search-outline"
-        title="Nobody by that name"
-        message="Check the spelling, or add them as a contact."
-        action={{ ...action, variant: 'tinted' }}
-      />
-    );
-  }
-  if (filter === 'customer') {
-    return (
-      <MessageView
-        icon="cellphone-check"
-        title="Nobody on Tenora yet"
-        message="Customers appear here when they book or scan your code."
-      />
-    );
-  }
-  return (
-    <MessageView
-      icon="account-group-outline"
-      title={filter === 'contact' ? 'No contacts yet' : 'No clients yet'}
-      message="They appear when they book or scan. Add anyone else as a contact."
-      action={action}
-    >
-      <Button
-        label="Import from a file"
-        variant="plain"
-        isCompact
-        onPress={() => router.push('/business/contacts/import')}
-      />
-    </MessageView>
-  );
-}
-
 /** Memoized, so that typing renders it only when the debounced `searchText` changes. */
 export const ClientList = memo(function ClientList({
   searchText,
@@ -90,8 +42,9 @@ export const ClientList = memo(function ClientList({
 }): ReactElement {
   const { businessId } = useMembership();
   const [filter, setFilter] = useState<ClientFilter>('all');
+  const kind = filter === 'all' ? undefined : filter;
   const query = useListClientsPagesInfiniteQuery(
-    { businessId, kind: filter === 'all' ? undefined : filter, searchText },
+    { businessId, kind, searchText },
     RESTART_FROM_FIRST_PAGE,
   );
   const { listQuery, listKey } = usePreviousRows(query, searchText);
@@ -103,7 +56,7 @@ export const ClientList = memo(function ClientList({
       header={<SegmentedControl options={FILTER_OPTIONS} value={filter} onChange={setFilter} />}
       getKey={(client) => client.id}
       renderItem={(client) => <ClientItem client={client} />}
-      empty={<NoClientsView filter={filter} searchText={searchText} />}
+      empty={<NoClientsView kind={kind} searchText={searchText} />}
     />
   );
 });

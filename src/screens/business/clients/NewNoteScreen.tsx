@@ -1,13 +1,13 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { hasErrorCode } from '@/api/apiError';
 import { useCreateClientNoteMutation, useUpdateClientNoteMutation } from '@/api/generated';
 import type { MutationResult } from '@/api/mutationResult';
-import { useMembership } from '@/hooks/useAccount';
+import { useHasPermission, useMembership } from '@/hooks/useAccount';
 import { createId } from '@/utils/ids';
 import { NoteEditor } from './NoteEditor';
 
-export function NewNoteScreen(): ReactElement {
+function NewNoteEditor(): ReactElement {
   const { businessId } = useMembership();
   const { clientId } = useLocalSearchParams<{ clientId: string }>();
   const [id] = useState(createId);
@@ -23,4 +23,8 @@ export function NewNoteScreen(): ReactElement {
   }
 
   return <NoteEditor title="New note" clientId={clientId} initialText="" onSave={saveNote} />;
+}
+
+export function NewNoteScreen(): ReactElement {
+  return useHasPermission('notes') ? <NewNoteEditor /> : <Redirect href="/business/agenda" />;
 }

@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { ContactImport } from '@/api/generated';
 import { goBack } from '@/components/navigation/goBack';
@@ -8,6 +9,7 @@ import { MessageView } from '@/components/shared/MessageView';
 import { Notice } from '@/components/shared/Notice';
 import { PanelList } from '@/components/shared/Panel';
 import { Text } from '@/design-system';
+import { useHasPermission } from '@/hooks/useAccount';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatNumber } from '@/utils/numbers';
 import { formatCount } from '@/utils/text';
@@ -127,9 +129,13 @@ function ResultStep({ result }: { result: ContactImport }): ReactElement {
   );
 }
 
-export function ImportContactsScreen(): ReactElement {
+function ImportSteps(): ReactElement {
   const flow = useContactImport();
   if (flow.result) return <ResultStep result={flow.result} />;
   if (flow.preview) return <PreviewStep flow={flow} preview={flow.preview} />;
   return <GuideStep flow={flow} />;
+}
+
+export function ImportContactsScreen(): ReactElement {
+  return useHasPermission('clients') ? <ImportSteps /> : <Redirect href="/business/agenda" />;
 }

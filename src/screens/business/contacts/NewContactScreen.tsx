@@ -1,12 +1,12 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useCreateContactMutation } from '@/api/generated';
 import { useContactForm } from '@/components/clients/useContactForm';
-import { useMembership } from '@/hooks/useAccount';
+import { useHasPermission, useMembership } from '@/hooks/useAccount';
 import { createId } from '@/utils/ids';
 import { ContactEditor } from './ContactEditor';
 
-export function NewContactScreen(): ReactElement {
+function NewContactEditor(): ReactElement {
   const { businessId } = useMembership();
   const { name = '' } = useLocalSearchParams<{ name?: string }>();
   const [id] = useState(createId);
@@ -20,4 +20,8 @@ export function NewContactScreen(): ReactElement {
   }, [id, isSuccess]);
 
   return <ContactEditor title="New contact" form={form} isSaved={isSuccess} />;
+}
+
+export function NewContactScreen(): ReactElement {
+  return useHasPermission('clients') ? <NewContactEditor /> : <Redirect href="/business/agenda" />;
 }
