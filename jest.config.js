@@ -16,6 +16,7 @@ const UNTRANSPILED_PACKAGES = [
   'redux-remember',
   'uuid',
 ];
+const FLOW_PACKAGES = ['react-native/', '@react-native/', '@react-native-community/datetimepicker/'];
 
 function createProject(platform) {
   return {
@@ -29,8 +30,20 @@ function createProject(platform) {
       '^@test/(.*)$': '<rootDir>/test/$1',
     },
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transform: {
+      [`/node_modules/(?!${FLOW_PACKAGES.join('|')}).+\\.m?[jt]sx?$`]: [
+        '<rootDir>/test/libraryTransformer.js',
+        { platform },
+      ],
+      // The preset's entry omits `engine`, and so adds syntax transforms that no phone build uses.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform } },
+      ],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/react-native/Libraries/Renderer/implementations/',
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
@@ -41,6 +54,4 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   testTimeout: 120_000,
   maxWorkers: Math.min(4, availableParallelism()),
-  // Each test file loads the whole app, and a large heap slows a worker down.
-  workerIdleMemoryLimit: '1GB',
 };

@@ -1,4 +1,4 @@
-import { act, fireEvent, getMockContext, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import type { Permission } from '@/api/generated';
 import { AppProviders } from '@/AppProviders';
 import { createStore, TOKEN_STORAGE_KEY } from '@/store/createStore';
@@ -8,10 +8,6 @@ import { buildMembership } from '@dev/in-memory-server/features/BusinessFeature'
 import { InMemoryApiServer } from '@dev/in-memory-server/InMemoryApiServer';
 
 export { screen };
-
-// Loading every route here keeps Babel's work on a cold cache out of the first test's timeout.
-const routes = getMockContext('./app');
-routes.keys().forEach((routeKey) => routes(routeKey));
 
 export interface TestApp {
   server: InMemoryApiServer;
