@@ -33,7 +33,7 @@ class FakeCamera extends FakePermissionGate {
   /** Defined while the camera runs. Call it to show the camera a code. */
   showCode?: (text: string) => void;
 
-  QrScanner = createQrScanner((onScan) => (this.showCode = onScan));
+  readonly QrScanner = createQrScanner((onScan) => (this.showCode = onScan));
 }
 
 function createQrScanner(
@@ -77,7 +77,7 @@ class FakeNotifications extends FakePermissionGate {
   }
 }
 
-/** The device of screen tests. Its fields arrange what it answers, and record what the app asked. */
+/** The device of screen tests. Its fields set what it returns and record the app's calls. */
 export class FakeDevice implements Device {
   readonly secureStorage = new FakeStorage();
   readonly cacheStorage = new FakeStorage();

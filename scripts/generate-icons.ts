@@ -19,12 +19,13 @@ function drawMark(scale: number, starColor: string): string {
 const BACKGROUND = `<linearGradient id="brand" x2="1" y2="1"><stop stop-color="#4A40C4"/><stop offset="1" stop-color="#221C6B"/></linearGradient>
   <rect width="${SIZE}" height="${SIZE}" fill="url(#brand)"/>`;
 
-// Android masks adaptive and splash icons to about the inner two thirds.
+// Android masks adaptive and splash icons to about the inner two thirds, but not a notification icon.
 const IMAGES = {
   'icon.png': BACKGROUND + drawMark(1, GOLD),
   'adaptive-icon.png': drawMark(0.74, GOLD),
   'monochrome-icon.png': drawMark(0.74, '#FFFFFF'),
   'splash-icon.png': drawMark(0.9, GOLD),
+  'notification-icon.png': drawMark(1.35, '#FFFFFF'),
 };
 
 for (const [fileName, content] of Object.entries(IMAGES)) {

@@ -1,6 +1,6 @@
 import type { CsvFiles } from '@/device/device';
 
-/** Opens the browser's file dialog. Gives null when it is cancelled. */
+/** Opens the browser's file dialog. Returns null when it is cancelled. */
 export function chooseFile(acceptedTypes: string): Promise<File | null> {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 export const API_URL = `http://127.0.0.1:${process.env.E2E_API_PORT}`;
 
 /** Calls the real server, to arrange what a test does not exercise through the screens. */
-export async function callApi(method: string, path: string, body?: object, token?: string) {
+async function callApi(method: string, path: string, body?: object, token?: string) {
   const response = await fetch(API_URL + path, {
     method,
     headers: {

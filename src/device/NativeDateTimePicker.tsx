@@ -78,7 +78,7 @@ export function NativeDateTimePicker({
 }: DateTimePickerProps): ReactElement {
   const options: PickerOptions = {
     mode,
-    // The picker works in the phone's zone. Times sit on a date without a daylight saving change.
+    // The picker works in the phone's zone. Times use a date without a daylight saving change.
     value: dayjs(mode === 'date' ? value : `2001-01-15T${value}`).toDate(),
     minuteInterval: MINUTE_INTERVAL,
     minimumDate: minimumDate ? dayjs(minimumDate).toDate() : undefined,

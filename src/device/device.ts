@@ -31,9 +31,9 @@ export interface Coordinates {
 }
 
 export interface Location extends PermissionGate {
-  /** Answers at once. */
+  /** Resolves without waiting for a fix. */
   getLastKnownCoordinates: () => Promise<Coordinates | null>;
-  /** Can take many seconds. Gives null when location services are off or there is no fix. */
+  /** Can take many seconds. Returns null when location services are off or there is no fix. */
   getCurrentCoordinates: (accuracy: 'approximate' | 'precise') => Promise<Coordinates | null>;
 }
 
@@ -53,7 +53,7 @@ export interface PickedFile {
 }
 
 export interface CsvFiles {
-  /** Gives null when the user cancels. */
+  /** Returns null when the user cancels. */
   pickFile: () => Promise<PickedFile | null>;
   /** Resolves when the share sheet closes. */
   shareFile: (fileName: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
@@ -114,11 +114,11 @@ export interface Device {
   notifications: LocalNotifications;
   /** Opens the system's editor with `event` filled in. */
   openCalendarEditor: (event: CalendarEvent) => Promise<CalendarEditorResult>;
-  /** Reads a bundled file of map tiles. Gives null for open sea, which has no file. */
+  /** Reads a bundled file of map tiles. Returns null for open sea, which has no file. */
   readMapFile: (fileName: string) => Promise<string | null>;
   /** Open while it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
-  /** Gives null when the user cancels. */
+  /** Returns null when the user cancels. */
   pickPhoto: (shape: 'square' | 'original') => Promise<PickedPhoto | null>;
   shareText: (message: string) => Promise<void>;
   openSettings: () => Promise<void>;

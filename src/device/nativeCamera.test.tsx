@@ -19,3 +19,9 @@ it('scans only QR codes', () => {
 
   expect(screen.root).toHaveProp('barcodeScannerSettings', { barcodeTypes: ['qr'] });
 });
+
+it('turns the torch on', () => {
+  render(<QrScanner isTorchOn onScan={jest.fn()} />);
+
+  expect(screen.root).toHaveProp('enableTorch', true);
+});

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { File } from 'expo-file-system';
-import * as SecureStore from 'expo-secure-store';
 import { Linking, Share } from 'react-native';
 import type { Device } from './device';
 import { resolveMapFileUri } from './mapFiles';
@@ -12,16 +11,13 @@ import { nativeCsvFiles } from './nativeFiles';
 import { nativeLocation } from './nativeLocation';
 import { nativeNotifications } from './nativeNotifications';
 import { pickPhoto } from './nativePhotoPicker';
+import { nativeSecureStorage } from './nativeSecureStorage';
 
 // By default NetInfo polls a third party's URL. Failed API calls already reveal a dead network.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const nativeDevice: Device = {
-  secureStorage: {
-    getItem: SecureStore.getItemAsync,
-    setItem: SecureStore.setItemAsync,
-    removeItem: SecureStore.deleteItemAsync,
-  },
+  secureStorage: nativeSecureStorage,
   cacheStorage: AsyncStorage,
   csvFiles: nativeCsvFiles,
   openPhoneLink: (scheme, phone) => Linking.openURL(`${scheme}:${phone}`),

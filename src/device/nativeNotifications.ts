@@ -4,6 +4,8 @@ import type { LocalNotifications, ScheduledNotification } from './device';
 import { toPermissionState } from './nativePermissions';
 
 const CHANNEL_ID = 'booking-reminders';
+/** iOS rounds a delivery time down to the second, and rejects one that is then in the past. */
+const MIN_DELIVERY_DELAY_MS = 2000;
 
 // Without a handler, a notification that is due while the app is open is dropped.
 Notifications.setNotificationHandler({
@@ -41,7 +43,7 @@ async function replaceSchedule(notifications: ScheduledNotification[]): Promise<
       content: { title, body, sound: true },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
-        date: deliverAtMs,
+        date: Math.max(deliverAtMs, Date.now() + MIN_DELIVERY_DELAY_MS),
         channelId: CHANNEL_ID,
       },
     });
