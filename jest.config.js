@@ -16,7 +16,11 @@ const UNTRANSPILED_PACKAGES = [
   'redux-remember',
   'uuid',
 ];
-const FLOW_PACKAGES = ['react-native/', '@react-native/', '@react-native-community/datetimepicker/'];
+const FLOW_PACKAGES = [
+  'react-native/',
+  '@react-native/',
+  '@react-native-community/datetimepicker/',
+];
 
 function createProject(platform) {
   return {
@@ -54,4 +58,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   testTimeout: 120_000,
   maxWorkers: Math.min(4, availableParallelism()),
+  // A worker's heap grows with each test file.
+  workerIdleMemoryLimit: '1500MB',
 };

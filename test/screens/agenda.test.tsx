@@ -15,8 +15,7 @@ import {
 
 const AGENDA_URL = '/business/agenda';
 const FREE_TIME_TEST_ID = `free-time:${MEMBER_STAFF.id}:2027-01-14`;
-/** At the 200% text size that Jest's React Native preset reports. */
-const HOUR_HEIGHT = 216;
+const HOUR_HEIGHT = 144;
 
 function createAppWithBooking(overrides: Partial<AgendaBooking> = {}, permissions?: Permission[]) {
   const app = createBusinessApp(permissions);
