@@ -89,6 +89,12 @@ describe('before confirming', () => {
     expect(await screen.findByText('−$10.00')).toBeOnTheScreen();
   });
 
+  it('warns that confirming spends the reward', async () => {
+    await scanCode(createAppWithCharge({ discountCents: 2800, amountCents: 0 }));
+
+    expect(await screen.findByText(/Confirming uses your Treat/)).toBeOnTheScreen();
+  });
+
   it.each([
     ['expired', 'This code has expired'],
     ['paid', 'Already paid'],

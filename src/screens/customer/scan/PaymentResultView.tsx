@@ -39,7 +39,7 @@ export function PaymentResultView({ result }: { result: PaymentResult }): ReactE
   return (
     <Screen leadingButton="none" footer={footer}>
       <Column align="center" gap="sm">
-        <Column>
+        <Column paddingY="xs">
           {hasEarnedReward && <Confetti />}
           <TintedIcon {...OUTCOME_ICONS[outcome]} size="large" />
         </Column>

@@ -19,7 +19,7 @@ function describeOutcome({ outcome, card, earnedCapCents }: PaymentResult): Paym
     case 'reward_earned':
       return {
         title: 'Reward ready',
-        message: `Your Treat: a free service up to ${formatCents(earnedCapCents ?? 0)}.`,
+        message: `You earned a Treat worth up to ${formatCents(earnedCapCents ?? 0)}.`,
       };
     case 'reward_redeemed':
       return {
