@@ -83,7 +83,7 @@ test('a first booking with long names', async ({ openPhone }) => {
     path: '/bookings',
     permissions: { notifications: 'blocked' },
   });
-  await expect(page.getByText('Nothing booked yet')).toBeVisible();
+  await expect(page.getByText('No upcoming bookings')).toBeVisible();
   await captureScreen(page, 'booking/empty');
 
   await page.route(`${API_URL}/businesses/*/availability*`, () => undefined);

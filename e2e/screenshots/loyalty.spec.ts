@@ -11,9 +11,11 @@ test('cards', async ({ openPhone }) => {
   await expect(page.getByText(/A Treat at/)).toBeVisible();
   await captureScreen(page, 'cards/list');
 
-  await page.getByText('Visit again to restart').scrollIntoViewIfNeeded();
+  await pressButton(page, /Visit again to restart/);
+  await expect(page.getByText(/Visit counted/).first()).toBeAttached();
   await captureScreen(page, 'cards/expired');
 
+  await page.goto('/cards');
   await pressButton(page, /A Treat at/);
   await expect(page.getByText(/Treat earned/).first()).toBeAttached();
   await captureScreen(page, 'cards/detail');

@@ -3,6 +3,7 @@ import { Dimensions } from 'react-native';
 import { BEARD_TRIM, MEMBER_STAFF } from '@dev/in-memory-server/features/BusinessFeature';
 import { buildCard } from '@dev/in-memory-server/features/LoyaltyFeature';
 import { BUSINESS_PATH, LONG_MENU, openBusiness } from '@test/fixtures/businessPage';
+import { confirmTime } from '@test/fixtures/slotPicker';
 import {
   createCustomerApp,
   enterText,
@@ -38,6 +39,17 @@ describe('Business page', () => {
 
     expect(screen).toHavePathname(`${BUSINESS_PATH}/book`);
     expect(screen.getSearchParams()).toMatchObject({ serviceIds: 'service-cut,service-beard' });
+  });
+
+  it('clears the selection once it is booked', async () => {
+    await openBusiness();
+    await press(/Classic cut/, 'checkbox');
+    await press('Book');
+    await confirmTime('11:00 AM');
+
+    await press('Back');
+
+    expect(screen.getByRole('checkbox', { name: /Classic cut/ })).not.toBeChecked();
   });
 
   it('passes the member chosen under Team to the slot picker', async () => {

@@ -66,7 +66,11 @@ interface DayStripProps {
 }
 
 /** A row of days that scrolls from edge to edge. Its parent has the screen's gutter as padding. */
-export function DayStrip({ days, selectedDate, onSelect }: DayStripProps): ReactElement {
+export const DayStrip = memo(function DayStrip({
+  days,
+  selectedDate,
+  onSelect,
+}: DayStripProps): ReactElement {
   const styles = useStyles();
   const listRef = useRef<FlatList<StripDay>>(null);
   const stripWidth = useWindowDimensions().width - 2 * spacing.gutter;
@@ -103,7 +107,7 @@ export function DayStrip({ days, selectedDate, onSelect }: DayStripProps): React
       contentContainerStyle={styles.content}
     />
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },

@@ -107,7 +107,7 @@ export function LoyaltyCardSkeleton(): ReactElement {
       {STAMP_ROWS.map((stampNumbers) => (
         <Row key={stampNumbers[0]} justify="space-between">
           {stampNumbers.map((stampNumber) => (
-            <Skeleton key={stampNumber} height={46} width={46} rounding="full" />
+            <Skeleton key={stampNumber} height={42} width={42} rounding="full" />
           ))}
         </Row>
       ))}

@@ -43,9 +43,7 @@ export function NotificationItem({ notification, onPress }: NotificationItemProp
       <TintedIcon {...TYPE_ICONS[type]} />
       <Column flex={1} gap="xxs">
         <Row gap="sm" justify="space-between">
-          <Text variant={isRead ? 'body' : 'bodyStrong'} numberOfLines={2}>
-            {title}
-          </Text>
+          <Text variant={isRead ? 'body' : 'bodyStrong'}>{title}</Text>
           {!isRead && <Column style={styles.unreadMark} />}
         </Row>
         <Text variant="label" color={isRead ? 'textSecondary' : 'text'}>

@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import type { Service } from '@/api/generated';
 import { ListItem } from '@/components/shared/ListItem';
 import { Column, createStyles, Icon, radius } from '@/design-system';
-import { formatMinutes } from '@/utils/dates';
-import { formatPrice } from '@/utils/money';
-import { joinDetails } from '@/utils/text';
+import { describeService } from '@/utils/describeService';
 import type { ServiceSelection } from './useServiceSelection';
 
 interface ServiceItemProps {
@@ -20,7 +18,7 @@ export function ServiceItem({ service, selection }: ServiceItemProps): ReactElem
       role="checkbox"
       isChecked={isSelected}
       title={service.name}
-      subtitle={joinDetails(formatMinutes(service.minutes), formatPrice(service.priceCents))}
+      subtitle={describeService(service)}
       onPress={() => selection.toggleService(service.id)}
       trailing={
         <Column

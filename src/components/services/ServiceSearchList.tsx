@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import type { Service } from '@/api/generated';
 import { SearchField } from '@/components/form/SearchField';
-import { PanelSegment } from '@/components/shared/Panel';
-import { Column, spacing } from '@/design-system';
+import { VirtualPanelList } from '@/components/shared/VirtualPanelList';
+import { Column } from '@/design-system';
 import { matchesSearchText } from '@/utils/text';
 
 interface ServiceSearchListProps {
@@ -31,20 +30,7 @@ export function ServiceSearchList({
           onChangeText={setSearchText}
         />
       </Column>
-      <FlashList
-        data={matches}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <PanelSegment isFirst={index === 0} isLast={index === matches.length - 1}>
-            {renderService(item)}
-          </PanelSegment>
-        )}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg }}
-        ListEmptyComponent={empty}
-      />
+      <VirtualPanelList items={matches} renderItem={renderService} empty={empty} />
     </Column>
   );
 }

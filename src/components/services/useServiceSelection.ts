@@ -10,6 +10,7 @@ export interface ServiceSelection {
   staffMember?: BusinessStaffMember;
   toggleService: (serviceId: string) => void;
   setStaffId: (staffId?: string) => void;
+  clearSelection: () => void;
 }
 
 /** Derived from ids, so that a refetch drops a service or member that is no longer offered. */
@@ -34,5 +35,18 @@ export function useServiceSelection(
     else if (!isAtLimit) setServiceIds([...selectedIds, serviceId]);
   }
 
-  return { offeredServices, selectedServices, isAtLimit, staffMember, toggleService, setStaffId };
+  function clearSelection(): void {
+    setServiceIds([]);
+    setStaffId(undefined);
+  }
+
+  return {
+    offeredServices,
+    selectedServices,
+    isAtLimit,
+    staffMember,
+    toggleService,
+    setStaffId,
+    clearSelection,
+  };
 }

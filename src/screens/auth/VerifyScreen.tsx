@@ -55,7 +55,7 @@ export function VerifyScreen(): ReactElement {
     if (error) return toast.showError(error);
     handleCodeChange('');
     setSentCodeCount(sentCodeCount + 1);
-    toast.showSuccess('We sent you a new code.');
+    toast.showSuccess('We sent you a new code');
   }
 
   if (isInviteNeeded) {

@@ -6,6 +6,7 @@ import { describeServices, formatBookingDay } from '@/components/bookings/bookin
 import { Button } from '@/components/shared/Button';
 import { GradientFill } from '@/components/shared/GradientFill';
 import { Divider, Panel } from '@/components/shared/Panel';
+import { Skeleton } from '@/components/shared/Skeleton';
 import {
   CATEGORY_STYLES,
   Column,
@@ -20,7 +21,7 @@ import { getBookAgainLink } from '@/utils/bookAgainLink';
 import { formatTime, toWallClock } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
-export const BOOKING_CARD_HEIGHT = 100;
+const TILE_SIZE = { width: 58, height: 66 };
 
 interface BookingCardProps {
   booking: Booking;
@@ -97,10 +98,24 @@ export function BookingCard({ booking, isPast }: BookingCardProps): ReactElement
   );
 }
 
+export function BookingCardSkeleton(): ReactElement {
+  return (
+    <Panel padding="lg">
+      <Row gap="md">
+        <Skeleton {...TILE_SIZE} rounding="md" />
+        <Column flex={1} gap="sm">
+          <Skeleton height={12} width="55%" />
+          <Skeleton height={16} width="70%" />
+          <Skeleton height={12} width="45%" />
+        </Column>
+      </Row>
+    </Panel>
+  );
+}
+
 const useStyles = createStyles(({ colors }) => ({
   tile: {
-    width: 58,
-    height: 66,
+    ...TILE_SIZE,
     overflow: 'hidden',
     borderRadius: radius.md,
     backgroundColor: colors.surfaceMuted,

@@ -5,8 +5,7 @@ import { Screen } from '@/components/navigation/Screen';
 import { MessageView } from '@/components/shared/MessageView';
 import { QueryList } from '@/components/shared/QueryList';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
-import { Skeleton } from '@/components/shared/Skeleton';
-import { BOOKING_CARD_HEIGHT, BookingCard } from './BookingCard';
+import { BookingCard, BookingCardSkeleton } from './BookingCard';
 
 const PERIOD_OPTIONS = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -18,7 +17,7 @@ type Period = (typeof PERIOD_OPTIONS)[number]['value'];
 const EMPTY_STATES = {
   upcoming: {
     icon: 'calendar-month-outline',
-    title: 'Nothing booked yet',
+    title: 'No upcoming bookings',
     message: 'Pick a business, a service and a time. Your booking will be here.',
   },
   past: {
@@ -37,7 +36,7 @@ function BookingList({ period }: { period: Period }): ReactElement {
       getKey={(booking) => booking.id}
       renderItem={(booking) => <BookingCard booking={booking} isPast={period === 'past'} />}
       skeleton={[0, 1, 2].map((index) => (
-        <Skeleton key={index} height={BOOKING_CARD_HEIGHT} />
+        <BookingCardSkeleton key={index} />
       ))}
       empty={
         <MessageView

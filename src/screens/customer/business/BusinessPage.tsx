@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { type ReactElement, useRef, useState } from 'react';
-import type { BusinessDetail } from '@/api/generated';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type BusinessDetail, useCreateBookingMutation } from '@/api/generated';
 import { Screen } from '@/components/navigation/Screen';
 import { BookingFooter } from '@/components/services/BookingFooter';
 import { useServiceSelection } from '@/components/services/useServiceSelection';
@@ -9,6 +9,7 @@ import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import type { QueryResult } from '@/hooks/useQueryContent';
 import { useAppDispatch } from '@/store/hooks';
 import { toastShown } from '@/store/toastSlice';
+import { SHARED_BOOKING_MUTATION } from '../slot-picker/sharedBookingMutation';
 import { AboutSection } from './AboutSection';
 import { BusinessOverview } from './BusinessOverview';
 import { type GalleryScrollHandle, GalleryScrollView } from './GalleryScrollView';
@@ -35,6 +36,12 @@ export function BusinessPage({ business, query }: BusinessPageProps): ReactEleme
   const scrollRef = useRef<GalleryScrollHandle>(null);
   const [section, setSection] = useState<SectionName>('services');
   const selection = useServiceSelection(business);
+  const [, { data: newBooking }] = useCreateBookingMutation(SHARED_BOOKING_MUTATION);
+  const clearSelection = useEffectEvent(selection.clearSelection);
+
+  useEffect(() => {
+    if (newBooking) clearSelection();
+  }, [newBooking]);
 
   function showSection(newSection: SectionName): void {
     setSection(newSection);

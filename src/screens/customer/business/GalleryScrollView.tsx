@@ -40,9 +40,11 @@ export function GalleryScrollView({
   const refreshControl = useRefreshControl(onRefresh);
   const scrollViewRef = useRef<ScrollView>(null);
   const [isPastGallery, setIsPastGallery] = useState(false);
+  const [viewportHeight, setViewportHeight] = useState(0);
   const overviewHeightRef = useRef(0);
   const galleryHeight = useGalleryHeight(business.photos.length > 0 ? 'photos' : 'categoryCover');
-  const galleryEndOffset = galleryHeight - GALLERY_OVERLAP - insets.top - TOP_BAR_HEIGHT;
+  const barHeight = insets.top + TOP_BAR_HEIGHT;
+  const galleryEndOffset = galleryHeight - GALLERY_OVERLAP - barHeight;
 
   async function scrollPastOverview(): Promise<void> {
     const animated = !(await AccessibilityInfo.isReduceMotionEnabled());
@@ -61,6 +63,7 @@ export function GalleryScrollView({
         refreshControl={refreshControl}
         // A sheet among the children receives its first tap only if its ancestors allow it.
         keyboardShouldPersistTaps="handled"
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
           setIsPastGallery(nativeEvent.contentOffset.y > galleryEndOffset)
@@ -76,7 +79,13 @@ export function GalleryScrollView({
           >
             {overview}
           </Column>
-          {children}
+          {/* Short content still fills the viewport, so that the overview can scroll away. */}
+          <Column
+            gap="lg"
+            style={{ minHeight: Math.max(0, viewportHeight - barHeight - spacing.lg - spacing.xl) }}
+          >
+            {children}
+          </Column>
         </Column>
       </ScrollView>
     </>

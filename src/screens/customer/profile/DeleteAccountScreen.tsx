@@ -34,7 +34,7 @@ export function DeleteAccountScreen(): ReactElement {
     const result = await requestDeletion();
     if (result.error) return;
     dispatch(sessionEnded());
-    toast.showSuccess('Your account was deleted.');
+    toast.showSuccess('Your account was deleted');
   }
 
   function closeSheet(): void {

@@ -27,7 +27,7 @@ export function EditProfileScreen(): ReactElement {
       <Panel>
         <ListItem
           title={email ?? phone ?? ''}
-          subtitle="You sign in with this. Businesses never see it."
+          subtitle="Used to sign in. Only you see it."
           leading={<TintedIcon name="lock-outline" tone="neutral" />}
         />
       </Panel>

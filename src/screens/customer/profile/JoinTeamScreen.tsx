@@ -21,7 +21,7 @@ export function JoinTeamScreen(): ReactElement {
     dispatch(
       api.util.updateQueryData('getAccount', undefined, (account) => ({ ...account, ...user })),
     );
-    toast.showSuccess('Welcome to the team.');
+    toast.showSuccess('Welcome to the team');
     openBusiness(businessId);
   }
 

@@ -13,6 +13,7 @@ import { useToast } from '@/hooks/useToast';
 import { createId } from '@/utils/ids';
 import { BusinessFallback } from '../business/BusinessFallback';
 import { ChosenServicesPanel } from './ChosenServicesPanel';
+import { SHARED_BOOKING_MUTATION } from './sharedBookingMutation';
 import { type ChosenSlot, SlotPicker } from './SlotPicker';
 import { SlotPickerSkeleton } from './SlotPickerSkeleton';
 
@@ -28,7 +29,7 @@ export function BookScreen(): ReactElement {
   const cacheBooking = useCacheBooking();
   const businessQuery = useBusinessQuery();
   const { data: business } = useQueryContent(businessQuery);
-  const [createBooking] = useCreateBookingMutation();
+  const [createBooking] = useCreateBookingMutation(SHARED_BOOKING_MUTATION);
   const [bookingId] = useState(createId);
   const [serviceIds, setServiceIds] = useState([
     ...new Set(params.serviceIds?.split(',').filter(Boolean)),
