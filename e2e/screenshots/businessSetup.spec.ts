@@ -1,5 +1,5 @@
 import { Resvg } from '@resvg/resvg-js';
-import { createBusiness, createUniqueEmail, signInAs } from '../support/api';
+import { API_URL, createBusiness, createUniqueEmail, signInAs } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
 import { expect, pressButton, test } from '../support/test';
 
@@ -68,6 +68,41 @@ test('business setup', async ({ openPhone }) => {
   await captureScreen(page, 'setup/9-services');
 });
 
+test('business setup without a location or a connection', async ({ openPhone }) => {
+  const page = await openPhone({ user: await createOwner(), permissions: { location: 'blocked' } });
+  await page.getByLabel('Business name').fill(LONG_NAME);
+  await page.getByRole('radio', { name: 'Barber' }).click();
+  await pressButton(page, 'Continue');
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await pressButton(page, 'Use my location');
+  await pressButton(page, 'Continue');
+  await captureScreen(page, 'setup/location-blocked');
+
+  await page.getByLabel('Address').fill('12 Bedford Ave, Brooklyn');
+  await page.getByLabel('Coordinates').fill(PLACES.Brooklyn);
+  await pressButton(page, /^Time zone/);
+  await expect(page.getByText('No connection, try again')).toBeVisible();
+  await captureScreen(page, 'setup/time-zone-error');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Continue');
+  await expect(page.getByText('When are you open?')).toBeVisible();
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Open my business');
+  await captureScreen(page, 'setup/no-service');
+
+  await pressButton(page, 'Add Classic cut');
+  await page.getByLabel('Price').fill('28');
+  await pressButton(page, 'Add to menu');
+  await pressButton(page, 'Open my business');
+  await expect(page.getByText('No connection, try again')).toBeVisible();
+  await captureScreen(page, 'setup/save-error');
+
+  await page.route(`${API_URL}/**`, () => undefined);
+  await pressButton(page, 'Open my business');
+  await captureScreen(page, 'setup/saving');
+});
+
 test('map', async ({ openPhone }) => {
   const { owner } = await createBusiness({ name: 'Travelling Barbers' });
   const page = await openPhone({ user: owner, path: '/business/settings/details' });
@@ -97,11 +132,14 @@ test('business settings', async ({ openPhone }) => {
   });
   await owner.call('PATCH', `/businesses/${id}/services/${services[3].id}`, { active: false });
   const page = await openPhone({ user: owner, path: '/business/settings/services' });
-  await expect(page.getByText('Off the menu')).toBeVisible();
+  await expect(page.getByText('Hidden', { exact: true })).toBeVisible();
   await captureScreen(page, 'settings/1-services');
   await pressButton(page, 'Change menu order');
+  await pressButton(page, 'Move Beard trim up');
   await captureScreen(page, 'settings/2-order');
-  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'settings/discard');
+  await pressButton(page, 'Discard changes');
   await pressButton(page, /^Perm/);
   await captureScreen(page, 'settings/3-service');
 
@@ -124,6 +162,8 @@ test('business settings', async ({ openPhone }) => {
   await captureScreen(page, 'settings/6-photos');
   await pressButton(page, 'Photo 3');
   await captureScreen(page, 'settings/7-photo');
+  await pressButton(page, 'Delete photo');
+  await captureScreen(page, 'settings/delete-photo');
 });
 
 test('business details with a locked category', async ({ openPhone }) => {
@@ -131,4 +171,53 @@ test('business details with a locked category', async ({ openPhone }) => {
   const page = await openPhone({ user, path: '/business/settings/details' });
   await expect(page.getByRole('img', { name: /near/ })).toBeVisible();
   await captureScreen(page, 'settings/8-details');
+});
+
+test('business settings while loading and after a failure', async ({ openPhone }) => {
+  const { id, owner } = await createBusiness({ name: 'Corner Cuts' });
+  const settingsUrl = `${API_URL}/businesses/${id}/settings`;
+  const page = await openPhone({ user: owner, path: '/business/more' });
+  await page.route(settingsUrl, () => undefined);
+  for (const name of ['details', 'hours', 'photos', 'services']) {
+    await page.goto(`/business/settings/${name}`);
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await captureScreen(page, `settings/loading-${name}`);
+  }
+
+  await page.route(settingsUrl, (route) => route.abort());
+  await page.goto('/business/settings/hours');
+  await expect(page.getByText('No connection, try again')).toBeVisible();
+  await captureScreen(page, 'settings/load-error');
+
+  await page.unroute(settingsUrl);
+  await pressButton(page, 'Try again');
+  await page.getByRole('switch', { name: 'Monday' }).click();
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await pressButton(page, 'Save');
+  await expect(page.getByText('No connection, try again')).toBeVisible();
+  await captureScreen(page, 'settings/save-error');
+});
+
+test('a full menu', async ({ openPhone }) => {
+  const { owner } = await createBusiness({
+    name: 'Corner Cuts',
+    services: Array.from({ length: 200 }, (_, index) => ({
+      name: `Style ${index + 1}`,
+      priceCents: 2000 + index * 50,
+      minutes: 30,
+    })),
+  });
+  const page = await openPhone({ user: owner, path: '/business/settings/services' });
+  await expect(page.getByText('200 on the menu')).toBeVisible();
+  await captureScreen(page, 'settings/full-menu');
+
+  await page.getByRole('searchbox').fill('perm');
+  await captureScreen(page, 'settings/no-matches');
+});
+
+test('an empty menu', async ({ openPhone }) => {
+  const { owner } = await createBusiness({ name: 'Corner Cuts', services: [] });
+  const page = await openPhone({ user: owner, path: '/business/settings/services' });
+  await expect(page.getByText('Your menu is empty')).toBeVisible();
+  await captureScreen(page, 'settings/empty-menu');
 });

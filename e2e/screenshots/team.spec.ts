@@ -1,4 +1,4 @@
-import { createBusiness, signInAs } from '../support/api';
+import { API_URL, createBusiness, signInAs } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
 import { inviteMember, joinTeam } from '../support/joinTeam';
 import { expect, pressButton, test } from '../support/test';
@@ -98,12 +98,31 @@ test('a new team with long names', async ({ openPhone }) => {
   await captureScreen(inviteePage, 'team/join-sign-in');
 
   await pressButton(page, 'Deactivate');
+  await captureScreen(page, 'team/deactivate-confirm');
   await pressButton(page, 'Deactivate member');
   await page.getByRole('alert').click();
   await captureScreen(page, 'team/list-deactivated');
 
   await pressButton(page, /Maximiliana/);
   await captureScreen(page, 'team/member-deactivated');
+});
+
+test('the team while loading and offline', async ({ openPhone }) => {
+  const business = await createBusiness({ lat: 42.65, lng: -73.75 });
+  const { staffId } = await inviteMember(business, 'Nina');
+  const teamUrl = `${API_URL}/businesses/${business.id}/staff`;
+  const page = await openPhone({ user: business.owner, path: '/business/more' });
+  await page.route(teamUrl, () => undefined);
+  await page.goto(`/business/team/${staffId}`);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'team/member-loading');
+
+  await page.unroute(teamUrl);
+  await page.goto('/business/team');
+  await expect(page.getByText('Nina')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByText(/You're offline/)).toBeVisible();
+  await captureScreen(page, 'team/list-offline');
 });
 
 test('a member without permissions', async ({ openPhone }) => {
@@ -120,6 +139,14 @@ test('a member without permissions', async ({ openPhone }) => {
   await pressButton(page, 'Notifications');
   await expect(page.getByText('No notifications yet')).toBeVisible();
   await captureScreen(page, 'team/notifications-empty');
+
+  await page.goto('/business/invites');
+  await expect(page.getByText('No codes to share')).toBeVisible();
+  await captureScreen(page, 'team/invites-empty');
+
+  await page.goto('/business/settings/hours');
+  await expect(page.getByText('For the owner only')).toBeVisible();
+  await captureScreen(page, 'settings/not-owner');
 });
 
 test('joining and deleting', async ({ openPhone }) => {

@@ -23,7 +23,7 @@ describe('states', () => {
   it('tells a team member that settings are for the owner', async () => {
     await launchApp(createBusinessApp(['team']), '/business/settings/services');
 
-    expect(await screen.findByText('Only the owner can change this')).toBeOnTheScreen();
+    expect(await screen.findByText('For the owner only')).toBeOnTheScreen();
   });
 
   it('shows a skeleton while loading', async () => {

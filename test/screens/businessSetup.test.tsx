@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import { act, fireEvent } from 'expo-router/testing-library';
+import { act } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { setSwitch } from '@test/fixtures/team';
 import {
   advanceTime,
   createCustomerApp,
@@ -117,7 +118,7 @@ describe('steps', () => {
     await openHoursStep();
 
     for (const day of ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'])
-      fireEvent(screen.getByLabelText(day), 'valueChange', false);
+      await setSwitch(day, false);
 
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
   });

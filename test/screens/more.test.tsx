@@ -31,8 +31,10 @@ describe('the menu', () => {
 
     expect(tiles.map(({ props }) => props.accessibilityLabel)).toEqual(expectedLabels);
   });
+});
 
-  it('creates and shares a code for a client', async () => {
+describe('client invites', () => {
+  it('shares a new code with the name of the business', async () => {
     const app = createBusinessApp();
     await launchApp(app, '/business/invites');
 

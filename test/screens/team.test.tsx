@@ -40,6 +40,12 @@ describe('the team list', () => {
 });
 
 describe('adding a member', () => {
+  it('is not offered without the team permission', async () => {
+    await launchApp(createTeamApp({}, ['charge']), '/business/team/new');
+
+    expect(screen).toHavePathname('/business/more');
+  });
+
   it('requires a name', async () => {
     await launchApp(createTeamApp(), '/business/team/new');
 

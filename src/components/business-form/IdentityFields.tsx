@@ -79,7 +79,7 @@ export function IdentityFields({ control, isCategoryLocked }: IdentityFieldsProp
         control={control}
         name="name"
         label="Business name"
-        placeholder="The name above your door"
+        placeholder="Name on your door"
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"
@@ -100,7 +100,7 @@ export function IdentityFields({ control, isCategoryLocked }: IdentityFieldsProp
       ) : (
         <Field label="Category" hint={(category && CATEGORY_HINTS[category]) ?? LOCK_HINT}>
           {/* Above the options, because their end is off the screen on a small phone. */}
-          {fieldState.error && <Field errorMessage={fieldState.error.message}>{null}</Field>}
+          {fieldState.error && <Field errorMessage={fieldState.error.message} />}
           <Row role="radiogroup" aria-label="Category" wrap gap="sm" align="stretch">
             {CATEGORIES.map((option) => (
               <CategoryOption

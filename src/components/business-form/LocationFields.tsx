@@ -14,7 +14,7 @@ import type { DetailsControl } from './detailsSchema';
 import { TimeZoneField } from './TimeZoneField';
 import { type PositionStatus, useCurrentPosition } from './useCurrentPosition';
 
-const MAP_HEIGHT = 168;
+export const MAP_HEIGHT = 168;
 const POSITION_MESSAGES: Partial<Record<PositionStatus, string>> = {
   denied: "Tenora can't use your location. Allow it, or enter coordinates below.",
   blocked: 'Location is off for Tenora. Turn it on, or enter coordinates below.',
@@ -57,7 +57,7 @@ export function LocationFields({ control, savedTimeZone }: LocationFieldsProps):
         control={control}
         name="address"
         label="Address"
-        placeholder="Street, number and town"
+        placeholder="Street and town"
         autoComplete="street-address"
         autoCapitalize="words"
         returnKeyType="done"
@@ -69,7 +69,7 @@ export function LocationFields({ control, savedTimeZone }: LocationFieldsProps):
           <Column align="center" justify="center" gap="sm" padding="lg" style={styles.emptyMap}>
             <Icon name="map-marker-radius" size={32} color="accent" />
             <Text variant="label" color="textSecondary" align="center">
-              Your pin tells customers how near you are.
+              It shows clients how near you are.
             </Text>
             {locateButton}
           </Column>
@@ -115,7 +115,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.lg,
     borderWidth: 1.5,
     borderStyle: 'dashed',
-    borderColor: colors.border,
+    borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
   },
 }));

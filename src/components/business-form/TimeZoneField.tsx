@@ -18,6 +18,22 @@ function formatCity(timeZone: string): string {
   return timeZone.replace(/^(?!Etc).*\//, '').replace(/_/g, ' ');
 }
 
+/** "America" from "America/New_York". */
+function getRegion(timeZone: string): string {
+  return timeZone.replace(/\/.*/, '');
+}
+
+/** Starts with the pin's time zone, the selected one, and the others in the pin's region. */
+function listTimeZones(
+  { timeZoneAtPin, timeZones }: GetTimeZoneOptionsApiResponse,
+  selectedTimeZone = timeZoneAtPin,
+): string[] {
+  const regionalTimeZones = timeZones.filter(
+    (timeZone) => getRegion(timeZone) === getRegion(timeZoneAtPin),
+  );
+  return [...new Set([timeZoneAtPin, selectedTimeZone, ...regionalTimeZones, ...timeZones])];
+}
+
 interface TimeZoneSheetProps {
   query: QueryResult<GetTimeZoneOptionsApiResponse>;
   selectedTimeZone?: string;
@@ -34,9 +50,9 @@ function TimeZoneSheet({
   const [searchText, setSearchText] = useState('');
   const options = query.currentData;
   const matches = options && {
-    items: [
-      ...new Set([options.timeZoneAtPin, selectedTimeZone ?? [], options.timeZones].flat()),
-    ].filter((timeZone) => matchesSearchText(timeZone, searchText)),
+    items: listTimeZones(options, selectedTimeZone).filter((timeZone) =>
+      matchesSearchText(timeZone, searchText),
+    ),
   };
 
   return (
@@ -52,7 +68,7 @@ function TimeZoneSheet({
             role="radio"
             title={formatCity(timeZone)}
             subtitle={joinDetails(
-              timeZone.split('/')[0],
+              getRegion(timeZone),
               timeZone === options?.timeZoneAtPin && 'At your pin',
             )}
             isChecked={timeZone === selectedTimeZone}

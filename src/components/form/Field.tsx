@@ -14,7 +14,7 @@ export function Field({
   hint,
   errorMessage,
   children,
-}: FieldProps & { children: ReactNode }): ReactElement {
+}: FieldProps & { children?: ReactNode }): ReactElement {
   const footnote = errorMessage ?? hint;
   useAnnouncement(errorMessage);
   return (

@@ -71,7 +71,7 @@ export function OrderEditor({
   );
 
   return (
-    <Screen title={title} isScrollable={false} footer={footer}>
+    <Screen title={title} isScrollable={false} isFooterBar footer={footer}>
       <VirtualPanelList
         items={items}
         renderItem={renderItem}

@@ -48,7 +48,12 @@ function TimeButton({ label, time, isNextDay, onChange }: TimeButtonProps): Reac
           {formatTimeOfDay(time)}
         </Text>
         {isNextDay && (
-          <Text variant="caption" color="accent" align="center">
+          <Text
+            variant="caption"
+            color="accent"
+            align="center"
+            maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+          >
             next day
           </Text>
         )}
@@ -167,6 +172,8 @@ const useStyles = createStyles(({ colors }) => ({
   closedLabel: { paddingRight: spacing.md },
   time: {
     flex: 1,
+    alignSelf: 'stretch',
+    paddingVertical: spacing.xxs,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     borderRadius: radius.sm,

@@ -19,7 +19,8 @@ import { useMembership } from '@/hooks/useAccount';
 import { useUnreadCount } from '@/hooks/useUnreadCount';
 import { listMenuEntries, type MenuEntry } from './menu';
 
-const LARGE_FONT_SCALE = 1.1;
+/** The largest scale at which "Notifications" fits a third of the narrowest screen. */
+const MAX_THREE_COLUMN_FONT_SCALE = 1.1;
 const MAX_BADGE_COUNT = 99;
 
 function MenuTile({ entry, badgeCount }: { entry: MenuEntry; badgeCount: number }): ReactElement {
@@ -60,7 +61,7 @@ export function MenuGrid(): ReactElement {
   const unreadCount = useUnreadCount(membership.businessId);
   const { fontScale } = useWindowDimensions();
   const entries = listMenuEntries(membership);
-  const hasThreeColumns = entries.length % 3 === 0 && fontScale <= LARGE_FONT_SCALE;
+  const hasThreeColumns = entries.length % 3 === 0 && fontScale <= MAX_THREE_COLUMN_FONT_SCALE;
 
   return (
     <Row wrap style={styles.grid}>

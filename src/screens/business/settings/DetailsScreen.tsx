@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { detailsSchema, type DetailsValues } from '@/components/business-form/detailsSchema';
 import { IdentityFields } from '@/components/business-form/IdentityFields';
-import { LocationFields } from '@/components/business-form/LocationFields';
+import { LocationFields, MAP_HEIGHT } from '@/components/business-form/LocationFields';
 import { SaveFooter } from '@/components/form/SaveFooter';
 import { Screen } from '@/components/navigation/Screen';
 import { OfflineNotice } from '@/components/shared/QueryView';
 import { Skeleton } from '@/components/shared/Skeleton';
+import { Column, sizes } from '@/design-system';
 import { formatCoordinates } from '@/utils/coordinates';
 import { type SettingsEditorProps, SettingsLoader } from './SettingsLoader';
 import { useBusinessUpdate } from './useBusinessUpdate';
@@ -42,6 +43,7 @@ function DetailsEditor({ title, settings, query }: SettingsEditorProps): ReactEl
   return (
     <Screen
       title={title}
+      isFooterBar
       footer={<SaveFooter status={status} hasChanges={isDirty} onSave={() => submit()} />}
     >
       <OfflineNotice query={query} />
@@ -51,14 +53,23 @@ function DetailsEditor({ title, settings, query }: SettingsEditorProps): ReactEl
   );
 }
 
-export function DetailsScreen(): ReactElement {
+function FieldSkeleton({ height = sizes.field }: { height?: number }): ReactElement {
   return (
-    <SettingsLoader
-      title="Business details"
-      skeleton={[78, 90, 78, 190, 78].map((height, index) => (
-        <Skeleton key={index} height={height} />
-      ))}
-      Editor={DetailsEditor}
-    />
+    <Column gap="sm">
+      <Skeleton height={14} width="30%" />
+      <Skeleton height={height} rounding="md" />
+    </Column>
   );
+}
+
+export function DetailsScreen(): ReactElement {
+  const skeleton = (
+    <>
+      <FieldSkeleton />
+      <FieldSkeleton />
+      <FieldSkeleton />
+      <FieldSkeleton height={MAP_HEIGHT} />
+    </>
+  );
+  return <SettingsLoader title="Business details" skeleton={skeleton} Editor={DetailsEditor} />;
 }

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import type { HoursInterval } from '@/api/generated';
 import { SaveFooter } from '@/components/form/SaveFooter';
 import { HoursEditor } from '@/components/hours/HoursEditor';
+import { HoursSkeleton } from '@/components/hours/HoursSkeleton';
 import { Screen } from '@/components/navigation/Screen';
 import { Notice } from '@/components/shared/Notice';
 import { OfflineNotice } from '@/components/shared/QueryView';
@@ -17,6 +18,7 @@ function OpeningHoursEditor({ title, settings, query }: SettingsEditorProps): Re
   return (
     <Screen
       title={title}
+      isFooterBar
       footer={
         <SaveFooter
           status={status}
@@ -38,5 +40,11 @@ function OpeningHoursEditor({ title, settings, query }: SettingsEditorProps): Re
 }
 
 export function HoursScreen(): ReactElement {
-  return <SettingsLoader title="Opening hours" Editor={OpeningHoursEditor} />;
+  return (
+    <SettingsLoader
+      title="Opening hours"
+      skeleton={<HoursSkeleton />}
+      Editor={OpeningHoursEditor}
+    />
+  );
 }

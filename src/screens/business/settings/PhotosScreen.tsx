@@ -1,52 +1,18 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { hasErrorCode } from '@/api/apiError';
-import {
-  type AddBusinessPhotoApiArg,
-  type BusinessPhoto,
-  LIMITS,
-  useAddBusinessPhotoMutation,
-} from '@/api/generated';
+import { type AddBusinessPhotoApiArg, LIMITS, useAddBusinessPhotoMutation } from '@/api/generated';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/shared/Button';
 import { MessageView } from '@/components/shared/MessageView';
 import { ErrorNotice, Notice } from '@/components/shared/Notice';
-import { Photo } from '@/components/shared/Photo';
-import { Pill } from '@/components/shared/Pill';
 import { OfflineNotice } from '@/components/shared/QueryView';
-import { Skeleton } from '@/components/shared/Skeleton';
 import { useDevice } from '@/config/dependencies';
-import { Column, createStyles, radius, Row, spacing, Text, Touchable } from '@/design-system';
+import { Text } from '@/design-system';
 import { useToast } from '@/hooks/useToast';
 import { createId } from '@/utils/ids';
+import { PhotoGrid, PhotoGridSkeleton } from './PhotoGrid';
 import { PhotoSheet } from './PhotoSheet';
 import { type SettingsEditorProps, SettingsLoader } from './SettingsLoader';
-
-interface PhotoGridProps {
-  photos: BusinessPhoto[];
-  onSelect: (photoId: string) => void;
-}
-
-function PhotoGrid({ photos, onSelect }: PhotoGridProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <Row wrap style={styles.grid}>
-      {photos.map(({ id, thumbnailUrl }, index) => (
-        <Column key={id} padding="xs" style={index === 0 ? styles.coverCell : styles.cell}>
-          <Touchable
-            role="button"
-            aria-label={index === 0 ? 'Cover photo' : `Photo ${index + 1}`}
-            onPress={() => onSelect(id)}
-            style={[styles.tile, index === 0 && styles.coverTile]}
-          >
-            <Photo url={thumbnailUrl} style={StyleSheet.absoluteFill} />
-            {index === 0 && <Pill label="Cover" icon="star" />}
-          </Touchable>
-        </Column>
-      ))}
-    </Row>
-  );
-}
 
 function PhotosEditor({ title, settings, query }: SettingsEditorProps): ReactElement {
   const toast = useToast();
@@ -101,6 +67,7 @@ function PhotosEditor({ title, settings, query }: SettingsEditorProps): ReactEle
       title={title}
       subtitle={`${photos.length} of ${LIMITS.photosPerBusiness}`}
       footer={footer}
+      isFooterBar
       onRefresh={query.refetch}
     >
       <OfflineNotice query={query} />
@@ -108,7 +75,7 @@ function PhotosEditor({ title, settings, query }: SettingsEditorProps): ReactEle
         <>
           <PhotoGrid photos={photos} onSelect={setSelectedPhotoId} />
           <Text variant="label" color="textSecondary">
-            Customers see your cover first. Tap a photo to move or delete it.
+            Clients see your cover first. Tap a photo to move or delete it.
           </Text>
         </>
       ) : (
@@ -130,21 +97,5 @@ function PhotosEditor({ title, settings, query }: SettingsEditorProps): ReactEle
 }
 
 export function PhotosScreen(): ReactElement {
-  return (
-    <SettingsLoader title="Photos" skeleton={<Skeleton height={220} />} Editor={PhotosEditor} />
-  );
+  return <SettingsLoader title="Photos" skeleton={<PhotoGridSkeleton />} Editor={PhotosEditor} />;
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  grid: { margin: -spacing.xs },
-  coverCell: { width: '100%' },
-  cell: { width: '33.33%' },
-  tile: {
-    aspectRatio: 1,
-    alignItems: 'flex-start',
-    overflow: 'hidden',
-    borderRadius: radius.md,
-    backgroundColor: colors.surfaceMuted,
-  },
-  coverTile: { aspectRatio: 16 / 10, padding: spacing.md, borderRadius: radius.lg },
-}));

@@ -98,6 +98,7 @@ function ServicesEditor({ title, settings, query }: SettingsEditorProps): ReactE
       actions={reorderButton}
       toolbar={toolbar}
       footer={footer}
+      isFooterBar
       isScrollable={false}
     >
       <VirtualPanelList

@@ -35,8 +35,8 @@ export function SettingsLoader({ title, skeleton, Editor }: SettingsLoaderProps)
         <MessageView
           icon="lock-outline"
           tone="neutral"
-          title="Only the owner can change this"
-          message="Ask them if something needs updating."
+          title="For the owner only"
+          message="Ask them if something here needs updating."
         />
       )}
     </Screen>

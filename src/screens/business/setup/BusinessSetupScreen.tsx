@@ -80,6 +80,7 @@ export function BusinessSetupScreen(): ReactElement {
         ) : undefined
       }
       footer={footer}
+      isFooterBar
     >
       <StepHeading title={step.title} message={step.message} />
       {step.name === 'identity' && <IdentityFields control={control} />}

@@ -12,25 +12,25 @@ export const SETUP_STEPS: [SetupStep, ...SetupStep[]] = [
   {
     name: 'identity',
     title: 'Set up your business',
-    message: 'Four short steps, and clients can book you.',
+    message: 'Four short steps to take bookings.',
     fieldNames: ['name', 'category'],
   },
   {
     name: 'location',
     title: 'Where are you?',
-    message: 'Customers see the nearest businesses first.',
+    message: 'Clients see nearby places first.',
     fieldNames: ['address', 'pin'],
   },
   {
     name: 'hours',
     title: 'When are you open?',
-    message: 'Set one day and copy it. Tap + to add a break.',
+    message: 'Set one day and copy it to the others. Tap + to add a break.',
     fieldNames: [],
   },
   {
     name: 'services',
     title: 'What do you offer?',
-    message: 'Start with one or two. You can add more later.',
+    message: 'One is enough. Add more later.',
     fieldNames: [],
   },
 ];

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useAddTeamMemberMutation } from '@/api/generated';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
@@ -9,11 +9,11 @@ import { ListItem } from '@/components/shared/ListItem';
 import { ErrorNotice } from '@/components/shared/Notice';
 import { PanelList } from '@/components/shared/Panel';
 import { TintedIcon } from '@/components/shared/TintedIcon';
-import { useMembership } from '@/hooks/useAccount';
+import { useHasPermission, useMembership } from '@/hooks/useAccount';
 import { createId } from '@/utils/ids';
 import { MemberNameField, useMemberNameForm } from './MemberNameField';
 
-export function AddMemberScreen(): ReactElement {
+function AddMemberForm(): ReactElement {
   const { businessId } = useMembership();
   const [id] = useState(createId);
   const [withInvite, setWithInvite] = useState(false);
@@ -44,7 +44,7 @@ export function AddMemberScreen(): ReactElement {
           <ListItem
             role="radio"
             title="Without the app"
-            subtitle="They can be booked, and you act for them"
+            subtitle="You manage their bookings"
             leading={<TintedIcon name="account-outline" />}
             isChecked={!withInvite}
             onPress={() => setWithInvite(false)}
@@ -52,7 +52,7 @@ export function AddMemberScreen(): ReactElement {
           <ListItem
             role="radio"
             title="With the app"
-            subtitle="They join on their phone with a team code"
+            subtitle="They join with a team code"
             leading={<TintedIcon name="cellphone-check" />}
             isChecked={withInvite}
             onPress={() => setWithInvite(true)}
@@ -62,4 +62,8 @@ export function AddMemberScreen(): ReactElement {
       <DiscardGuard hasUnsavedChanges={formState.isDirty} />
     </Screen>
   );
+}
+
+export function AddMemberScreen(): ReactElement {
+  return useHasPermission('team') ? <AddMemberForm /> : <Redirect href="/business/more" />;
 }

@@ -25,7 +25,7 @@ export function CancelBookingsSheet({ bookings, onClose }: CancelBookingsSheetPr
   return (
     <ConfirmSheet
       title={`Cancel ${formatCount(bookings.length, 'booking')}?`}
-      message="Customers with the app are told. Let the others know yourself. This can't be undone."
+      message="Clients with the app are told. Let the others know yourself. This can't be undone."
       confirmLabel="Cancel bookings"
       cancelLabel="Keep bookings"
       isDestructive

@@ -32,7 +32,7 @@ export function MemberHoursScreen(): ReactElement {
                 onChange={(newHours) => setChanges({ hours: newHours })}
               />
               <Text variant="label" color="textSecondary">
-                Customers can book them only while the business is open too.
+                Clients can book them only while the business is open too.
               </Text>
             </>
           ) : (

@@ -4,6 +4,8 @@ import { goBack } from '@/components/navigation/goBack';
 import { Screen } from '@/components/navigation/Screen';
 import { MessageView } from '@/components/shared/MessageView';
 import { QueryFallback } from '@/components/shared/QueryView';
+import { ListSkeleton, Skeleton } from '@/components/shared/Skeleton';
+import { Column, Row } from '@/design-system';
 import { type QueryResult, useQueryContent } from '@/hooks/useQueryContent';
 import { useMemberRoute } from './useMemberRoute';
 
@@ -11,6 +13,21 @@ export interface LoadedMember {
   member: TeamMember;
   team: TeamMember[];
   teamQuery: QueryResult<unknown>;
+}
+
+function MemberSkeleton(): ReactElement {
+  return (
+    <>
+      <Row gap="lg">
+        <Skeleton height={72} width={72} rounding="full" />
+        <Column flex={1} gap="md">
+          <Skeleton height={20} width="55%" />
+          <Skeleton height={14} width="30%" />
+        </Column>
+      </Row>
+      <ListSkeleton rowCount={4} />
+    </>
+  );
 }
 
 /** Finds the route's member in the team, and renders a screen for every state without one. */
@@ -32,10 +49,11 @@ export function MemberLoader({
           icon="account-question-outline"
           tone="neutral"
           title="Not on this team"
+          message="This link is for someone at another business."
           action={{ label: 'Go back', variant: 'tinted', onPress: goBack }}
         />
       ) : (
-        <QueryFallback query={teamQuery} />
+        <QueryFallback query={teamQuery} skeleton={<MemberSkeleton />} />
       )}
     </Screen>
   );

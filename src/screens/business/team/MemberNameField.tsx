@@ -23,7 +23,7 @@ export function MemberNameField({ control, onSubmit }: MemberNameFieldProps): Re
       control={control}
       name="displayName"
       label="Name"
-      hint="Customers see it when they book."
+      hint="Clients see it when they book."
       autoFocus
       autoCapitalize="words"
       autoComplete="off"

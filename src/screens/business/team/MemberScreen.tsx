@@ -4,6 +4,7 @@ import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
+import { MessageView } from '@/components/shared/MessageView';
 import { ErrorNotice, Notice } from '@/components/shared/Notice';
 import { Pill } from '@/components/shared/Pill';
 import { OfflineNotice } from '@/components/shared/QueryView';
@@ -14,7 +15,7 @@ import { DeactivationSheet } from './DeactivationSheet';
 import { MemberAvatar } from './MemberAvatar';
 import { type LoadedMember, MemberLoader } from './MemberLoader';
 import { PermissionsSection } from './PermissionsSection';
-import { ReactivationView } from './ReactivationView';
+import { ReactivationFooter } from './ReactivationFooter';
 import { RenameSheet } from './RenameSheet';
 import { ScheduleSection } from './ScheduleSection';
 import { getAppStatus } from './teamText';
@@ -53,7 +54,7 @@ function MemberDetail({ member, team, teamQuery }: LoadedMember): ReactElement {
   }
 
   const hasUnsavedChanges = draft.isDirty && member.active;
-  const footer = hasUnsavedChanges && (
+  const saveFooter = hasUnsavedChanges && (
     <>
       <ErrorNotice error={draft.error} />
       <Button label="Save changes" isLoading={draft.isSaving} onPress={draft.saveSettings} />
@@ -72,7 +73,7 @@ function MemberDetail({ member, team, teamQuery }: LoadedMember): ReactElement {
           />
         )
       }
-      footer={footer}
+      footer={member.active ? saveFooter : <ReactivationFooter />}
       isFooterBar
       onRefresh={teamQuery.refetch}
     >
@@ -112,7 +113,12 @@ function MemberDetail({ member, team, teamQuery }: LoadedMember): ReactElement {
           )}
         </>
       ) : (
-        <ReactivationView member={member} />
+        <MessageView
+          icon="account-off-outline"
+          tone="neutral"
+          title="Off the agenda"
+          message={`They can't be booked or open the business. Reactivating brings them back${member.hasApp ? ', with the permissions they had' : ''}.`}
+        />
       )}
       {openSheet === 'rename' && (
         <RenameSheet displayName={member.displayName} onClose={closeSheet} />

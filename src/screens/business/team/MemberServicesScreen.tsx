@@ -56,7 +56,7 @@ function MemberServiceList({
         !hasSelection && (
           <Notice
             icon="information-outline"
-            message="Without a service, customers can't book them."
+            message="Without a service, clients can't book them."
           />
         )
       }

@@ -64,8 +64,8 @@ export function MoveBookingsSheet({
   return (
     <Sheet title="Who takes over?" footer={footer} onClose={onClose}>
       <Text color="textSecondary">
-        Each booking keeps its time, and moves only if that person is free. Customers with the app
-        are told.
+        Each booking keeps its time, and moves only if that person is free. Clients with the app are
+        told.
       </Text>
       <PanelList>
         {colleagues.map((option) => (

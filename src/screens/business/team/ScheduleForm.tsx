@@ -91,6 +91,7 @@ export function ScheduleForm({
       subtitle={schedule.displayName}
       toolbar={notices}
       footer={footer}
+      isFooterBar
       isScrollable={isScrollable}
     >
       {children({ ...schedule, ...changes })}

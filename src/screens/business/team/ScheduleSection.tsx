@@ -28,7 +28,7 @@ export function ScheduleSection({
       <PanelList>
         <SwitchItem
           title="Takes bookings"
-          subtitle="Customers can book them"
+          subtitle="Clients can book them"
           leading={
             <TintedIcon name="calendar-check" tone={acceptsBookings ? 'accent' : 'neutral'} />
           }

@@ -1,20 +1,14 @@
 import type { ReactElement } from 'react';
-import { type TeamMember, useReactivateTeamMemberMutation } from '@/api/generated';
+import { useReactivateTeamMemberMutation } from '@/api/generated';
 import { Button } from '@/components/shared/Button';
 import { ErrorNotice } from '@/components/shared/Notice';
-import { Panel } from '@/components/shared/Panel';
-import { Text } from '@/design-system';
 import { useMemberRoute } from './useMemberRoute';
 
-export function ReactivationView({ member }: { member: TeamMember }): ReactElement {
+export function ReactivationFooter(): ReactElement {
   const memberIds = useMemberRoute();
   const [reactivateMember, { isLoading, error }] = useReactivateTeamMemberMutation();
   return (
-    <Panel gap="lg" padding="lg">
-      <Text color="textSecondary">
-        They can&apos;t be booked or open the business. Reactivating puts them back on the agenda
-        {member.hasApp ? ', with the permissions they had.' : '.'}
-      </Text>
+    <>
       <ErrorNotice error={error} />
       <Button
         label="Reactivate"
@@ -22,6 +16,6 @@ export function ReactivationView({ member }: { member: TeamMember }): ReactEleme
         isLoading={isLoading}
         onPress={() => reactivateMember(memberIds)}
       />
-    </Panel>
+    </>
   );
 }
