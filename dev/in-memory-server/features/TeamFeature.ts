@@ -4,7 +4,7 @@ import { BEARD_TRIM, buildMembership, CUT, MEMBER_STAFF, OWNER_STAFF } from './B
 
 export const TEAM_INVITE = { code: 'TEAM2345', expiresAt: '2027-01-21T10:30:00-05:00' };
 
-export function buildTeamMember(overrides: Partial<TeamMember> = {}): TeamMember {
+function buildTeamMember(overrides: Partial<TeamMember> = {}): TeamMember {
   return {
     ...MEMBER_STAFF,
     isOwner: false,
