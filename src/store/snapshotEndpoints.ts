@@ -10,6 +10,7 @@ export const SNAPSHOT_ENDPOINTS: ReadonlySet<string> = new Set<keyof typeof api.
   'getBooking',
   'getBusiness',
   'getBusinessProfile',
+  'getBusinessSettings',
   'getSalesSummary',
   'listBusinessesPages',
   'listCards',

@@ -8,6 +8,7 @@ import {
   enterText,
   launchApp,
   press,
+  relaunchApp,
   screen,
 } from '@test/renderApp';
 
@@ -33,6 +34,21 @@ describe('states', () => {
     await launchApp(app, '/business/settings/photos');
 
     expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+  });
+
+  it('replaces the details kept on the phone with the current ones', async () => {
+    const app = createBusinessApp();
+    await launchApp(app, '/business/settings/details');
+    await screen.findByLabelText('Address');
+    await advanceTime(60_000);
+    app.server.records.businessSettings.updateSettings({ address: '1 Main St' });
+    const releaseResponses = app.server.delayResponses('getBusinessSettings');
+    await relaunchApp(app, '/business/settings/details');
+    await screen.findByDisplayValue('12 Bedford Ave, Brooklyn');
+
+    releaseResponses();
+
+    expect(await screen.findByDisplayValue('1 Main St')).toBeOnTheScreen();
   });
 
   it('offers a retry when loading fails', async () => {

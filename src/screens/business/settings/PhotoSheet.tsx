@@ -69,9 +69,6 @@ export function PhotoSheet({ settings, photo, onClose }: PhotoSheetProps): React
   );
   const confirmation = (
     <>
-      <Text color="textSecondary">
-        It&apos;s removed from your page, and can&apos;t be restored.
-      </Text>
       <ErrorNotice error={deletion.error} />
       <Button
         label="Delete photo"
@@ -90,6 +87,7 @@ export function PhotoSheet({ settings, photo, onClose }: PhotoSheetProps): React
       footer={isConfirming ? confirmation : actions}
       onClose={onClose}
     >
+      {isConfirming && <Text color="textSecondary">It leaves your page for good.</Text>}
       <Photo url={photo.thumbnailUrl} style={styles.photo} />
     </Sheet>
   );

@@ -75,7 +75,7 @@ function PhotosEditor({ title, settings, query }: SettingsEditorProps): ReactEle
         <>
           <PhotoGrid photos={photos} onSelect={setSelectedPhotoId} />
           <Text variant="label" color="textSecondary">
-            Clients see your cover first. Tap a photo to move or delete it.
+            Tap a photo to move or delete it.
           </Text>
         </>
       ) : (
