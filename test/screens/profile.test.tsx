@@ -1,4 +1,5 @@
 import { fireEvent } from '@testing-library/react-native';
+import { pressInSheet } from '@test/pressInSheet';
 import {
   advanceTime,
   createBusinessApp,
@@ -89,7 +90,7 @@ describe('Profile', () => {
     await launchApp(createCustomerApp(), '/profile');
 
     await press('Sign out');
-    await press('Sign out now');
+    await pressInSheet('Sign out of Tenora?', 'Sign out');
 
     expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
   });

@@ -18,8 +18,7 @@ export function SignOutItem(): ReactElement {
         <ConfirmSheet
           title="Sign out of Tenora?"
           message="Everything stays in your account. You'll need a new one-time code to sign in again."
-          confirmLabel="Sign out now"
-          cancelLabel="Go back"
+          confirmLabel="Sign out"
           isLoading={isSigningOut}
           onConfirm={signOut}
           onClose={() => setIsConfirming(false)}

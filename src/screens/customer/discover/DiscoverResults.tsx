@@ -1,6 +1,7 @@
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useListBusinessesPagesInfiniteQuery } from '@/api/generated';
 import { RESTART_FROM_FIRST_PAGE } from '@/components/shared/QueryList';
+import { usePreviousRows } from '@/hooks/usePreviousRows';
 import { useAppSelector } from '@/store/hooks';
 import { selectCoordinates } from '@/store/locationSlice';
 import { BusinessList } from './BusinessList';
@@ -19,21 +20,16 @@ export const DiscoverResults = memo(function DiscoverResults({
     {
       ...coordinates,
       category: filters.category,
-      searchText: filters.searchText || undefined,
+      searchText: filters.searchText,
     },
     RESTART_FROM_FIRST_PAGE,
   );
-  // While the results of a new search text or location load, the previous rows replace the skeleton.
-  const keepsPreviousRows = query.isFetching && !query.error && query.data?.pages[0]?.items.length;
-  const [displayedSearchText, setDisplayedSearchText] = useState(filters.searchText);
-  if (!keepsPreviousRows && displayedSearchText !== filters.searchText)
-    setDisplayedSearchText(filters.searchText);
+  const { listQuery, listKey } = usePreviousRows(query, filters.searchText);
 
   return (
     <BusinessList
-      // New results start at the top, in unrecycled cells whose tree order is the reading order.
-      key={displayedSearchText}
-      query={keepsPreviousRows ? { ...query, currentData: query.data } : query}
+      key={listKey}
+      query={listQuery}
       header={banner}
       empty={<NoResultsView {...filters} />}
     />

@@ -7,7 +7,7 @@ import { NotificationsButton } from '@/components/notifications/NotificationsBut
 import { IconButton } from '@/components/shared/IconButton';
 import { SkeletonGroup } from '@/components/shared/Skeleton';
 import { Column } from '@/design-system';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useSearchText } from '@/hooks/useSearchText';
 import { useAppSelector } from '@/store/hooks';
 import { selectLocationStatus } from '@/store/locationSlice';
 import { BusinessListSkeleton } from './BusinessList';
@@ -20,13 +20,12 @@ export function DiscoverScreen(): ReactElement {
   const requestLocation = useLocationUpdates();
   const locationStatus = useAppSelector(selectLocationStatus);
   const [category, setCategory] = useState<Category>();
-  const [searchInput, setSearchInput] = useState('');
-  const searchText = useDebouncedValue(searchInput.trim());
+  const { inputText, setInputText, searchText } = useSearchText();
 
   const clearFilters = useCallback(() => {
     setCategory(undefined);
-    setSearchInput('');
-  }, []);
+    setInputText('');
+  }, [setInputText]);
 
   return (
     <Screen
@@ -47,8 +46,8 @@ export function DiscoverScreen(): ReactElement {
         <>
           <SearchField
             placeholder="Business or service"
-            value={searchInput}
-            onChangeText={setSearchInput}
+            value={inputText}
+            onChangeText={setInputText}
           />
           <CategoryFilter value={category} onChange={setCategory} />
         </>

@@ -6,7 +6,7 @@ import { CATEGORY_STYLES } from '@/design-system';
 
 export interface DiscoverFilters {
   category?: Category;
-  searchText: string;
+  searchText?: string;
   onClearFilters: () => void;
 }
 
