@@ -21,7 +21,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
 /** For text in a header or footer that does not scroll, where height is taken from the content. */
 export const MAX_PINNED_FONT_SCALE = 1.5;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];

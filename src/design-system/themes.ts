@@ -68,7 +68,7 @@ const darkColors: Record<ColorName, string> = {
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 
-export interface ColorPair {
+interface ColorPair {
   foreground: string;
   background: string;
 }

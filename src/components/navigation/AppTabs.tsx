@@ -1,5 +1,6 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import {
   Column,
   createStyles,
@@ -15,6 +16,8 @@ import { TAB_BUTTON_OVERHANG } from './useBottomClearance';
 
 const ICON_HEIGHT = 26;
 const PRIMARY_BUTTON_SIZE = 50;
+/** The home indicator leaves the top of its inset free. Android's three-button bar fills all of it. */
+const INSET_OVERLAP = Platform.OS === 'android' ? 0 : spacing.sm;
 
 export interface TabDefinition {
   routeName: string;
@@ -38,7 +41,7 @@ function TabBar({
     <Row
       role="tablist"
       align="flex-end"
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) }]}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, spacing.xs) }]}
     >
       {state.routes.map((route, index) => {
         const tab = tabs.find(({ routeName }) => routeName === route.name);

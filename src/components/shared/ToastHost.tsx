@@ -19,7 +19,7 @@ const TOAST_STYLES = {
 export function ToastHost(): ReactElement {
   const dispatch = useAppDispatch();
   const toast = useAppSelector((state) => state.toast.current);
-  useAnnouncement(toast?.message);
+  useAnnouncement(toast?.title ? `${toast.title}. ${toast.message}` : toast?.message);
 
   useEffect(() => {
     if (!toast) return;
