@@ -89,7 +89,7 @@ export function BookingTimePicker({
           <Panel>
             <ListItem
               title={describeBookingTime(value)}
-              subtitle="Pick services to see the free times"
+              subtitle="Pick services to see times"
               leading={<TintedIcon name="calendar-clock" tone="neutral" />}
             />
           </Panel>

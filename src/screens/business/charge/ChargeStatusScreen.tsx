@@ -6,10 +6,20 @@ import { Screen } from '@/components/navigation/Screen';
 import { ErrorView } from '@/components/shared/MessageView';
 import { QueryFallback } from '@/components/shared/QueryView';
 import { Skeleton } from '@/components/shared/Skeleton';
+import { Column } from '@/design-system';
 import { ExpiredChargeView } from './ExpiredChargeView';
 import { PaidChargeView } from './PaidChargeView';
 import { PendingChargeView } from './PendingChargeView';
 import { WithdrawnChargeView } from './WithdrawnChargeView';
+
+const SKELETON = (
+  <Column align="center" gap="lg" paddingY="xxl">
+    <Skeleton height={16} width="40%" />
+    <Skeleton height={52} width="55%" />
+    <Skeleton height={240} width={240} rounding="xxl" />
+    <Skeleton height={16} width="50%" />
+  </Column>
+);
 
 export function ChargeStatusScreen(): ReactElement {
   const { chargeId } = useLocalSearchParams<{ chargeId: string }>();
@@ -22,7 +32,7 @@ export function ChargeStatusScreen(): ReactElement {
         {charge ? (
           <ErrorView error={{ code: 'permission_denied' }} onRetry={query.refetch} />
         ) : (
-          <QueryFallback query={query} skeleton={<Skeleton height={360} rounding="xxl" />} />
+          <QueryFallback query={query} skeleton={SKELETON} />
         )}
       </Screen>
     );

@@ -28,7 +28,7 @@ const OUTCOME_TEXTS: Record<PayOutcome, { title: string; message: string }> = {
   },
   below_minimum: { title: 'Paid', message: 'Below minimum: visits count from $3.' },
 };
-const WITHOUT_CARD_TEXT = { title: 'Paid', message: 'Recorded in your sales, with no card.' };
+const WITHOUT_CARD_TEXT = { title: 'Paid', message: 'Recorded in your sales.' };
 
 function PayerPanel({ charge, details }: ChargeViewProps): ReactElement {
   const { customer, contact, outcome, cardCount } = details;

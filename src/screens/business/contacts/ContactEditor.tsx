@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { ContactFields } from '@/components/clients/ContactFields';
 import type { ContactForm } from '@/components/clients/useContactForm';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
@@ -11,37 +10,26 @@ import { Notice } from '@/components/shared/Notice';
 import { TintedIcon } from '@/components/shared/TintedIcon';
 import { Column } from '@/design-system';
 
-const AVATAR_SIZE = 88;
-
-function ContactAvatar({ form }: { form: ContactForm }): ReactElement {
-  const name = useWatch({ control: form.control, name: 'name' }).trim();
-  return (
-    <Column align="center">
-      {name ? (
-        <Avatar name={name} size={AVATAR_SIZE} />
-      ) : (
-        <TintedIcon name="account-plus-outline" size="large" />
-      )}
-    </Column>
-  );
-}
+export const CONTACT_AVATAR_SIZE = 88;
 
 interface ContactEditorProps {
   title: string;
+  /** Omitted for a new contact. */
+  savedName?: string;
   form: ContactForm;
   isSaved: boolean;
   /** `IconButton`s in the title bar. */
   actions?: ReactNode;
 }
 
-export function ContactEditor({ title, form, isSaved, actions }: ContactEditorProps): ReactElement {
+export function ContactEditor({ title, savedName, form, isSaved, actions }: ContactEditorProps): ReactElement {
   return (
     <Screen
       title={title}
       actions={actions}
       footer={<Button label="Save contact" isLoading={form.isSaving} onPress={form.submit} />}
     >
-      <ContactAvatar form={form} />
+      <Column align="center">{savedName ? <Avatar name={savedName} size={CONTACT_AVATAR_SIZE} /> : <TintedIcon name="account-plus-outline" size="large" />}</Column>
       <ContactFields
         form={form}
         onSelectDuplicate={({ id }) => router.replace(`/business/clients/${id}`)}

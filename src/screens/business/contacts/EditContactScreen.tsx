@@ -9,13 +9,13 @@ import { QueryFallback } from '@/components/shared/QueryView';
 import { Skeleton } from '@/components/shared/Skeleton';
 import { Column } from '@/design-system';
 import { useMembership } from '@/hooks/useAccount';
-import { ContactEditor } from './ContactEditor';
+import { CONTACT_AVATAR_SIZE, ContactEditor } from './ContactEditor';
 import { DeleteContactButton } from './DeleteContactButton';
 
 const SKELETON = (
   <>
     <Column align="center">
-      <Skeleton height={88} width={88} rounding="full" />
+      <Skeleton height={CONTACT_AVATAR_SIZE} width={CONTACT_AVATAR_SIZE} rounding="full" />
     </Column>
     <Skeleton height={78} />
     <Skeleton height={78} />
@@ -35,7 +35,7 @@ function LoadedContactEditor({ contact }: { contact: Contact }): ReactElement {
   return (
     <ContactEditor
       title="Edit contact"
-      form={form}
+      savedName={contact.name} form={form}
       isSaved={isSuccess}
       actions={<DeleteContactButton contact={contact} />}
     />
