@@ -1,3 +1,4 @@
+import { dragFinger } from '../support/dragFinger';
 import { createRegular } from '../support/createRegular';
 import { receiveSharedFile } from '../support/files';
 import { pressInSheet } from '../support/pressInSheet';
@@ -35,12 +36,13 @@ test("exported sales list the period's charges after a byte order mark", async (
   expect(file.text).toMatch(/^\uFEFF.*\r\n.*Sam Ortiz.*42\.00/);
 });
 
-test('sliding across the chart selects the bar under the pointer', async ({ openPhone }) => {
+test('sliding across the chart selects the bar under the finger', async ({ openPhone }) => {
   const { business } = await createRegular(13);
   const page = await openPhone({ user: business.owner, path: '/business/sales' });
-  const endBar = page.getByRole('radio', { name: /^Wed, Jan 13/ });
+  const mondayBar = page.getByRole('radio', { name: /^Mon, Jan 11/ });
+  const { x, y, width } = await mondayBar.evaluate((bar) => bar.getBoundingClientRect().toJSON());
 
-  await page.getByRole('radio', { name: /^Mon, Jan 11/ }).dragTo(endBar, { steps: 10 });
+  await dragFinger(page, { x: x + width / 2, y: y + 50 }, { deltaX: 2 * width });
 
-  await expect(endBar).toBeChecked();
+  await expect(page.getByRole('radio', { name: /^Wed, Jan 13/ })).toBeChecked();
 });

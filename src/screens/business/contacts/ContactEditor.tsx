@@ -22,14 +22,26 @@ interface ContactEditorProps {
   actions?: ReactNode;
 }
 
-export function ContactEditor({ title, savedName, form, isSaved, actions }: ContactEditorProps): ReactElement {
+export function ContactEditor({
+  title,
+  savedName,
+  form,
+  isSaved,
+  actions,
+}: ContactEditorProps): ReactElement {
   return (
     <Screen
       title={title}
       actions={actions}
       footer={<Button label="Save contact" isLoading={form.isSaving} onPress={form.submit} />}
     >
-      <Column align="center">{savedName ? <Avatar name={savedName} size={CONTACT_AVATAR_SIZE} /> : <TintedIcon name="account-plus-outline" size="large" />}</Column>
+      <Column align="center">
+        {savedName ? (
+          <Avatar name={savedName} size={CONTACT_AVATAR_SIZE} />
+        ) : (
+          <TintedIcon name="account-plus-outline" size="large" />
+        )}
+      </Column>
       <ContactFields
         form={form}
         onSelectDuplicate={({ id }) => router.replace(`/business/clients/${id}`)}

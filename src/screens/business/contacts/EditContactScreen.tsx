@@ -35,7 +35,8 @@ function LoadedContactEditor({ contact }: { contact: Contact }): ReactElement {
   return (
     <ContactEditor
       title="Edit contact"
-      savedName={contact.name} form={form}
+      savedName={contact.name}
+      form={form}
       isSaved={isSuccess}
       actions={<DeleteContactButton contact={contact} />}
     />
