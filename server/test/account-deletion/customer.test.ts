@@ -5,17 +5,13 @@ import { HOUR_MS } from '../../src/time/durations.js';
 import { createBookingFixture, requestBooking, toInstant } from '../support/booking-fixtures.js';
 import { getBusinessDetail } from '../support/discovery-fixtures.js';
 import {
+  type BusinessAndCustomer,
+  createBusinessAndCustomer,
   createBusinessFixture,
   createUniqueEmail,
   createUserFixture,
 } from '../support/fixtures.js';
-import {
-  createChargeFixture,
-  createLoyaltyFixture,
-  earnReward,
-  type LoyaltyFixture,
-  payNewCharge,
-} from '../support/loyalty-fixtures.js';
+import { createChargeFixture, earnReward, payNewCharge } from '../support/loyalty-fixtures.js';
 import { listNotifications } from '../support/notification-fixtures.js';
 import { PHOTO } from '../support/photo-fixtures.js';
 import { listTablesContaining } from '../support/table-search.js';
@@ -41,7 +37,7 @@ async function createNamedFixture(target = createUniqueEmail()) {
 }
 
 /** Gives the customer a row in every feature, and returns the id of their photo. */
-async function useEveryFeature(fixture: LoyaltyFixture & { name: string }) {
+async function useEveryFeature(fixture: BusinessAndCustomer & { name: string }) {
   const { business, customer, name } = fixture;
   const businessPath = `/businesses/${business.id}`;
   await payNewCharge(fixture, 2500, { rewardId: await earnReward(server, fixture, 1000) });
@@ -61,11 +57,11 @@ async function useEveryFeature(fixture: LoyaltyFixture & { name: string }) {
   return photoUrl.split('/')[2];
 }
 
-function deleteAccount({ customer }: LoyaltyFixture) {
+function deleteAccount({ customer }: BusinessAndCustomer) {
   return requireBody(customer.api.delete('/me'));
 }
 
-function getSales({ business }: LoyaltyFixture, path = '') {
+function getSales({ business }: BusinessAndCustomer, path = '') {
   return requireBody(
     business.owner.api.get(`/businesses/${business.id}/sales${path}`, { period: 'month' }),
   );
@@ -105,7 +101,7 @@ describe("deleting a customer's account", () => {
   });
 
   it('keeps sales totals and redemptions, under "Deleted customer"', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await payNewCharge(fixture, 2500, { rewardId: await earnReward(server, fixture, 1000) });
     const salesBefore = await getSales(fixture);
 
@@ -120,7 +116,7 @@ describe("deleting a customer's account", () => {
   });
 
   it('cancels a future booking and tells the business', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     const { owner, id: businessId } = fixture.business;
     const booking = await createBookingFixture(fixture);
 
@@ -135,7 +131,7 @@ describe("deleting a customer's account", () => {
   });
 
   it('cancels a pending charge for their reward', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     const charge = await createChargeFixture(fixture.business, 2500, {
       rewardId: await earnReward(server, fixture, 1000),
     });
@@ -148,7 +144,7 @@ describe("deleting a customer's account", () => {
   });
 
   it('removes their review from the rating', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await payNewCharge(fixture, 2500);
     await requireBody(
       fixture.customer.api.put(`/businesses/${fixture.business.id}/review`, { stars: 1, text: '' }),
@@ -162,7 +158,7 @@ describe("deleting a customer's account", () => {
   });
 
   it('ends their session and socket', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     const disconnection = waitForEvent(
       await connectSocket(server, fixture.customer.token),
       'disconnect',
@@ -211,7 +207,7 @@ describe("deleting a customer's account", () => {
 
 describe('the deletion preview of a customer', () => {
   it('counts the bookings, visits and rewards that they would lose', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await earnReward(server, fixture, 1000);
     await payNewCharge(fixture, 2500);
     await createBookingFixture(fixture, { start: toInstant('10:00', '2027-02-12') });

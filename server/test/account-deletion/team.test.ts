@@ -5,7 +5,6 @@ import { requireBody } from '../../dev/api-client.js';
 import { bookings } from '../../src/database/tables/bookings.js';
 import {
   createBookingFixture,
-  createBookingScenario,
   requestBooking,
   requestStaffBooking,
   toInstant,
@@ -13,8 +12,9 @@ import {
 import { requestContact } from '../support/client-fixtures.js';
 import { createPhotoFixture } from '../support/discovery-fixtures.js';
 import {
-  type BusinessFixture,
   buildBusinessRequest,
+  type BusinessFixture,
+  createBusinessAndCustomer,
   createBusinessFixture,
   createMemberFixture,
   createUserFixture,
@@ -101,7 +101,7 @@ describe("deleting a member's account", () => {
 
 describe("deleting an owner's account", () => {
   it('names the closing business and its bookings in the preview', async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     await createBookingFixture(scenario);
 
     expect(
@@ -114,7 +114,7 @@ describe("deleting an owner's account", () => {
   });
 
   it('delists the business', async () => {
-    const { business, customer } = await createBookingScenario(server);
+    const { business, customer } = await createBusinessAndCustomer(server);
 
     await requireBody(business.owner.api.delete('/me'));
 
@@ -131,7 +131,7 @@ describe("deleting an owner's account", () => {
   });
 
   it('cancels future bookings with a notice that opens the booking', async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     await createBookingFixture(scenario);
 
     await requireBody(scenario.business.owner.api.delete('/me'));
@@ -194,7 +194,7 @@ describe("deleting an owner's account", () => {
 
   it('leaves no booking and gives no 5xx when it races a booking and a payment', async () => {
     for (let round = 0; round < 9; round++) {
-      const scenario = await createBookingScenario(server);
+      const scenario = await createBusinessAndCustomer(server);
       const { business } = scenario;
       const payer = await createUserFixture(server);
       const charge = await createChargeFixture(business, 2500);

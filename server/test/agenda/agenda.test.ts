@@ -2,7 +2,6 @@ import { expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
 import {
   createBookingFixture,
-  createBookingScenario,
   getAgenda,
   listSlotTimes,
   requestClosure,
@@ -12,6 +11,7 @@ import {
   toInstant,
 } from '../support/booking-fixtures.js';
 import {
+  createBusinessAndCustomer,
   createBusinessFixture,
   createContactFixture,
   createMemberFixture,
@@ -24,7 +24,7 @@ const server = useTestServer();
 const TUESDAY_NIGHT = { hours: [{ weekday: 2, open: '20:00', close: '02:00' }] };
 
 it('acceptance 10: a booking with anyone fills the agenda, and cancelling frees its slot', async () => {
-  const scenario = await createBookingScenario(server);
+  const scenario = await createBusinessAndCustomer(server);
   const { business, customer } = scenario;
 
   const booking = await createBookingFixture(scenario, { start: toInstant('10:00') });
@@ -53,7 +53,7 @@ it("acceptance 12: a contact's booking appears in the column of a member without
 });
 
 it('shows a customer by name and photo only', async () => {
-  const scenario = await createBookingScenario(server);
+  const scenario = await createBusinessAndCustomer(server);
   await createBookingFixture(scenario);
 
   const { bookings } = await getAgenda(scenario.business);
@@ -77,7 +77,7 @@ it("defaults to the business's today for a member without permissions", async ()
 });
 
 it('lists a booking that runs past midnight on both days', async () => {
-  const scenario = await createBookingScenario(server, TUESDAY_NIGHT);
+  const scenario = await createBusinessAndCustomer(server, TUESDAY_NIGHT);
 
   const { id } = await createBookingFixture(scenario, { start: toInstant('23:45') });
 
@@ -88,7 +88,7 @@ it('lists a booking that runs past midnight on both days', async () => {
 });
 
 it('lists a booking that ends at midnight on its own day only', async () => {
-  const scenario = await createBookingScenario(server, TUESDAY_NIGHT);
+  const scenario = await createBusinessAndCustomer(server, TUESDAY_NIGHT);
 
   await createBookingFixture(scenario, { start: toInstant('23:30') });
 
@@ -146,7 +146,7 @@ it('marks the day of a closure as closed', async () => {
 });
 
 it("limits the bookings to one member's", async () => {
-  const scenario = await createBookingScenario(server);
+  const scenario = await createBusinessAndCustomer(server);
   const staffId = await createStaffFixture(server, scenario.business);
   await createBookingFixture(scenario);
   const { id } = await createBookingFixture(scenario, { staffId });

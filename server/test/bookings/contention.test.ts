@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import {
   createBookingFixture,
-  createBookingScenario,
   getAgenda,
   requestBooking,
   toInstant,
 } from '../support/booking-fixtures.js';
 import { countStatuses } from '../support/count-statuses.js';
 import {
+  createBusinessAndCustomer,
   createBusinessFixture,
   createStaffFixture,
   createUserFixture,
@@ -74,7 +74,7 @@ it('fills 5 members from 25 moves and 25 new bookings that race for one time', a
 });
 
 it('creates one booking from concurrent retries of one request', async () => {
-  const scenario = await createBookingScenario(server);
+  const scenario = await createBusinessAndCustomer(server);
   await createStaffFixture(server, scenario.business);
   const id = randomUUID();
 

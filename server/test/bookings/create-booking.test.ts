@@ -1,20 +1,16 @@
-import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { users } from '../../src/database/tables/users.js';
 import {
   createBookingFixture,
-  createBookingScenario,
   getAgenda,
   requestBooking,
-  requestStaffBooking,
   toInstant,
 } from '../support/booking-fixtures.js';
 import { markBusinessClosed } from '../support/discovery-fixtures.js';
 import {
+  createBusinessAndCustomer,
   createBusinessFixture,
-  createContactFixture,
-  createMemberFixture,
   createStaffFixture,
   createUserFixture,
 } from '../support/fixtures.js';
@@ -24,7 +20,7 @@ const server = useTestServer();
 
 describe('a customer', () => {
   it('receives everything that the detail screen shows', async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     const { cut, beard } = scenario.business.serviceIds;
 
     const booking = await createBookingFixture(scenario, { serviceIds: [cut, beard] });
@@ -50,14 +46,16 @@ describe('a customer', () => {
   it.each(['2027-02-03T00:00:00+09:00', '2027-02-02T15:00:00.000Z', '2027-02-02T10:00:00'])(
     'books 10:00 at the business with start %s',
     async (start) => {
-      const booking = await createBookingFixture(await createBookingScenario(server), { start });
+      const booking = await createBookingFixture(await createBusinessAndCustomer(server), {
+        start,
+      });
 
       expect(booking.start).toBe('2027-02-02T10:00:00-05:00');
     },
   );
 
   it('gets the first free member who is active, accepts bookings and performs the services', async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     const { business } = scenario;
     await createBookingFixture(scenario);
     await createStaffFixture(server, business, { active: false });
@@ -74,7 +72,7 @@ describe('a customer', () => {
     [{ acceptsBookings: false }, 'staff_not_bookable'],
     [{ serviceIds: [] }, 'staff_not_bookable'],
   ])('cannot choose a member with %j', async (fields, code) => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     const staffId = await createStaffFixture(server, scenario.business, fields);
 
     expect((await requestBooking(scenario, { staffId })).body).toMatchObject({ status: 422, code });
@@ -86,13 +84,13 @@ describe('a customer', () => {
     ['91 days ahead', '2027-05-03T10:00:00-04:00', 'start_not_bookable'],
     ['that ends after closing', toInstant('17:45'), 'outside_hours'],
   ])('cannot book a time %s', async (_description, start, code) => {
-    const response = await requestBooking(await createBookingScenario(server), { start });
+    const response = await requestBooking(await createBusinessAndCustomer(server), { start });
 
     expect(response.body).toMatchObject({ status: 422, code });
   });
 
   it('cannot book outside hours', async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
 
     expect(
       (await requestBooking(scenario, { start: toInstant('20:00'), allowOutsideHours: true }))
@@ -101,28 +99,28 @@ describe('a customer', () => {
   });
 
   it("gets 404 for another business's service", async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     const { serviceIds } = await createBusinessFixture(server);
 
     expect((await requestBooking(scenario, { serviceIds: [serviceIds.cut] })).status).toBe(404);
   });
 
   it("gets 404 for another business's member", async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     const { ownerStaffId } = await createBusinessFixture(server);
 
     expect((await requestBooking(scenario, { staffId: ownerStaffId })).status).toBe(404);
   });
 
   it('gets 404 from a closed business', async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     await markBusinessClosed(server, scenario.business);
 
     expect((await requestBooking(scenario)).status).toBe(404);
   });
 
   it('needs a name', async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     await server.database
       .update(users)
       .set({ name: null })
@@ -132,7 +130,7 @@ describe('a customer', () => {
   });
 
   it('holds at most ten upcoming bookings at one business', async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     for (let day = 10; day < 20; day += 1)
       await createBookingFixture(scenario, { start: toInstant('10:00', `2027-02-${day}`) });
 
@@ -140,7 +138,7 @@ describe('a customer', () => {
   });
 
   it('gets the existing booking when repeating a request after its start', async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     const { id } = await createBookingFixture(scenario);
     server.clock.setNow(toInstant('10:05'));
 
@@ -151,7 +149,7 @@ describe('a customer', () => {
   });
 
   it('cannot reuse an id for other content', async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     const { id } = await createBookingFixture(scenario);
 
     expect((await requestBooking(scenario, { id, start: toInstant('11:00') })).body.code).toBe(
@@ -160,102 +158,10 @@ describe('a customer', () => {
   });
 
   it("cannot read another customer's booking by repeating its request", async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     const { id } = await createBookingFixture(scenario);
     const customer = await createUserFixture(server);
 
     expect((await requestBooking({ ...scenario, customer }, { id })).body.code).toBe('id_conflict');
-  });
-});
-
-describe('staff', () => {
-  it('book an existing client, who then sees the booking', async () => {
-    const scenario = await createBookingScenario(server);
-    const { business, customer } = scenario;
-    await createBookingFixture(scenario);
-
-    const { body } = await requestStaffBooking(business, {
-      customerId: customer.id,
-      start: toInstant('11:00'),
-    });
-
-    expect((await customer.api.get('/bookings')).body.items[1].id).toBe(body.id);
-  });
-
-  it('get 404 for a user who is not a client', async () => {
-    const { business, customer } = await createBookingScenario(server);
-
-    expect((await requestStaffBooking(business, { customerId: customer.id })).status).toBe(404);
-  });
-
-  it('get 404 for a deleted customer', async () => {
-    const scenario = await createBookingScenario(server);
-    const { business, customer } = scenario;
-    await createBookingFixture(scenario);
-    await server.database
-      .update(users)
-      .set({ deletedAt: server.clock.getNow() })
-      .where(eq(users.id, customer.id));
-
-    expect(
-      (await requestStaffBooking(business, { customerId: customer.id, start: toInstant('11:00') }))
-        .status,
-    ).toBe(404);
-  });
-
-  it("get 404 for another business's contact", async () => {
-    const contactId = await createContactFixture(server, await createBusinessFixture(server));
-
-    expect(
-      (await requestStaffBooking(await createBusinessFixture(server), { contactId })).status,
-    ).toBe(404);
-  });
-
-  it('need the agenda permission', async () => {
-    const business = await createBusinessFixture(server);
-    const member = await createMemberFixture(server, business, ['charge', 'clients']);
-    const contactId = await createContactFixture(server, business);
-
-    expect((await requestBooking({ business, customer: member }, { contactId })).status).toBe(403);
-  });
-
-  it('book outside hours only after confirming', async () => {
-    const business = await createBusinessFixture(server);
-    const fields = {
-      id: randomUUID(),
-      contactId: await createContactFixture(server, business),
-      start: toInstant('20:00'),
-    };
-
-    expect((await requestStaffBooking(business, fields)).body.code).toBe('outside_hours');
-    expect(
-      (await requestStaffBooking(business, { ...fields, allowOutsideHours: true })).status,
-    ).toBe(200);
-  });
-
-  it('cannot overlap a booking outside hours', async () => {
-    const business = await createBusinessFixture(server);
-    const fields = {
-      contactId: await createContactFixture(server, business),
-      allowOutsideHours: true,
-    };
-    await requestStaffBooking(business, { ...fields, start: toInstant('20:00') });
-
-    expect(
-      (await requestStaffBooking(business, { ...fields, start: toInstant('20:15') })).status,
-    ).toBe(409);
-  });
-
-  it.each([
-    ['10:00', { status: 'booked' }],
-    ['09:45', { code: 'start_not_bookable' }],
-  ])('who request %s at 10:05 get %j', async (time, expectedBody) => {
-    const business = await createBusinessFixture(server);
-    const contactId = await createContactFixture(server, business);
-    server.clock.setNow(toInstant('10:05'));
-
-    const { body } = await requestStaffBooking(business, { contactId, start: toInstant(time) });
-
-    expect(body).toMatchObject(expectedBody);
   });
 });

@@ -1,18 +1,18 @@
 import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
 import {
-  type BookingScenario,
   createBookedScenario,
   listSlotTimes,
   requestBooking,
   toInstant,
 } from '../support/booking-fixtures.js';
+import type { BusinessAndCustomer } from '../support/fixtures.js';
 import { createChargeFixture } from '../support/loyalty-fixtures.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
 
-function updateBookedService({ business }: BookingScenario, changes: object) {
+function updateBookedService({ business }: BusinessAndCustomer, changes: object) {
   return requireBody(
     business.owner.api.patch(
       `/businesses/${business.id}/services/${business.serviceIds.cut}`,

@@ -3,10 +3,14 @@ import { requireBody } from '../../dev/api-client.js';
 import {
   createBookedScenario,
   createBookingFixture,
-  createBookingScenario,
   toInstant,
 } from '../support/booking-fixtures.js';
-import { createMemberFixture, createStaffFixture, createUserFixture } from '../support/fixtures.js';
+import {
+  createBusinessAndCustomer,
+  createMemberFixture,
+  createStaffFixture,
+  createUserFixture,
+} from '../support/fixtures.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -15,7 +19,7 @@ it.each([
   ['upcoming', '08:00', ['09:00', '10:00', '11:00']],
   ['past', '12:00', ['11:00', '10:00', '09:00']],
 ])('pages through %s bookings in order', async (period, currentTime, expectedTimes) => {
-  const scenario = await createBookingScenario(server);
+  const scenario = await createBusinessAndCustomer(server);
   const { api } = scenario.customer;
   for (const time of ['10:00', '11:00', '09:00'])
     await createBookingFixture(scenario, { start: toInstant(time) });

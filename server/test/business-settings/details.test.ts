@@ -3,15 +3,12 @@ import { requireBody } from '../../dev/api-client.js';
 import { PERMISSIONS } from '../../src/access/permissions.js';
 import {
   type BusinessFixture,
+  createBusinessAndCustomer,
   createBusinessFixture,
   createContactFixture,
   createMemberFixture,
 } from '../support/fixtures.js';
-import {
-  createChargeFixture,
-  createLoyaltyFixture,
-  payNewCharge,
-} from '../support/loyalty-fixtures.js';
+import { createChargeFixture, payNewCharge } from '../support/loyalty-fixtures.js';
 import { useTestServer } from '../support/test-server.js';
 import { connectSocket, joinRoom, waitForEvent } from '../support/test-socket.js';
 
@@ -100,7 +97,7 @@ describe('category', () => {
   });
 
   it('is locked after the first visit, even one that did not count', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await payNewCharge(fixture, 200);
 
     expect(await updateBusiness(fixture.business, { category: 'spa' })).toMatchObject({
@@ -110,7 +107,7 @@ describe('category', () => {
   });
 
   it('is accepted unchanged while locked', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await payNewCharge(fixture, 500);
 
     const settings = await requireBody(updateBusiness(fixture.business, { category: 'barber' }));

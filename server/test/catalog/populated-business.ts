@@ -17,17 +17,14 @@ import {
 import { requestContact } from '../support/client-fixtures.js';
 import { createPhotoFixture } from '../support/discovery-fixtures.js';
 import {
+  type BusinessAndCustomer,
   type BusinessFixture,
   createBusinessFixture,
   createMemberFixture,
   createStaffFixture,
   createUserFixture,
 } from '../support/fixtures.js';
-import {
-  createChargeFixture,
-  type LoyaltyFixture,
-  payNewCharge,
-} from '../support/loyalty-fixtures.js';
+import { createChargeFixture, payNewCharge } from '../support/loyalty-fixtures.js';
 import { PHOTO } from '../support/photo-fixtures.js';
 import { issueTeamInvite } from '../support/team-fixtures.js';
 import { DEFAULT_NOW, type TestServer } from '../support/test-server.js';
@@ -47,7 +44,7 @@ async function createSentinelCustomer(server: TestServer) {
 }
 
 /** Starts a day earlier, and ends at `DEFAULT_NOW` with a payment that earns a reward. */
-async function createHistory(server: TestServer, fixture: LoyaltyFixture) {
+async function createHistory(server: TestServer, fixture: BusinessAndCustomer) {
   server.clock.setNow(new Date(Date.parse(DEFAULT_NOW) - DAY_MS));
   const pastBooking = await createBookingFixture(fixture, {
     start: toInstant('10:00', '2027-01-31'),

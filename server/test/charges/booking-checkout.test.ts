@@ -3,13 +3,13 @@ import { requireBody } from '../../dev/api-client.js';
 import {
   createBookedScenario,
   createBookingFixture,
-  createBookingScenario,
   getAgenda,
   requestStaffBooking,
   toInstant,
 } from '../support/booking-fixtures.js';
 import {
   type BusinessFixture,
+  createBusinessAndCustomer,
   createContactFixture,
   createStaffFixture,
   createUserFixture,
@@ -37,7 +37,7 @@ async function getBookingStatus({ owner }: BusinessFixture, bookingId: string) {
 
 describe('charging a booking', () => {
   it("takes the booking's member and services", async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     const staffId = await createStaffFixture(server, scenario.business);
     const { id: bookingId } = await createBookingFixture(scenario, { staffId });
 
@@ -75,7 +75,7 @@ describe('charging a booking', () => {
   });
 
   it("marks a contact's booking done at once", async () => {
-    const { business } = await createBookingScenario(server);
+    const { business } = await createBusinessAndCustomer(server);
     const contactId = await createContactFixture(server, business);
     const { id: bookingId } = await requireBody(requestStaffBooking(business, { contactId }));
 
@@ -197,7 +197,7 @@ describe("voiding a booking's charge", () => {
   });
 
   it('cancels a future booking whose contact was deleted', async () => {
-    const { business } = await createBookingScenario(server);
+    const { business } = await createBusinessAndCustomer(server);
     const contactId = await createContactFixture(server, business);
     const { id: bookingId } = await requireBody(requestStaffBooking(business, { contactId }));
     const charge = await createChargeFixture(business, 2500, { bookingId });
@@ -211,7 +211,7 @@ describe("voiding a booking's charge", () => {
   });
 
   it('cancels a future booking whose member was deactivated, and notifies the customer', async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     const staffId = await createStaffFixture(server, scenario.business);
     const { id: bookingId } = await createBookingFixture(scenario, { staffId });
     const { charge } = await payNewCharge(scenario, 2500, { bookingId });

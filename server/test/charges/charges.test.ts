@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
 import { MINUTE_MS } from '../../src/time/durations.js';
 import {
+  createBusinessAndCustomer,
   createBusinessFixture,
   createContactFixture,
   createMemberFixture,
@@ -10,7 +11,6 @@ import {
 } from '../support/fixtures.js';
 import {
   createChargeFixture,
-  createLoyaltyFixture,
   payNewCharge,
   payOnConsecutiveDays,
   requestCharge,
@@ -20,7 +20,7 @@ import { useTestServer } from '../support/test-server.js';
 const server = useTestServer();
 
 async function createPendingCharge() {
-  const fixture = await createLoyaltyFixture(server);
+  const fixture = await createBusinessAndCustomer(server);
   const { id } = await createChargeFixture(fixture.business, 2500);
   return { ...fixture, chargeUrl: `/charges/${id}` };
 }
@@ -116,7 +116,7 @@ describe('reading a paid charge', () => {
 
 describe('paying a charge', () => {
   it('returns the original result when the same customer repeats it', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     const originalResult = await payNewCharge(fixture, 2500);
     await payOnConsecutiveDays(server, fixture, [500, 500]);
 

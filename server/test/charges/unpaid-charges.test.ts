@@ -4,12 +4,12 @@ import { DAY_MS, MINUTE_MS } from '../../src/time/durations.js';
 import { countStatuses } from '../support/count-statuses.js';
 import {
   type BusinessFixture,
+  createBusinessAndCustomer,
   createBusinessFixture,
   createContactFixture,
 } from '../support/fixtures.js';
 import {
   createChargeFixture,
-  createLoyaltyFixture,
   earnReward,
   getCard,
   payNewCharge,
@@ -48,7 +48,7 @@ describe('the list of unpaid charges', () => {
   });
 
   it('omits paid, cancelled and recorded charges', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     const { business } = fixture;
     await payNewCharge(fixture, 1000);
     await business.owner.api.post(
@@ -83,7 +83,7 @@ describe('recording a charge that was never scanned', () => {
   });
 
   it('removes the discount and leaves the reward with its holder', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     const rewardId = await earnReward(server, fixture, 1000);
     const { id } = await createChargeFixture(fixture.business, 2500, { rewardId });
 
@@ -116,7 +116,7 @@ describe('recording a charge that was never scanned', () => {
   });
 
   it('accepts only one of a concurrent scan and recording', async () => {
-    const { business, customer } = await createLoyaltyFixture(server);
+    const { business, customer } = await createBusinessAndCustomer(server);
     const { id } = await createChargeFixture(business, 2500);
 
     const responses = await Promise.all([

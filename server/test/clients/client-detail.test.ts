@@ -1,20 +1,16 @@
 import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
-import {
-  createBookingFixture,
-  createBookingScenario,
-  toInstant,
-} from '../support/booking-fixtures.js';
+import { createBookingFixture, toInstant } from '../support/booking-fixtures.js';
 import { createCustomerFixture, requestContact } from '../support/client-fixtures.js';
 import {
   type BusinessFixture,
+  createBusinessAndCustomer,
   createBusinessFixture,
   createMemberFixture,
   createUserFixture,
 } from '../support/fixtures.js';
 import {
   createChargeFixture,
-  createLoyaltyFixture,
   payNewCharge,
   payOnConsecutiveDays,
 } from '../support/loyalty-fixtures.js';
@@ -49,7 +45,7 @@ describe('client detail', () => {
   });
 
   it("shows a customer's visits and card progress", async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     const { business, customer } = fixture;
     await payOnConsecutiveDays(server, fixture, [2000, 3000, 200]);
 
@@ -93,7 +89,7 @@ describe('client detail', () => {
   });
 
   it('lists upcoming bookings without cancelled ones', async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     const { business, customer } = scenario;
     const cancelledBooking = await createBookingFixture(scenario, { start: toInstant('09:00') });
     await requireBody(customer.api.post(`/bookings/${cancelledBooking.id}/cancel`));
@@ -111,7 +107,7 @@ describe('client detail', () => {
   });
 
   it('counts no-shows', async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     const { business, customer } = scenario;
     const booking = await createBookingFixture(scenario, { start: toInstant('09:00') });
     await createBookingFixture(scenario, { start: toInstant('10:00') });
@@ -128,7 +124,7 @@ describe('client detail', () => {
 
 describe('visit history', () => {
   it('pages from the newest visit', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     const { api } = fixture.business.owner;
     await payOnConsecutiveDays(server, fixture, [1000, 2000, 3000]);
     const url = `${getClientUrl(fixture.business, fixture.customer.id)}/visits`;

@@ -6,8 +6,8 @@ import { clientNotes } from '../../src/database/tables/clients.js';
 import { requestStaffBooking } from '../support/booking-fixtures.js';
 import { listClientNames, requestContact } from '../support/client-fixtures.js';
 import { countStatuses } from '../support/count-statuses.js';
-import { createBusinessFixture } from '../support/fixtures.js';
-import { createChargeFixture, createLoyaltyFixture } from '../support/loyalty-fixtures.js';
+import { createBusinessAndCustomer, createBusinessFixture } from '../support/fixtures.js';
+import { createChargeFixture } from '../support/loyalty-fixtures.js';
 import { listNotifications, notifyCustomer } from '../support/notification-fixtures.js';
 import { useTestServer } from '../support/test-server.js';
 
@@ -137,7 +137,7 @@ describe('deleting a contact', () => {
   });
 
   it('keeps the notifications of a user with the same id', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await notifyCustomer(server, fixture);
     const business = await createBusinessFixture(server);
     const { id } = await requireBody(requestContact(business, { id: fixture.customer.id }));

@@ -5,14 +5,18 @@ import {
   getBusinessDetail,
   markBusinessClosed,
 } from '../support/discovery-fixtures.js';
-import { createBusinessFixture, createStaffFixture } from '../support/fixtures.js';
-import { createLoyaltyFixture, earnReward, payNewCharge } from '../support/loyalty-fixtures.js';
+import {
+  createBusinessAndCustomer,
+  createBusinessFixture,
+  createStaffFixture,
+} from '../support/fixtures.js';
+import { earnReward, payNewCharge } from '../support/loyalty-fixtures.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
 
 it('acceptance 9: a customer with no visit at a business cannot review it', async () => {
-  const { business, customer } = await createLoyaltyFixture(server);
+  const { business, customer } = await createBusinessAndCustomer(server);
   await payNewCharge({ business: await createBusinessFixture(server), customer }, 500);
 
   expect(await getBusinessDetail(customer, business)).toMatchObject({
@@ -22,7 +26,7 @@ it('acceptance 9: a customer with no visit at a business cannot review it', asyn
 });
 
 it('allows a review after a counted visit', async () => {
-  const fixture = await createLoyaltyFixture(server);
+  const fixture = await createBusinessAndCustomer(server);
   await payNewCharge(fixture, 500);
 
   expect(await getBusinessDetail(fixture.customer, fixture.business)).toMatchObject({
@@ -33,7 +37,7 @@ it('allows a review after a counted visit', async () => {
 
 it('returns the details, the open status and the distance', async () => {
   const hours = [{ weekday: 1, open: '09:00', close: '18:00' }];
-  const { business, customer } = await createLoyaltyFixture(server, { hours });
+  const { business, customer } = await createBusinessAndCustomer(server, { hours });
 
   const { body } = await customer.api.get(`/businesses/${business.id}`, {
     lat: '40.73',
@@ -54,7 +58,7 @@ it('returns the details, the open status and the distance', async () => {
 });
 
 it("includes the available rewards of the caller's card", async () => {
-  const fixture = await createLoyaltyFixture(server);
+  const fixture = await createBusinessAndCustomer(server);
   const rewardId = await earnReward(server, fixture, 1000);
 
   const { card } = await getBusinessDetail(fixture.customer, fixture.business);
@@ -63,14 +67,14 @@ it("includes the available rewards of the caller's card", async () => {
 });
 
 it('lists the photos in gallery order', async () => {
-  const { business, customer } = await createLoyaltyFixture(server);
+  const { business, customer } = await createBusinessAndCustomer(server);
   const expectedPhotos = [await createPhotoFixture(business), await createPhotoFixture(business)];
 
   expect((await getBusinessDetail(customer, business)).photos).toEqual(expectedPhotos);
 });
 
 it('omits an inactive service', async () => {
-  const { business, customer } = await createLoyaltyFixture(server);
+  const { business, customer } = await createBusinessAndCustomer(server);
   const url = `/businesses/${business.id}/services/${business.serviceIds.beard}`;
   await requireBody(business.owner.api.patch(url, { active: false }));
 
@@ -80,7 +84,7 @@ it('omits an inactive service', async () => {
 });
 
 it('lists the active members with the services that each performs', async () => {
-  const { business, customer } = await createLoyaltyFixture(server);
+  const { business, customer } = await createBusinessAndCustomer(server);
   const { cut, beard, fade } = business.serviceIds;
   await createStaffFixture(server, business, { serviceIds: [fade], acceptsBookings: false });
   await createStaffFixture(server, business, { displayName: 'Theo', active: false });
@@ -92,14 +96,14 @@ it('lists the active members with the services that each performs', async () => 
 });
 
 it('returns 404 for a closed business', async () => {
-  const { business, customer } = await createLoyaltyFixture(server);
+  const { business, customer } = await createBusinessAndCustomer(server);
   await markBusinessClosed(server, business);
 
   expect((await customer.api.get(`/businesses/${business.id}`)).status).toBe(404);
 });
 
 it('omits the fields that its response schema does not declare', async () => {
-  const { business, customer } = await createLoyaltyFixture(server);
+  const { business, customer } = await createBusinessAndCustomer(server);
 
   const detail = await getBusinessDetail(customer, business);
 

@@ -6,8 +6,12 @@ import {
   delistAllBusinesses,
   markBusinessClosed,
 } from '../support/discovery-fixtures.js';
-import { createBusinessFixture, createUserFixture } from '../support/fixtures.js';
-import { createLoyaltyFixture, payNewCharge } from '../support/loyalty-fixtures.js';
+import {
+  createBusinessAndCustomer,
+  createBusinessFixture,
+  createUserFixture,
+} from '../support/fixtures.js';
+import { payNewCharge } from '../support/loyalty-fixtures.js';
 import { setNowKeepingSessions, useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -155,7 +159,7 @@ describe('an item', () => {
   });
 
   it("has the caller's card", async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await payNewCharge(fixture, 500);
 
     const { body } = await fixture.customer.api.get('/businesses');
@@ -164,13 +168,13 @@ describe('an item', () => {
   });
 
   it("does not have another customer's card", async () => {
-    await payNewCharge(await createLoyaltyFixture(server), 500);
+    await payNewCharge(await createBusinessAndCustomer(server), 500);
 
     expect(await listBusinesses()).toMatchObject([{ card: null }]);
   });
 
   it('shows an expired card at 0 before the daily job has run', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await payNewCharge(fixture, 500);
     await setNowKeepingSessions(server, '2027-08-02T08:00:00-04:00');
 

@@ -6,8 +6,8 @@ import { bookings } from '../../src/database/tables/bookings.js';
 import { type ChargeRow, charges, rewards, visits } from '../../src/database/tables/loyalty.js';
 import { notifications } from '../../src/database/tables/notifications.js';
 import { replayPayments } from '../loyalty/loyalty-model.js';
-import type { BusinessFixture } from '../support/fixtures.js';
-import { getCard, type LoyaltyFixture } from '../support/loyalty-fixtures.js';
+import type { BusinessAndCustomer, BusinessFixture } from '../support/fixtures.js';
+import { getCard } from '../support/loyalty-fixtures.js';
 import type { TestServer } from '../support/test-server.js';
 import type { Workload } from './workload.js';
 
@@ -92,7 +92,7 @@ export async function expectNoOverlappingBookings({ database }: TestServer) {
 /** Replays the card's paid charges through the reference model. */
 export async function expectRecomputedCard(
   server: TestServer,
-  fixture: LoyaltyFixture,
+  fixture: BusinessAndCustomer,
   paidCharges: ChargeRow[],
 ) {
   const businessId = fixture.business.id;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ApiResponse } from '../../dev/api-client.js';
 import { SeededRandom } from '../../dev/demo/seeded-random.js';
 import { addMilliseconds, DAY_MS } from '../../src/time/durations.js';
-import type { LoyaltyFixture } from '../support/loyalty-fixtures.js';
+import type { BusinessAndCustomer } from '../support/fixtures.js';
 import type { RetryingClient } from './retrying-client.js';
 
 const CONCURRENT_CLIENT_COUNT = 12;
@@ -37,7 +37,7 @@ export class Workload {
 
   constructor(
     private readonly client: RetryingClient,
-    private readonly fixtures: LoyaltyFixture[],
+    private readonly fixtures: BusinessAndCustomer[],
   ) {}
 
   getWriteCount() {
@@ -66,14 +66,14 @@ export class Workload {
     return this.runPayment(random, fixture, { rewardId });
   }
 
-  private async findRewardId({ business, customer }: LoyaltyFixture) {
+  private async findRewardId({ business, customer }: BusinessAndCustomer) {
     const { body } = await this.client.send(customer, 'GET', '/cards');
     return body.items.find((card) => card.businessId === business.id)?.rewards[0]?.id;
   }
 
   private async runPayment(
     random: SeededRandom,
-    { business, customer }: LoyaltyFixture,
+    { business, customer }: BusinessAndCustomer,
     fields: { rewardId?: string; bookingId?: string },
   ) {
     const id = randomUUID();
@@ -101,7 +101,7 @@ export class Workload {
     this.charges.set(id, { ...paidSale, status: isVoided ? 'voided' : 'paid' });
   }
 
-  private async runBooking(random: SeededRandom, fixture: LoyaltyFixture, date: string) {
+  private async runBooking(random: SeededRandom, fixture: BusinessAndCustomer, date: string) {
     const { business, customer } = fixture;
     const id = randomUUID();
     const url = `/bookings/${id}`;

@@ -9,14 +9,18 @@ import {
   listAllItems,
   markBusinessClosed,
 } from '../support/discovery-fixtures.js';
-import { createBusinessFixture, createUserFixture } from '../support/fixtures.js';
-import { createLoyaltyFixture, payNewCharge } from '../support/loyalty-fixtures.js';
+import {
+  createBusinessAndCustomer,
+  createBusinessFixture,
+  createUserFixture,
+} from '../support/fixtures.js';
+import { payNewCharge } from '../support/loyalty-fixtures.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
 
 async function createFavouriteFixture() {
-  const fixture = await createLoyaltyFixture(server);
+  const fixture = await createBusinessAndCustomer(server);
   const url = `/favourites/${fixture.business.id}`;
   await requireBody(fixture.customer.api.put(url));
   return { ...fixture, url };

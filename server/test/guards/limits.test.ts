@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { createBookingScenario, requestBooking } from '../support/booking-fixtures.js';
+import { requestBooking } from '../support/booking-fixtures.js';
 import {
   buildBusinessRequest,
+  createBusinessAndCustomer,
   createBusinessFixture,
   createUserFixture,
 } from '../support/fixtures.js';
@@ -40,7 +41,9 @@ it.each([
   [10, 200],
   [11, 400],
 ])('answers a booking of %d services with %d', async (serviceCount, expectedStatus) => {
-  const scenario = await createBookingScenario(server, { services: buildServices(serviceCount) });
+  const scenario = await createBusinessAndCustomer(server, {
+    services: buildServices(serviceCount),
+  });
   const serviceIds = scenario.business.services.map(({ id }) => id);
 
   expect((await requestBooking(scenario, { serviceIds })).status).toBe(expectedStatus);
@@ -60,7 +63,7 @@ it.each([
 });
 
 it('accepts an availability range of 92 days', async () => {
-  const { business, customer } = await createBookingScenario(server);
+  const { business, customer } = await createBusinessAndCustomer(server);
 
   const { body } = await customer.api.get(`/businesses/${business.id}/availability`, {
     serviceIds: business.serviceIds.cut,

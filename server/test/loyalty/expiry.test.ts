@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { cards, rewards } from '../../src/database/tables/loyalty.js';
+import { createBusinessAndCustomer } from '../support/fixtures.js';
 import {
-  createLoyaltyFixture,
   earnReward,
   getCard,
   payNewCharge,
@@ -14,7 +14,7 @@ import { runJob, setNowKeepingSessions, useTestServer } from '../support/test-se
 const server = useTestServer();
 
 it('acceptance 8: the daily job expires a barber card 6 months and 1 day after its last visit', async () => {
-  const fixture = await createLoyaltyFixture(server);
+  const fixture = await createBusinessAndCustomer(server);
   await payNewCharge(fixture, 500);
   server.clock.setNow('2027-08-02T08:00:00-04:00');
 
@@ -28,7 +28,7 @@ it('acceptance 8: the daily job expires a barber card 6 months and 1 day after i
 });
 
 it('the daily job expires unredeemed rewards', async () => {
-  const rewardId = await earnReward(server, await createLoyaltyFixture(server), 1000);
+  const rewardId = await earnReward(server, await createBusinessAndCustomer(server), 1000);
   server.clock.setNow('2027-09-01T08:00:00-04:00');
 
   await runJob(server, 'expire_cards');
@@ -39,7 +39,7 @@ it('the daily job expires unredeemed rewards', async () => {
 });
 
 it('keeps a card until the end of its last local day', async () => {
-  const fixture = await createLoyaltyFixture(server);
+  const fixture = await createBusinessAndCustomer(server);
   await payNewCharge(fixture, 500);
   await setNowKeepingSessions(server, '2027-08-01T23:59:59-04:00');
 
@@ -52,21 +52,21 @@ it.each([
   ['barber', '2027-08-31T12:00:00-04:00', '2028-02-29T23:59:59.999-05:00'],
   ['dentist', '2027-02-01T12:00:00-05:00', '2029-02-01T23:59:59.999-05:00'],
 ])('a %s card visited at %s expires at %s', async (category, visitTime, expectedExpiresAt) => {
-  const fixture = await createLoyaltyFixture(server, { category });
+  const fixture = await createBusinessAndCustomer(server, { category });
   await setNowKeepingSessions(server, visitTime);
 
   expect((await payNewCharge(fixture, 500)).card.expiresAt).toBe(expectedExpiresAt);
 });
 
 it('extends the card with a visit that does not count', async () => {
-  const fixture = await createLoyaltyFixture(server);
+  const fixture = await createBusinessAndCustomer(server);
   await payOnConsecutiveDays(server, fixture, [500]);
 
   expect((await payNewCharge(fixture, 200)).card.expiresAt).toBe('2027-08-02T23:59:59.999-04:00');
 });
 
 async function createCardThatExpiredWithoutTheJob() {
-  const fixture = await createLoyaltyFixture(server);
+  const fixture = await createBusinessAndCustomer(server);
   const rewardId = await earnReward(server, fixture, 1000);
   await payOnConsecutiveDays(server, fixture, [500, 500]);
   await setNowKeepingSessions(server, '2027-09-01T08:00:00-04:00');

@@ -1,12 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../src/time/durations.js';
-import {
-  createLoyaltyFixture,
-  getCard,
-  type LoyaltyFixture,
-  payNewCharge,
-} from '../support/loyalty-fixtures.js';
+import { type BusinessAndCustomer, createBusinessAndCustomer } from '../support/fixtures.js';
+import { getCard, payNewCharge } from '../support/loyalty-fixtures.js';
 import { requestVoid } from '../support/sales-fixtures.js';
 import {
   DEFAULT_NOW,
@@ -18,7 +14,7 @@ import { getVoidRefusal, type ModelPayment, replayPayments } from './loyalty-mod
 
 const server = useTestServer();
 
-interface Scenario extends LoyaltyFixture {
+interface Scenario extends BusinessAndCustomer {
   payments: ModelPayment[];
   /** Every pay outcome, void result and card status that occurred. */
   observedCases: Set<string>;
@@ -118,7 +114,11 @@ it('follows the model through random payments, redemptions, voids, job runs and 
   await fc.assert(
     fc.asyncProperty(fc.array(command, { minLength: 25, maxLength: 35 }), async (commands) => {
       server.clock.setNow(DEFAULT_NOW);
-      const scenario = { ...(await createLoyaltyFixture(server)), payments: [], observedCases };
+      const scenario = {
+        ...(await createBusinessAndCustomer(server)),
+        payments: [],
+        observedCases,
+      };
       for (const nextCommand of commands) {
         await runCommand(scenario, nextCommand);
         await checkCard(scenario);

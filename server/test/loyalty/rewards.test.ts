@@ -1,9 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
-import { createBusinessFixture, createUserFixture } from '../support/fixtures.js';
+import {
+  createBusinessAndCustomer,
+  createBusinessFixture,
+  createUserFixture,
+} from '../support/fixtures.js';
 import {
   createChargeFixture,
-  createLoyaltyFixture,
   earnReward,
   getCard,
   payNewCharge,
@@ -15,13 +18,13 @@ import { useTestServer } from '../support/test-server.js';
 const server = useTestServer();
 
 async function createRewardFixture(capCents: number) {
-  const fixture = await createLoyaltyFixture(server);
+  const fixture = await createBusinessAndCustomer(server);
   return { ...fixture, rewardId: await earnReward(server, fixture, capCents) };
 }
 
 describe('earning', () => {
   it('acceptance 6: turns the tenth visit into a reward capped at the average', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await payOnConsecutiveDays(
       server,
       fixture,
@@ -38,7 +41,7 @@ describe('earning', () => {
   });
 
   it('rounds half a cent of the cap up', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await payOnConsecutiveDays(server, fixture, Array(9).fill(1000));
 
     expect((await payNewCharge(fixture, 1005)).earnedCapCents).toBe(1001);

@@ -3,10 +3,9 @@ import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
 import { visits } from '../../src/database/tables/loyalty.js';
 import { countStatuses } from '../support/count-statuses.js';
-import { createUserFixture } from '../support/fixtures.js';
+import { createBusinessAndCustomer, createUserFixture } from '../support/fixtures.js';
 import {
   createChargeFixture,
-  createLoyaltyFixture,
   getCard,
   payNewCharge,
   payOnConsecutiveDays,
@@ -18,7 +17,7 @@ const server = useTestServer();
 
 describe('counting visits', () => {
   it('acceptance 3: counts a first $5 visit', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
 
     const result = await payNewCharge(fixture, 500);
 
@@ -26,7 +25,7 @@ describe('counting visits', () => {
   });
 
   it('acceptance 4: records a second visit on one day as a sale without counting it', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await payNewCharge(fixture, 500);
 
     const result = await payNewCharge(fixture, 2000);
@@ -40,7 +39,7 @@ describe('counting visits', () => {
   });
 
   it('acceptance 5: does not count a $2 visit', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await payOnConsecutiveDays(server, fixture, [500]);
 
     const result = await payNewCharge(fixture, 200);
@@ -49,7 +48,7 @@ describe('counting visits', () => {
   });
 
   it('counts a visit of exactly $3', async () => {
-    expect((await payNewCharge(await createLoyaltyFixture(server), 300)).outcome).toBe(
+    expect((await payNewCharge(await createBusinessAndCustomer(server), 300)).outcome).toBe(
       'visit_added',
     );
   });
@@ -60,7 +59,7 @@ describe('counting visits', () => {
   ])(
     "uses the business's date: after %s, a visit at %s is %s",
     async (firstTime, secondTime, expectedOutcome) => {
-      const fixture = await createLoyaltyFixture(server);
+      const fixture = await createBusinessAndCustomer(server);
       server.clock.setNow(firstTime);
       await payNewCharge(fixture, 500);
       server.clock.setNow(secondTime);
@@ -70,7 +69,7 @@ describe('counting visits', () => {
   );
 
   it('names the member who served in the payment result and the history', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     const { business, customer } = fixture;
     const { staff } = await requireBody(customer.api.get(`/businesses/${business.id}`));
 
@@ -81,7 +80,7 @@ describe('counting visits', () => {
   });
 
   it('lists the history newest first, across pages', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await payOnConsecutiveDays(server, fixture, [500, 200, 700]);
     const url = `/cards/${fixture.business.id}/history`;
 
@@ -100,7 +99,7 @@ describe('counting visits', () => {
 
 describe('concurrent payments', () => {
   it('makes one visit from 50 payments of one charge by one customer', async () => {
-    const { business, customer } = await createLoyaltyFixture(server);
+    const { business, customer } = await createBusinessAndCustomer(server);
     const charge = await createChargeFixture(business, 500);
 
     const responses = await Promise.all(
@@ -112,7 +111,7 @@ describe('concurrent payments', () => {
   });
 
   it('makes one visit from 50 payments of one charge by different customers', async () => {
-    const { business } = await createLoyaltyFixture(server);
+    const { business } = await createBusinessAndCustomer(server);
     const customers = await Promise.all(
       Array.from({ length: 50 }, () => createUserFixture(server)),
     );
@@ -127,7 +126,7 @@ describe('concurrent payments', () => {
   });
 
   it('makes one reward from two charges at 9/10', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await payOnConsecutiveDays(server, fixture, Array(9).fill(1000));
 
     await Promise.all([payNewCharge(fixture, 1000), payNewCharge(fixture, 1000)]);

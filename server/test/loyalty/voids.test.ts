@@ -3,10 +3,13 @@ import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
 import { cards } from '../../src/database/tables/loyalty.js';
 import { DAY_MS } from '../../src/time/durations.js';
-import { createBusinessFixture, createMemberFixture } from '../support/fixtures.js';
+import {
+  createBusinessAndCustomer,
+  createBusinessFixture,
+  createMemberFixture,
+} from '../support/fixtures.js';
 import {
   createChargeFixture,
-  createLoyaltyFixture,
   earnReward,
   getCard,
   payNewCharge,
@@ -25,7 +28,7 @@ const server = useTestServer();
 
 /** Pays `visitCount` visits of $10 on consecutive days. `chargeId` is the last one's. */
 async function createPaidVisits(visitCount: number) {
-  const fixture = await createLoyaltyFixture(server);
+  const fixture = await createBusinessAndCustomer(server);
   await payOnConsecutiveDays(server, fixture, Array(visitCount - 1).fill(1000));
   const { charge, card } = await payNewCharge(fixture, 1000);
   return { ...fixture, chargeId: charge.id, rewardId: card.rewards[0]?.id };
@@ -70,7 +73,7 @@ describe('voiding a visit', () => {
   });
 
   it('lets the reward that it redeemed be spent again', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     const rewardId = await earnReward(server, fixture, 1000);
     await voidCharge(fixture.business, (await payNewCharge(fixture, 1500, { rewardId })).charge.id);
 

@@ -5,12 +5,12 @@ import { TransactionManager } from '../../src/database/transaction-manager.js';
 import { PushSender } from '../../src/realtime/push-sender.js';
 import { eq } from 'drizzle-orm';
 import {
+  createBusinessAndCustomer,
   createBusinessFixture,
   createContactFixture,
   createMemberFixture,
   createStaffFixture,
 } from '../support/fixtures.js';
-import { createLoyaltyFixture } from '../support/loyalty-fixtures.js';
 import { notifyBusiness, notifyCustomer } from '../support/notification-fixtures.js';
 import { useTestServer } from '../support/test-server.js';
 import { connectSocket, waitForEvent } from '../support/test-socket.js';
@@ -27,7 +27,7 @@ async function listRecipientIds(businessId: string) {
 
 describe('notifying a customer', () => {
   it('emits the socket event and sends the push', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     const event = waitForEvent(
       await connectSocket(server, fixture.customer.token),
       'notification:created',
@@ -42,7 +42,7 @@ describe('notifying a customer', () => {
   });
 
   it('stores and sends nothing when the transaction rolls back', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
 
     const transaction = server.app.get(TransactionManager).runInTransaction(async () => {
       await notifyCustomer(server, fixture);
@@ -58,7 +58,7 @@ describe('notifying a customer', () => {
     ['fails', () => Promise.reject(new Error('push failed'))],
     ['never answers', () => new Promise<void>(() => undefined)],
   ])('completes when the push sender %s', async (_description, send) => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     const spy = vi.spyOn(server.app.get(PushSender), 'send').mockImplementation(send);
     onTestFinished(() => spy.mockRestore());
 

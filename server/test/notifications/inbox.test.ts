@@ -4,8 +4,11 @@ import { requireBody } from '../../dev/api-client.js';
 import type { DevAccount } from '../../dev/dev-accounts.js';
 import { staffMembers } from '../../src/database/tables/staff.js';
 import { MINUTE_MS } from '../../src/time/durations.js';
-import { createBusinessFixture, createMemberFixture } from '../support/fixtures.js';
-import { createLoyaltyFixture } from '../support/loyalty-fixtures.js';
+import {
+  createBusinessAndCustomer,
+  createBusinessFixture,
+  createMemberFixture,
+} from '../support/fixtures.js';
 import {
   listNotifications,
   notifyBusiness,
@@ -36,7 +39,7 @@ async function createUserWithBothSides() {
 
 describe('GET /notifications', () => {
   it('pages from newest to oldest', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     for (const title of ['First', 'Second', 'Third']) {
       await notifyCustomer(server, fixture, { title });
       server.clock.advanceBy(MINUTE_MS);
@@ -52,7 +55,7 @@ describe('GET /notifications', () => {
   });
 
   it('opens the card from a notification without a booking', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
 
     await notifyCustomer(server, fixture);
 
@@ -85,7 +88,7 @@ describe('GET /notifications', () => {
 
 describe('marking as read', () => {
   it('lowers the unread count by the one notification', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await notifyCustomer(server, fixture);
     await notifyCustomer(server, fixture);
     const [notification] = await listNotifications(fixture.customer);
@@ -109,7 +112,7 @@ describe('marking as read', () => {
   });
 
   it("returns 404 for another user's notification", async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await notifyCustomer(server, fixture);
     const [notification] = await listNotifications(fixture.customer);
 

@@ -6,12 +6,9 @@ import { promisify } from 'node:util';
 import { expect, it, onTestFinished } from 'vitest';
 import { ApiClient, requireBody } from '../../dev/api-client.js';
 import { assertMigrated } from '../../src/database/migrate-database.js';
+import { type BusinessAndCustomer, createBusinessAndCustomer } from '../support/fixtures.js';
 import { createEmptyDatabase, startInstance } from '../support/instances.js';
-import {
-  createLoyaltyFixture,
-  type LoyaltyFixture,
-  payOnConsecutiveDays,
-} from '../support/loyalty-fixtures.js';
+import { payOnConsecutiveDays } from '../support/loyalty-fixtures.js';
 import { type TestServer, useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -32,7 +29,7 @@ async function dumpAndRestore(sourceUrl: string, destinationUrl: string) {
   ]);
 }
 
-async function readCardsAndSales({ app }: TestServer, { business, customer }: LoyaltyFixture) {
+async function readCardsAndSales({ app }: TestServer, { business, customer }: BusinessAndCustomer) {
   const salesQuery = { period: 'month', date: '2027-02-01' };
   return {
     cards: await requireBody(new ApiClient(app, customer.token).get('/cards')),
@@ -43,7 +40,7 @@ async function readCardsAndSales({ app }: TestServer, { business, customer }: Lo
 }
 
 it('returns the same cards and sales from a restored dump', async () => {
-  const fixture = await createLoyaltyFixture(server);
+  const fixture = await createBusinessAndCustomer(server);
   await payOnConsecutiveDays(server, fixture, Array(12).fill(2500));
   const databaseUrl = await createEmptyDatabase();
 

@@ -1,9 +1,9 @@
 import { describe, expect, it, vi } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
 import { JobScheduler } from '../../src/jobs/job-scheduler.js';
-import { createUniqueEmail } from '../support/fixtures.js';
+import { createBusinessAndCustomer, createUniqueEmail } from '../support/fixtures.js';
 import { startInstance, WAIT_OPTIONS } from '../support/instances.js';
-import { createChargeFixture, createLoyaltyFixture } from '../support/loyalty-fixtures.js';
+import { createChargeFixture } from '../support/loyalty-fixtures.js';
 import { createAnonymousClient, useTestServer } from '../support/test-server.js';
 import { connectSocket, joinRoom, waitForEvent } from '../support/test-socket.js';
 
@@ -12,7 +12,7 @@ const server = useTestServer();
 describe('two instances on one database', () => {
   it('delivers a payment on one to a socket on the other', async () => {
     const otherInstance = await startInstance({ databaseUrl: server.databaseUrl });
-    const { business, customer } = await createLoyaltyFixture(server);
+    const { business, customer } = await createBusinessAndCustomer(server);
     const charge = await createChargeFixture(business, 2500);
     const socket = await connectSocket(otherInstance, business.owner.token);
     await joinRoom(socket, `charge:${charge.id}`);

@@ -3,14 +3,18 @@ import { requireBody } from '../../dev/api-client.js';
 import { GatewaySmsSender } from '../../src/auth/sms-sender.js';
 import { JobScheduler } from '../../src/jobs/job-scheduler.js';
 import { RealtimeGateway } from '../../src/realtime/realtime.gateway.js';
-import { createUniqueEmail, createUserFixture } from '../support/fixtures.js';
+import {
+  createBusinessAndCustomer,
+  createUniqueEmail,
+  createUserFixture,
+} from '../support/fixtures.js';
 import {
   startFailingSmtpServer,
   startInstance,
   startSmsGateway,
   WAIT_OPTIONS,
 } from '../support/instances.js';
-import { createChargeFixture, createLoyaltyFixture } from '../support/loyalty-fixtures.js';
+import { createChargeFixture } from '../support/loyalty-fixtures.js';
 import { startDatabaseProxy } from '../support/tcp-proxy.js';
 import { createAnonymousClient, useTestServer } from '../support/test-server.js';
 import { connectSocket } from '../support/test-socket.js';
@@ -41,7 +45,7 @@ describe('a database outage', () => {
 
   it('refuses a payment with 503 and accepts its retry afterwards', async () => {
     const { proxy, instance } = await startProxiedInstance();
-    const { business, customer } = await createLoyaltyFixture(instance);
+    const { business, customer } = await createBusinessAndCustomer(instance);
     const charge = await createChargeFixture(business, 2500);
 
     proxy.startOutage();

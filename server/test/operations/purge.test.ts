@@ -2,8 +2,11 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { oneTimeCodes, sessions } from '../../src/database/tables/users.js';
 import { DAY_MS, MINUTE_MS } from '../../src/time/durations.js';
-import { createUniqueEmail, createUserFixture } from '../support/fixtures.js';
-import { createLoyaltyFixture } from '../support/loyalty-fixtures.js';
+import {
+  createBusinessAndCustomer,
+  createUniqueEmail,
+  createUserFixture,
+} from '../support/fixtures.js';
 import { listNotifications, notifyCustomer } from '../support/notification-fixtures.js';
 import { createAnonymousClient, runJob, useTestServer } from '../support/test-server.js';
 
@@ -37,7 +40,7 @@ describe('the purge job', () => {
   });
 
   it('deletes notifications older than 90 days', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await notifyCustomer(server, fixture, { title: '91 days old' });
     server.clock.advanceBy(2 * DAY_MS);
     await notifyCustomer(server, fixture, { title: '89 days old' });

@@ -1,13 +1,17 @@
 import { expect, it } from 'vitest';
-import { createMemberFixture, createUserFixture } from '../support/fixtures.js';
-import { createChargeFixture, createLoyaltyFixture } from '../support/loyalty-fixtures.js';
+import {
+  createBusinessAndCustomer,
+  createMemberFixture,
+  createUserFixture,
+} from '../support/fixtures.js';
+import { createChargeFixture } from '../support/loyalty-fixtures.js';
 import { useTestServer } from '../support/test-server.js';
 import { connectSocket, joinRoom, waitForEvent } from '../support/test-socket.js';
 
 const server = useTestServer();
 
 it('sends charge:paid to the room of the charge', async () => {
-  const { business, customer } = await createLoyaltyFixture(server);
+  const { business, customer } = await createBusinessAndCustomer(server);
   const charge = await createChargeFixture(business, 2500);
   const socket = await connectSocket(server, business.owner.token);
   await joinRoom(socket, `charge:${charge.id}`);
@@ -23,7 +27,7 @@ it('refuses a handshake without a valid token', async () => {
 });
 
 it('keeps a customer out of the room of a charge', async () => {
-  const { business, customer } = await createLoyaltyFixture(server);
+  const { business, customer } = await createBusinessAndCustomer(server);
   const charge = await createChargeFixture(business, 2500);
 
   expect(await joinRoom(await connectSocket(server, customer.token), `charge:${charge.id}`)).toBe(
@@ -32,7 +36,7 @@ it('keeps a customer out of the room of a charge', async () => {
 });
 
 it('keeps a member without the charge permission out of the room of a charge', async () => {
-  const { business } = await createLoyaltyFixture(server);
+  const { business } = await createBusinessAndCustomer(server);
   const member = await createMemberFixture(server, business, ['agenda']);
   const charge = await createChargeFixture(business, 2500);
 
@@ -42,7 +46,7 @@ it('keeps a member without the charge permission out of the room of a charge', a
 });
 
 it("refuses another user's room", async () => {
-  const { business, customer } = await createLoyaltyFixture(server);
+  const { business, customer } = await createBusinessAndCustomer(server);
 
   expect(
     await joinRoom(await connectSocket(server, business.owner.token), `user:${customer.id}`),

@@ -4,16 +4,16 @@ import type { DevAccount } from '../../dev/dev-accounts.js';
 import {
   createBookedScenario,
   createBookingFixture,
-  createBookingScenario,
   toInstant,
 } from '../support/booking-fixtures.js';
 import {
+  createBusinessAndCustomer,
   createBusinessFixture,
   createUniqueEmail,
   createUserFixture,
 } from '../support/fixtures.js';
 import { startFailingSmtpServer, startInstance } from '../support/instances.js';
-import { createLoyaltyFixture, earnReward, payNewCharge } from '../support/loyalty-fixtures.js';
+import { earnReward, payNewCharge } from '../support/loyalty-fixtures.js';
 import { listNotifications } from '../support/notification-fixtures.js';
 import { runJob, setNowKeepingSessions, useTestServer } from '../support/test-server.js';
 
@@ -78,7 +78,7 @@ describe('a booking reminder', () => {
   });
 
   it("follows each business's own time zone", async () => {
-    const scenario = await createBookingScenario(server, { lat: 35.68, lng: 139.69 });
+    const scenario = await createBusinessAndCustomer(server, { lat: 35.68, lng: 139.69 });
     await createBookingFixture(scenario, { start: '2027-02-03T10:00:00+09:00' });
 
     await sendRemindersAt('2027-02-02T09:00:00+09:00');
@@ -161,7 +161,7 @@ describe('a booking reminder', () => {
       databaseUrl: server.databaseUrl,
       smtpUrl: await startFailingSmtpServer(),
     });
-    const scenario = await createBookingScenario(instance);
+    const scenario = await createBusinessAndCustomer(instance);
     await createBookingFixture(scenario);
     instance.clock.setNow(DAY_BEFORE_BOOKING);
 
@@ -180,7 +180,7 @@ describe('a card reminder', () => {
   ])(
     'for a card that expires on 1 August, by a first run at %s, is %j',
     async (now, expectedBodies) => {
-      const fixture = await createLoyaltyFixture(server);
+      const fixture = await createBusinessAndCustomer(server);
       await payNewCharge(fixture, 2500);
 
       await sendRemindersAt(now);
@@ -190,7 +190,7 @@ describe('a card reminder', () => {
   );
 
   it('is not sent again on the next day', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await payNewCharge(fixture, 2500);
     await sendRemindersAt('2027-07-18T12:00:00-04:00');
 
@@ -200,7 +200,7 @@ describe('a card reminder', () => {
   });
 
   it('is sent for a card with only a reward', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await earnReward(server, fixture, 1000);
 
     await sendRemindersAt('2027-07-27T12:00:00-04:00');
@@ -209,7 +209,7 @@ describe('a card reminder', () => {
   });
 
   it('is not sent for a card without visits or rewards', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await payNewCharge(fixture, 200);
 
     await sendRemindersAt('2027-07-18T12:00:00-04:00');

@@ -4,10 +4,11 @@ import { countStatuses } from '../support/count-statuses.js';
 import { getBusinessDetail, markBusinessClosed } from '../support/discovery-fixtures.js';
 import {
   type BusinessFixture,
+  createBusinessAndCustomer,
   createBusinessFixture,
   createUserFixture,
 } from '../support/fixtures.js';
-import { createLoyaltyFixture, payNewCharge } from '../support/loyalty-fixtures.js';
+import { payNewCharge } from '../support/loyalty-fixtures.js';
 import { createReviewFixture, requestReview } from '../support/review-fixtures.js';
 import { useTestServer } from '../support/test-server.js';
 
@@ -118,7 +119,7 @@ describe('concurrency', () => {
   });
 
   it("accepts one of a customer's two first reviews in a category", async () => {
-    const first = await createLoyaltyFixture(server);
+    const first = await createBusinessAndCustomer(server);
     const second = { ...first, business: await createBusinessFixture(server) };
     await payNewCharge(first, 500);
     await payNewCharge(second, 500);

@@ -5,11 +5,12 @@ import { ReviewsService } from '../../src/reviews/reviews.service.js';
 import { MINUTE_MS } from '../../src/time/durations.js';
 import { getBusinessDetail, listAllItems } from '../support/discovery-fixtures.js';
 import {
+  createBusinessAndCustomer,
   createBusinessFixture,
   createStaffFixture,
   createUserFixture,
 } from '../support/fixtures.js';
-import { createLoyaltyFixture, payNewCharge } from '../support/loyalty-fixtures.js';
+import { payNewCharge } from '../support/loyalty-fixtures.js';
 import { createReviewFixture, requestReview } from '../support/review-fixtures.js';
 import { useTestServer } from '../support/test-server.js';
 
@@ -26,7 +27,7 @@ async function createReviewedBusiness(starValues: number[], overrides = {}) {
 
 describe('writing', () => {
   it('returns the review with a first name and an initial', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await payNewCharge(fixture, 500);
 
     const { body } = await requestReview(fixture, { stars: 5, text: ' Great cut ' });
@@ -41,7 +42,7 @@ describe('writing', () => {
   });
 
   it('refuses a customer whose only visit did not count', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await payNewCharge(fixture, 200);
 
     expect(await requestReview(fixture, { stars: 5 })).toMatchObject({
@@ -51,7 +52,7 @@ describe('writing', () => {
   });
 
   it('refuses a customer who has since joined the team', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await payNewCharge(fixture, 500);
     await createStaffFixture(server, fixture.business, { userId: fixture.customer.id });
 
@@ -67,11 +68,11 @@ describe('writing', () => {
     ['half a star', { stars: 4.5 }],
     ['501 characters', { stars: 5, text: 'a'.repeat(501) }],
   ])('returns 400 for %s', async (_description, body) => {
-    expect((await requestReview(await createLoyaltyFixture(server), body)).status).toBe(400);
+    expect((await requestReview(await createBusinessAndCustomer(server), body)).status).toBe(400);
   });
 
   it('edits the existing review on a second write', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     const { id } = await createReviewFixture(fixture, 2);
 
     await requestReview(fixture, { stars: 4, text: 'Better' });
@@ -100,13 +101,13 @@ describe('deleting', () => {
   });
 
   it('succeeds when there is no review', async () => {
-    const { business, customer } = await createLoyaltyFixture(server);
+    const { business, customer } = await createBusinessAndCustomer(server);
 
     expect((await customer.api.delete(`/businesses/${business.id}/review`)).status).toBe(200);
   });
 
   it("erases all of a customer's reviews from the ratings", async () => {
-    const { business, customer } = await createLoyaltyFixture(server);
+    const { business, customer } = await createBusinessAndCustomer(server);
     const spa = await createReviewedBusiness([4], { category: 'spa' });
     await createReviewFixture({ business, customer }, 1);
     await createReviewFixture({ business: spa, customer }, 1);

@@ -3,15 +3,12 @@ import { requireBody } from '../../dev/api-client.js';
 import { MINUTE_MS } from '../../src/time/durations.js';
 import {
   type BusinessFixture,
+  createBusinessAndCustomer,
   createBusinessFixture,
   createContactFixture,
   createMemberFixture,
 } from '../support/fixtures.js';
-import {
-  createChargeFixture,
-  createLoyaltyFixture,
-  payNewCharge,
-} from '../support/loyalty-fixtures.js';
+import { createChargeFixture, payNewCharge } from '../support/loyalty-fixtures.js';
 import {
   createSalesAt,
   createWalkInSale,
@@ -28,7 +25,7 @@ function listTodaysSales({ id, owner }: BusinessFixture, query = {}) {
 
 describe('the list of sales', () => {
   it('names each kind of client, newest first', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     const { business } = fixture;
     await payNewCharge(fixture, 1000);
     server.clock.advanceBy(MINUTE_MS);

@@ -1,13 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { apportionCents } from '../../src/sales/service-totals.js';
-import { createBusinessFixture, createStaffFixture } from '../support/fixtures.js';
 import {
-  createChargeFixture,
-  createLoyaltyFixture,
-  earnReward,
-  payNewCharge,
-} from '../support/loyalty-fixtures.js';
+  createBusinessAndCustomer,
+  createBusinessFixture,
+  createStaffFixture,
+} from '../support/fixtures.js';
+import { createChargeFixture, earnReward, payNewCharge } from '../support/loyalty-fixtures.js';
 import { createWalkInSale, getSalesSummary, voidCharge } from '../support/sales-fixtures.js';
 import { useTestServer } from '../support/test-server.js';
 
@@ -26,7 +25,7 @@ describe('totals', () => {
   });
 
   it("count only the business's own paid charges", async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     const { business } = fixture;
     await payNewCharge(fixture, 2500);
     await createWalkInSale(business, 1001);
@@ -42,7 +41,7 @@ describe('totals', () => {
   });
 
   it('count a redemption, and only what the customer paid', async () => {
-    const fixture = await createLoyaltyFixture(server);
+    const fixture = await createBusinessAndCustomer(server);
     await payNewCharge(fixture, 1500, { rewardId: await earnReward(server, fixture, 1000) });
 
     expect(await getSalesSummary(fixture.business, 'day')).toMatchObject({

@@ -2,12 +2,12 @@ import { expect, it } from 'vitest';
 import {
   createBookedScenario,
   createBookingFixture,
-  createBookingScenario,
   listSlotTimes,
   requestScheduleChange,
   toInstant,
 } from '../support/booking-fixtures.js';
 import {
+  createBusinessAndCustomer,
   createBusinessFixture,
   createMemberFixture,
   createStaffFixture,
@@ -32,7 +32,7 @@ it("defaults to the business's hours and every service", async () => {
 });
 
 it("offers slots only inside both the member's and the business's hours", async () => {
-  const scenario = await createBookingScenario(server);
+  const scenario = await createBusinessAndCustomer(server);
 
   await requestScheduleChange(scenario.business, scenario.business.ownerStaffId, {
     hours: TUESDAY_EVENING,
@@ -42,7 +42,7 @@ it("offers slots only inside both the member's and the business's hours", async 
 });
 
 it("restores the business's hours with null", async () => {
-  const scenario = await createBookingScenario(server);
+  const scenario = await createBusinessAndCustomer(server);
   const { business } = scenario;
   await requestScheduleChange(business, business.ownerStaffId, { hours: TUESDAY_EVENING });
 

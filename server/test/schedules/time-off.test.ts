@@ -3,7 +3,6 @@ import { requireBody } from '../../dev/api-client.js';
 import {
   createBookedScenario,
   createBookingFixture,
-  createBookingScenario,
   listSlotTimes,
   requestBooking,
   requestClosure,
@@ -11,6 +10,7 @@ import {
   toInstant,
 } from '../support/booking-fixtures.js';
 import {
+  createBusinessAndCustomer,
   createBusinessFixture,
   createMemberFixture,
   createStaffFixture,
@@ -22,7 +22,7 @@ const server = useTestServer();
 
 describe('time off', () => {
   it('removes the slots that it overlaps', async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
 
     await requestTimeOff(scenario.business, { startTime: '09:30', endTime: '17:30' });
 
@@ -30,7 +30,7 @@ describe('time off', () => {
   });
 
   it('makes anyone skip the member', async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     const staffId = await createStaffFixture(server, scenario.business);
 
     await requestTimeOff(scenario.business);
@@ -66,7 +66,7 @@ describe('time off', () => {
   });
 
   it('frees its slots when deleted', async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     const { business } = scenario;
     const { id } = await requireBody(requestTimeOff(business));
 
@@ -149,7 +149,7 @@ describe('time off', () => {
 
 describe('a closure', () => {
   it('refuses bookings with every member', async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     await createStaffFixture(server, scenario.business);
 
     await requestClosure(scenario.business);

@@ -2,17 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
 import {
-  type BookingScenario,
   createBookingFixture,
-  createBookingScenario,
   listSlotTimes,
   requestBooking,
-  requestClosure,
   requestSlots,
   requestTimeOff,
   toInstant,
 } from '../support/booking-fixtures.js';
-import { createStaffFixture, createUserFixture } from '../support/fixtures.js';
+import {
+  createBusinessAndCustomer,
+  createStaffFixture,
+  createUserFixture,
+} from '../support/fixtures.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -20,19 +21,12 @@ const server = useTestServer();
 const ONE_HOUR_SERVICE = { services: [{ name: 'Colour', priceCents: 6000, minutes: 60 }] };
 const TUESDAY_MORNING = { hours: [{ weekday: 2, open: '09:00', close: '09:30' }] };
 
-function requestAvailability({ business, customer }: BookingScenario, query: object = {}) {
-  return customer.api.get(`/businesses/${business.id}/availability`, {
-    serviceIds: business.serviceIds.cut,
-    ...query,
-  });
-}
-
 describe('slots', () => {
   it.each([
     ['2027-03-13', '2027-03-13T15:00:00.000Z'],
     ['2027-03-15', '2027-03-15T14:00:00.000Z'],
   ])('books 10:00 on %s, beside a daylight saving change, at %s', async (date, expectedInstant) => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     const { items } = await requireBody(requestSlots(scenario, { date }));
 
     const { start } = await createBookingFixture(scenario, { start: items[4].start });
@@ -43,7 +37,7 @@ describe('slots', () => {
 
   it('gives a slot past midnight to the date on which it starts', async () => {
     const hours = [{ weekday: 5, open: '20:00', close: '02:00' }];
-    const scenario = await createBookingScenario(server, { ...ONE_HOUR_SERVICE, hours });
+    const scenario = await createBusinessAndCustomer(server, { ...ONE_HOUR_SERVICE, hours });
 
     expect((await listSlotTimes(scenario, { date: '2027-02-05' })).slice(-2)).toEqual([
       '23:30',
@@ -63,7 +57,7 @@ describe('slots', () => {
       { weekday: 2, open: '09:00', close: '13:00' },
       { weekday: 2, open: '14:00', close: '18:00' },
     ];
-    const scenario = await createBookingScenario(server, { hours });
+    const scenario = await createBusinessAndCustomer(server, { hours });
 
     const times = await listSlotTimes(scenario, { serviceIds: scenario.business.serviceIds.fade });
 
@@ -72,7 +66,7 @@ describe('slots', () => {
   });
 
   it('offers the times adjacent to a booking', async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
 
     await createBookingFixture(scenario, { start: toInstant('09:30') });
 
@@ -81,7 +75,7 @@ describe('slots', () => {
 
   it('counts elapsed minutes across a daylight saving change', async () => {
     const hours = [{ weekday: 0, open: '01:00', close: '03:30' }];
-    const scenario = await createBookingScenario(server, { ...ONE_HOUR_SERVICE, hours });
+    const scenario = await createBusinessAndCustomer(server, { ...ONE_HOUR_SERVICE, hours });
 
     expect(await listSlotTimes(scenario, { date: '2027-03-14' })).toEqual([
       '01:00',
@@ -94,7 +88,7 @@ describe('slots', () => {
     ['repeated', (ids: string[]) => ids],
     ['comma-separated', (ids: string[]) => ids.join(',')],
   ])('adds the minutes of %s serviceIds', async (_description, formatIds) => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     const { cut, fade } = scenario.business.serviceIds;
 
     expect((await listSlotTimes(scenario, { serviceIds: formatIds([cut, fade]) })).at(-1)).toBe(
@@ -103,21 +97,21 @@ describe('slots', () => {
   });
 
   it('offers only future times today', async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     server.clock.setNow(toInstant('10:00'));
 
     expect((await listSlotTimes(scenario))[0]).toBe('10:15');
   });
 
   it('offers the 90th day and not the 91st', async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
 
     expect(await listSlotTimes(scenario, { date: '2027-05-02' })).toHaveLength(35);
     expect(await listSlotTimes(scenario, { date: '2027-05-03' })).toEqual([]);
   });
 
   it('names the next day with a slot when a day has none', async () => {
-    const scenario = await createBookingScenario(server, TUESDAY_MORNING);
+    const scenario = await createBusinessAndCustomer(server, TUESDAY_MORNING);
 
     const { body } = await requestSlots(scenario, { date: '2027-02-03' });
 
@@ -125,14 +119,14 @@ describe('slots', () => {
   });
 
   it('counts the time of the booking being moved as free', async () => {
-    const scenario = await createBookingScenario(server, TUESDAY_MORNING);
+    const scenario = await createBusinessAndCustomer(server, TUESDAY_MORNING);
     const booking = await createBookingFixture(scenario, { start: toInstant('09:00') });
 
     expect(await listSlotTimes(scenario, { bookingId: booking.id })).toEqual(['09:00']);
   });
 
   it("lets staff list slots for a customer's booking", async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     const { business } = scenario;
     const booking = await createBookingFixture(scenario);
 
@@ -142,7 +136,7 @@ describe('slots', () => {
   });
 
   it("returns 404 for another customer's bookingId", async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     const booking = await createBookingFixture(scenario);
     const customer = await createUserFixture(server);
 
@@ -154,14 +148,14 @@ describe('slots', () => {
   it.each(['serviceIds', 'staffId'])(
     'returns 404 for an unknown id in %s',
     async (parameterName) => {
-      const scenario = await createBookingScenario(server);
+      const scenario = await createBusinessAndCustomer(server);
 
       expect((await requestSlots(scenario, { [parameterName]: randomUUID() })).status).toBe(404);
     },
   );
 
   it('returns 400 without serviceIds and bookingId', async () => {
-    const { business, customer } = await createBookingScenario(server);
+    const { business, customer } = await createBusinessAndCustomer(server);
 
     const response = await customer.api.get(`/businesses/${business.id}/slots`, {
       date: '2027-02-02',
@@ -175,7 +169,7 @@ describe('slots', () => {
       { weekday: 2, open: '09:00', close: '12:00' },
       { weekday: 2, open: '13:00', close: '14:00' },
     ];
-    const scenario = await createBookingScenario(server, { hours });
+    const scenario = await createBusinessAndCustomer(server, { hours });
     await createStaffFixture(server, scenario.business, {
       hours: [{ weekday: 2, open: '11:15', close: '13:30' }],
     });
@@ -195,68 +189,5 @@ describe('slots', () => {
 
     expect(offeredTimes).toEqual(['09:00', '10:00', '11:15', '11:30', '13:00', '13:15', '13:30']);
     expect(acceptedTimes).toEqual(offeredTimes);
-  });
-});
-
-describe('availability', () => {
-  it('tells available, full and closed days apart', async () => {
-    const hours = [2, 3].map((weekday) => ({ weekday, open: '10:00', close: '10:30' }));
-    const scenario = await createBookingScenario(server, { hours });
-    await createBookingFixture(scenario);
-
-    const { body } = await requestAvailability(scenario, {
-      startDate: '2027-02-02',
-      endDate: '2027-02-04',
-    });
-
-    expect(body.items).toEqual([
-      { date: '2027-02-02', status: 'full', isAvailable: false },
-      { date: '2027-02-03', status: 'available', isAvailable: true },
-      { date: '2027-02-04', status: 'closed', isAvailable: false },
-    ]);
-  });
-
-  it('finds the next available date after the requested range', async () => {
-    const scenario = await createBookingScenario(server);
-    await requestClosure(scenario.business, { endDate: '2027-02-20' });
-
-    const { body } = await requestAvailability(scenario, {
-      startDate: '2027-02-02',
-      endDate: '2027-02-08',
-    });
-
-    expect(body.nextAvailableDate).toBe('2027-02-21');
-  });
-
-  it('has no next available date for a business without hours', async () => {
-    const scenario = await createBookingScenario(server, { hours: [] });
-
-    expect((await requestAvailability(scenario)).body.nextAvailableDate).toBeNull();
-  });
-
-  it('covers every bookable day by default', async () => {
-    const { body } = await requestAvailability(await createBookingScenario(server));
-
-    expect(body).toMatchObject({ today: '2027-02-01', lastBookableDate: '2027-05-02' });
-    expect(body.items.filter((day) => day.isAvailable)).toHaveLength(91);
-  });
-
-  it('lists only the members who can be booked for the services', async () => {
-    const scenario = await createBookingScenario(server);
-    const { business } = scenario;
-    await createStaffFixture(server, business, { serviceIds: [business.serviceIds.beard] });
-
-    expect((await requestAvailability(scenario)).body.staff).toEqual([
-      { id: business.ownerStaffId, name: 'Marco Bellini', photoUrl: null },
-    ]);
-  });
-
-  it('returns 400 for a range of 93 days', async () => {
-    const scenario = await createBookingScenario(server);
-
-    expect(
-      (await requestAvailability(scenario, { startDate: '2027-02-01', endDate: '2027-05-04' }))
-        .status,
-    ).toBe(400);
   });
 });

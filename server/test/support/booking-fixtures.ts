@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { requireBody } from '../../dev/api-client.js';
-import type { DevAccount } from '../../dev/dev-accounts.js';
-import { type BusinessFixture, createBusinessFixture, createUserFixture } from './fixtures.js';
+import {
+  type BusinessAndCustomer,
+  type BusinessFixture,
+  createBusinessAndCustomer,
+} from './fixtures.js';
 import type { TestServer } from './test-server.js';
-
-export interface BookingScenario {
-  business: BusinessFixture;
-  customer: DevAccount;
-}
 
 /** The Tuesday after `DEFAULT_NOW`. */
 export const BOOKING_DATE = '2027-02-02';
@@ -17,18 +15,8 @@ export function toInstant(time: string, date = BOOKING_DATE) {
   return `${date}T${time}:00-05:00`;
 }
 
-export async function createBookingScenario(
-  server: TestServer,
-  businessOverrides: object = {},
-): Promise<BookingScenario> {
-  return {
-    business: await createBusinessFixture(server, businessOverrides),
-    customer: await createUserFixture(server),
-  };
-}
-
 /** Requests a 30-minute cut with anyone at 10:00 on `BOOKING_DATE`, as `customer`. */
-export function requestBooking({ business, customer }: BookingScenario, fields: object = {}) {
+export function requestBooking({ business, customer }: BusinessAndCustomer, fields: object = {}) {
   return customer.api.post('/bookings', {
     id: randomUUID(),
     businessId: business.id,
@@ -38,7 +26,7 @@ export function requestBooking({ business, customer }: BookingScenario, fields: 
   });
 }
 
-export function createBookingFixture(scenario: BookingScenario, fields: object = {}) {
+export function createBookingFixture(scenario: BusinessAndCustomer, fields: object = {}) {
   return requireBody(requestBooking(scenario, fields));
 }
 
@@ -47,7 +35,7 @@ export function requestStaffBooking(business: BusinessFixture, fields: object) {
   return requestBooking({ business, customer: business.owner }, fields);
 }
 
-export function requestSlots({ business, customer }: BookingScenario, query: object = {}) {
+export function requestSlots({ business, customer }: BusinessAndCustomer, query: object = {}) {
   return customer.api.get(`/businesses/${business.id}/slots`, {
     serviceIds: business.serviceIds.cut,
     date: BOOKING_DATE,
@@ -57,7 +45,7 @@ export function requestSlots({ business, customer }: BookingScenario, query: obj
 
 /** Returns the slots' wall-clock times as HH:MM. */
 export async function listSlotTimes(
-  scenario: BookingScenario,
+  scenario: BusinessAndCustomer,
   query: object = {},
 ): Promise<string[]> {
   const { items } = await requireBody(requestSlots(scenario, query));
@@ -108,7 +96,7 @@ export async function createBookedScenario(
   fields: object = {},
   businessOverrides: object = {},
 ) {
-  const scenario = await createBookingScenario(server, businessOverrides);
+  const scenario = await createBusinessAndCustomer(server, businessOverrides);
   const booking = await createBookingFixture(scenario, fields);
   return { ...scenario, booking, bookingUrl: `/bookings/${booking.id}` };
 }

@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
-import sharp from 'sharp';
 import { type ApiClient, requireBody } from '../../dev/api-client.js';
 import type { DevAccount } from '../../dev/dev-accounts.js';
 import { businesses } from '../../src/database/tables/businesses.js';
 import type { BusinessFixture } from './fixtures.js';
+import { PHOTO } from './photo-fixtures.js';
 import type { TestServer } from './test-server.js';
 
 export function getBusinessDetail(user: DevAccount, business: { id: string }) {
@@ -37,11 +37,8 @@ export async function delistAllBusinesses(server: TestServer) {
   await server.database.update(businesses).set({ closedAt: server.clock.getNow() });
 }
 
-export async function uploadBusinessPhoto(business: BusinessFixture) {
-  const image = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
-  return business.owner.api.uploadFile('POST', `/businesses/${business.id}/photos`, image);
+export function uploadBusinessPhoto(business: BusinessFixture) {
+  return business.owner.api.uploadFile('POST', `/businesses/${business.id}/photos`, PHOTO);
 }
 
 export async function createPhotoFixture(business: BusinessFixture) {

@@ -19,6 +19,11 @@ export type BusinessFixture = BusinessProfile & {
   serviceIds: Record<'cut' | 'beard' | 'fade', string>;
 };
 
+export interface BusinessAndCustomer {
+  business: BusinessFixture;
+  customer: DevAccount;
+}
+
 export function createUniqueEmail() {
   return `${randomUUID()}@example.com`;
 }
@@ -64,6 +69,17 @@ export async function createBusinessFixture(
     owner,
     ownerStaffId: business.staff[0].id,
     serviceIds: { cut, beard, fade },
+  };
+}
+
+/** The customer has no visit or booking at the business yet. */
+export async function createBusinessAndCustomer(
+  server: TestServer,
+  businessOverrides: object = {},
+): Promise<BusinessAndCustomer> {
+  return {
+    business: await createBusinessFixture(server, businessOverrides),
+    customer: await createUserFixture(server),
   };
 }
 

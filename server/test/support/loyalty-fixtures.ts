@@ -1,24 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { requireBody } from '../../dev/api-client.js';
-import type { DevAccount } from '../../dev/dev-accounts.js';
 import { DAY_MS } from '../../src/time/durations.js';
-import { type BusinessFixture, createBusinessFixture, createUserFixture } from './fixtures.js';
+import type { BusinessAndCustomer, BusinessFixture } from './fixtures.js';
 import type { TestServer } from './test-server.js';
-
-export interface LoyaltyFixture {
-  business: BusinessFixture;
-  customer: DevAccount;
-}
-
-export async function createLoyaltyFixture(
-  server: TestServer,
-  businessOverrides: object = {},
-): Promise<LoyaltyFixture> {
-  return {
-    business: await createBusinessFixture(server, businessOverrides),
-    customer: await createUserFixture(server),
-  };
-}
 
 export function requestCharge(
   business: BusinessFixture,
@@ -43,7 +27,7 @@ export function createChargeFixture(
 
 /** Creates a charge, pays it as the customer, and returns the payment result. */
 export async function payNewCharge(
-  { business, customer }: LoyaltyFixture,
+  { business, customer }: BusinessAndCustomer,
   subtotalCents: number,
   fields: object = {},
 ) {
@@ -54,7 +38,7 @@ export async function payNewCharge(
 /** Pays one amount a day, and leaves the clock on the following day. */
 export async function payOnConsecutiveDays(
   server: TestServer,
-  fixture: LoyaltyFixture,
+  fixture: BusinessAndCustomer,
   amountsCents: number[],
 ) {
   for (const amountCents of amountsCents) {
@@ -63,7 +47,7 @@ export async function payOnConsecutiveDays(
   }
 }
 
-export async function getCard({ business, customer }: LoyaltyFixture) {
+export async function getCard({ business, customer }: BusinessAndCustomer) {
   const { items } = await requireBody(customer.api.get('/cards'));
   return items.find((card) => card.businessId === business.id);
 }
@@ -71,7 +55,7 @@ export async function getCard({ business, customer }: LoyaltyFixture) {
 /** Pays ten visits of `capCents`, and returns the id of the reward that they earn. */
 export async function earnReward(
   server: TestServer,
-  fixture: LoyaltyFixture,
+  fixture: BusinessAndCustomer,
   capCents: number,
 ): Promise<string> {
   await payOnConsecutiveDays(server, fixture, Array(10).fill(capCents));

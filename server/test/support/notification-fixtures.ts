@@ -6,13 +6,12 @@ import {
   type CustomerNotificationInput,
   NotificationsService,
 } from '../../src/notifications/notifications.service.js';
-import type { BusinessFixture } from './fixtures.js';
-import type { LoyaltyFixture } from './loyalty-fixtures.js';
+import type { BusinessAndCustomer, BusinessFixture } from './fixtures.js';
 import type { TestServer } from './test-server.js';
 
 export function notifyCustomer(
   server: TestServer,
-  { business, customer }: LoyaltyFixture,
+  { business, customer }: BusinessAndCustomer,
   fields: Partial<CustomerNotificationInput> = {},
 ) {
   return server.app.get(NotificationsService).notifyCustomer({

@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/api-client.js';
+import { createBookingFixture, requestBooking, toInstant } from '../support/booking-fixtures.js';
 import {
-  createBookingFixture,
-  createBookingScenario,
-  requestBooking,
-  toInstant,
-} from '../support/booking-fixtures.js';
-import { createMemberFixture, createStaffFixture, createUserFixture } from '../support/fixtures.js';
+  createBusinessAndCustomer,
+  createMemberFixture,
+  createStaffFixture,
+  createUserFixture,
+} from '../support/fixtures.js';
 import { createChargeFixture } from '../support/loyalty-fixtures.js';
 import {
   getStaffUrl,
@@ -20,7 +20,7 @@ import { useTestServer } from '../support/test-server.js';
 const server = useTestServer();
 
 async function createMemberWithTwoBookings() {
-  const scenario = await createBookingScenario(server);
+  const scenario = await createBusinessAndCustomer(server);
   const member = await createMemberFixture(server, scenario.business, []);
   const { staffId } = member;
   const bookings = [
@@ -60,7 +60,7 @@ describe('deactivating a member', () => {
   });
 
   it('makes "Anyone" skip them', async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     const staffId = await createStaffFixture(server, scenario.business);
     await createBookingFixture(scenario);
 
@@ -71,7 +71,7 @@ describe('deactivating a member', () => {
   });
 
   it('keeps their sales', async () => {
-    const { business } = await createBookingScenario(server);
+    const { business } = await createBusinessAndCustomer(server);
     const staffId = await createStaffFixture(server, business);
     await createChargeFixture(business, 3000, { staffId, isWalkIn: true });
 
@@ -85,7 +85,7 @@ describe('deactivating a member', () => {
   });
 
   it('never succeeds together with a concurrent booking', async () => {
-    const scenario = await createBookingScenario(server);
+    const scenario = await createBusinessAndCustomer(server);
     const staffId = await createStaffFixture(server, scenario.business);
 
     const responses = await Promise.all([
@@ -111,7 +111,7 @@ it('keeps the bookings of a member who leaves, and closes them to new ones', asy
 });
 
 it('keeps the bookings of a member who gets the app', async () => {
-  const scenario = await createBookingScenario(server);
+  const scenario = await createBusinessAndCustomer(server);
   const staffId = await createStaffFixture(server, scenario.business);
   await createBookingFixture(scenario, { staffId });
 
@@ -127,7 +127,7 @@ it('keeps the bookings of a member who gets the app', async () => {
 });
 
 it('gives "Anyone" to the first member of a changed team order', async () => {
-  const scenario = await createBookingScenario(server);
+  const scenario = await createBusinessAndCustomer(server);
   const { business } = scenario;
   const staffId = await createStaffFixture(server, business);
   await business.owner.api.put(getStaffUrl(business, 'order'), { staffIds: [staffId] });
