@@ -99,6 +99,6 @@ test("deactivation hands a member's booking over and ends their access at once",
     memberPage.getByText("You're no longer on the Elm Street Barbers team."),
   ).toBeVisible();
   await expect(memberPage).toHaveURL(/\/discover/);
-  await expect(ownerPage.getByRole('heading', { name: 'Deactivated' })).toBeVisible();
+  await expect(ownerPage.getByRole('button', { name: /Dana.*Inactive/ })).toBeVisible();
   expect((await customer.call('GET', `/bookings/${booking.id}`)).staff.name).toBe('Marco Bellini');
 });
