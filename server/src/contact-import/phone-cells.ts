@@ -1,4 +1,4 @@
-import { toE164 } from '../http/phone-number.js';
+import { findPhoneNumber } from '../http/phone-number.js';
 
 /** One number, or other text, from a phone column. */
 export interface PhoneEntry {
@@ -34,8 +34,13 @@ export function findPhone(
   for (const [index, { text }] of entries.entries()) {
     if (isRoundedNumber(text)) continue;
     const digits = FORMATTED_NUMBER.exec(text)?.[1]?.replaceAll(',', '');
-    const phone = toE164(digits ?? text.replaceAll(/\s/g, ' '), regionCode);
-    if (phone) return { phone, otherEntries: entries.toSpliced(index, 1) };
+    const parsed = findPhoneNumber(digits ?? text.replaceAll(/\s/g, ' '), regionCode);
+    if (!parsed) continue;
+    // E.164 has no extension, so such an entry also stays among the others.
+    return {
+      phone: parsed.number,
+      otherEntries: parsed.ext ? entries : entries.toSpliced(index, 1),
+    };
   }
   return undefined;
 }

@@ -190,6 +190,16 @@ describe('importing', () => {
     expect((await getExportLines(business))[1]).toBe("Ava,'+12125550142,Home Phone: 212 555 0100,");
   });
 
+  it("keeps a phone number's extension in the notes", async () => {
+    const business = await createBusinessFixture(server);
+
+    await requestImport(business, 'Name,Phone\nAva,212 555 0142 ext. 12');
+
+    expect((await getExportLines(business))[1]).toBe(
+      "Ava,'+12125550142,Phone: 212 555 0142 ext. 12,",
+    );
+  });
+
   it('names the column of a second phone number for a member without notes', async () => {
     const business = await createBusinessFixture(server);
     const member = await createMemberFixture(server, business, ['clients']);
