@@ -1,6 +1,6 @@
-import { dragFinger } from '../support/dragFinger';
 import { readFile } from 'node:fs/promises';
 import { API_URL, createBusiness, createCustomer } from '../support/api';
+import { dragFinger } from '../support/dragFinger';
 import { expect, pressButton, test } from '../support/test';
 
 /** A point on the gallery, which the viewer also covers. */

@@ -1,5 +1,5 @@
-import { dragFinger } from '../support/dragFinger';
 import { createRegular } from '../support/createRegular';
+import { dragFinger } from '../support/dragFinger';
 import { receiveSharedFile } from '../support/files';
 import { pressInSheet } from '../support/pressInSheet';
 import { expect, openTab, pressButton, test } from '../support/test';
