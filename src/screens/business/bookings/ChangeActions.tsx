@@ -1,11 +1,20 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import type { Booking, BookingClient } from '@/api/generated';
+import { CancellationSheet } from '@/components/bookings/CancellationSheet';
 import { ListItem } from '@/components/shared/ListItem';
 import { PanelList } from '@/components/shared/Panel';
 import { TintedIcon } from '@/components/shared/TintedIcon';
-import { CancelBookingSheet } from './CancelBookingSheet';
+import { formatDateTime } from '@/utils/dates';
 import { openNewBooking } from './newBookingRoute';
+
+function describeCancellation({ start }: Booking, { kind, name }: BookingClient): string {
+  const clientSentence =
+    kind === 'customer'
+      ? `We'll let ${name} know.`
+      : `${name} doesn't use the app, so tell them yourself.`;
+  return `${formatDateTime(start)} becomes free for others. ${clientSentence}`;
+}
 
 interface ChangeActionsProps {
   booking: Booking;
@@ -45,9 +54,9 @@ export function ChangeActions({ booking, client }: ChangeActionsProps): ReactEle
         />
       </PanelList>
       {isCancelSheetOpen && (
-        <CancelBookingSheet
-          booking={booking}
-          client={client}
+        <CancellationSheet
+          bookingId={booking.id}
+          message={describeCancellation(booking, client)}
           onClose={() => setIsCancelSheetOpen(false)}
         />
       )}
