@@ -24,7 +24,7 @@ import { teamCacheMiddleware } from './teamCacheMiddleware';
 import { toastSlice } from './toastSlice';
 
 export const TOKEN_STORAGE_KEY = 'sessionToken';
-/** Increase the version when a cached response changes shape, so that older caches are ignored. */
+/** Increase the version when a cached response changes shape, so that older snapshots are ignored. */
 const CACHE_VERSION = 2;
 const PERSIST_THROTTLE_MS = 500;
 const PERSISTED_SLICES = [preferencesSlice, favouritesSlice, snapshotsSlice];
@@ -51,8 +51,8 @@ function serializeSlice(state: unknown): string {
 
 function deserializeSlice(json: string, sliceName: string): unknown {
   const { version, state } = JSON.parse(json) as { version: number; state: unknown };
-  if (version === CACHE_VERSION) return state;
-  return PERSISTED_SLICES.find(({ name }) => name === sliceName)?.getInitialState();
+  const isOutdated = sliceName === snapshotsSlice.name && version !== CACHE_VERSION;
+  return isOutdated ? snapshotsSlice.getInitialState() : state;
 }
 
 function createSessionMiddleware(

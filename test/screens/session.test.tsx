@@ -3,6 +3,7 @@ import { createAppWithCard } from '@test/fixtures/cards';
 import { signIn, signOut } from '@test/fixtures/session';
 import {
   advanceTime,
+  createBusinessApp,
   createCustomerApp,
   launchApp,
   relaunchApp,
@@ -98,6 +99,16 @@ it('ignores a cache of another version', async () => {
   await launchApp(app, '/cards');
 
   expect(await screen.findByText('No connection, try again')).toBeOnTheScreen();
+});
+
+it('opens the side that an earlier version stored', async () => {
+  const app = createBusinessApp();
+  const state = { side: 'customer', businessId: null, hasPromptedForNotifications: true };
+  app.device.cacheStorage.values.set('tenora.preferences', JSON.stringify({ version: 1, state }));
+
+  await launchApp(app, '/');
+
+  expect(await screen.findByRole('tab', { name: 'Discover' })).toBeOnTheScreen();
 });
 
 it('shows an error screen instead of a blank one when rendering fails', async () => {
