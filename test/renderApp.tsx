@@ -63,7 +63,7 @@ export async function relaunchApp(app: TestApp, url: string) {
   await launchApp(app, url);
 }
 
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime(0);
 }

@@ -1,11 +1,11 @@
-import { createRegular } from '../support/createRegular';
+import { createReturningCustomer } from '../support/createReturningCustomer';
 import { dragFinger } from '../support/dragFinger';
 import { receiveSharedFile } from '../support/files';
 import { pressInSheet } from '../support/pressInSheet';
 import { expect, openTab, pressButton, test } from '../support/test';
 
 test('voiding the tenth visit restores 9/10 and reduces sales', async ({ openPhone }) => {
-  const { business, customer, charge } = await createRegular(9);
+  const { business, customer, charge } = await createReturningCustomer(9);
   await customer.call('POST', `/charges/${charge.id}/pay`);
   const page = await openPhone({ user: business.owner, path: '/business/sales' });
   await openTab(page, 'Month');
@@ -25,7 +25,7 @@ test('voiding the tenth visit restores 9/10 and reduces sales', async ({ openPho
 });
 
 test("exported sales list the period's charges after a byte order mark", async ({ openPhone }) => {
-  const { business, customer, charge } = await createRegular(0);
+  const { business, customer, charge } = await createReturningCustomer(0);
   await customer.call('POST', `/charges/${charge.id}/pay`);
   const page = await openPhone({ user: business.owner, path: '/business/sales' });
 
@@ -37,7 +37,7 @@ test("exported sales list the period's charges after a byte order mark", async (
 });
 
 test('sliding across the chart selects the bar under the finger', async ({ openPhone }) => {
-  const { business } = await createRegular(13);
+  const { business } = await createReturningCustomer(13);
   const page = await openPhone({ user: business.owner, path: '/business/sales' });
   const mondayBar = page.getByRole('radio', { name: /^Mon, Jan 11/ });
   const { x, y, width } = await mondayBar.evaluate((bar) => bar.getBoundingClientRect().toJSON());

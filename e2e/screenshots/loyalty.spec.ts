@@ -1,6 +1,6 @@
 import { API_URL, createCharge, createCustomer, signInAs } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
-import { createRegular } from '../support/createRegular';
+import { createReturningCustomer } from '../support/createReturningCustomer';
 import { expect, openTab, pressButton, test } from '../support/test';
 
 test('cards', async ({ openPhone }) => {
@@ -44,7 +44,7 @@ test('cards without data', async ({ openPhone }) => {
 });
 
 test('scanning', async ({ openPhone }) => {
-  const { customer, charge } = await createRegular(7);
+  const { customer, charge } = await createReturningCustomer(7);
   const page = await openPhone({ user: customer, path: '/scan' });
   await expect(page.getByText(/point at the code/)).toBeVisible();
   await captureScreen(page, 'scan/camera');
@@ -69,7 +69,7 @@ test('scanning', async ({ openPhone }) => {
 });
 
 test('the tenth visit', async ({ openPhone }) => {
-  const { customer, charge } = await createRegular(9);
+  const { customer, charge } = await createReturningCustomer(9);
   const page = await openPhone({ user: customer, path: `/pay/${charge.id}` });
   await pressButton(page, 'Confirm');
   await expect(page.getByText('Reward ready')).toBeVisible();
@@ -77,7 +77,7 @@ test('the tenth visit', async ({ openPhone }) => {
 });
 
 test('a Treat and a small payment', async ({ openPhone }) => {
-  const { business, customer } = await createRegular(10);
+  const { business, customer } = await createReturningCustomer(10);
   const [card] = (await customer.call('GET', '/cards')).items;
   const rewardCharge = await createCharge(business, 2800, { rewardId: card.rewards[0].id });
   const page = await openPhone({ user: customer, path: `/pay/${rewardCharge.id}` });

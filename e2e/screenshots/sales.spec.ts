@@ -1,6 +1,6 @@
 import { createBusiness, signInAs } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
-import { createRegular } from '../support/createRegular';
+import { createReturningCustomer } from '../support/createReturningCustomer';
 import { pressInSheet } from '../support/pressInSheet';
 import { expect, openTab, pressButton, test } from '../support/test';
 
@@ -32,7 +32,7 @@ test('sales', async ({ openPhone }) => {
 });
 
 test('a sale and voiding it', async ({ openPhone }) => {
-  const { business, customer, charge } = await createRegular(9);
+  const { business, customer, charge } = await createReturningCustomer(9);
   await customer.call('POST', `/charges/${charge.id}/pay`);
   const page = await openPhone({ user: business.owner, path: `/business/sales/${charge.id}` });
   await expect(page.getByText('Treat earned')).toBeVisible();
@@ -57,7 +57,7 @@ test('sales without data', async ({ openPhone }) => {
 });
 
 test('a sale too old to void', async ({ openPhone }) => {
-  const { business } = await createRegular(1);
+  const { business } = await createReturningCustomer(1);
   const page = await openPhone({ user: business.owner, path: '/business/sales' });
   await openTab(page, 'Month');
   await pressButton(page, /Sam Ortiz Jan 1/);

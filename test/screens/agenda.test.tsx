@@ -8,7 +8,7 @@ import {
   createBusinessApp,
   enterText,
   launchApp,
-  press,
+  pressControl,
   relaunchApp,
   screen,
 } from '@test/renderApp';
@@ -137,7 +137,7 @@ describe('Agenda', () => {
   it('leads the owner from an empty day to the invites', async () => {
     await launchApp(createBusinessApp(), AGENDA_URL);
 
-    await press('Invite clients');
+    await pressControl('Invite clients');
 
     expect(screen).toHavePathname('/business/invites');
   });
@@ -145,9 +145,9 @@ describe('Agenda', () => {
   it('goes to a picked date', async () => {
     await launchApp(createBusinessApp(), AGENDA_URL);
 
-    await press(/^Choose a date/);
+    await pressControl(/^Choose a date/);
     await enterText('Date', '2027-06-01');
-    await press('Set');
+    await pressControl('Set');
 
     expect(await screen.findByRole('heading', { name: 'Jun 1' })).toBeOnTheScreen();
   });
@@ -155,7 +155,7 @@ describe('Agenda', () => {
   it('goes back to today', async () => {
     await launchApp(createBusinessApp(), `${AGENDA_URL}?date=2027-01-20`);
 
-    await press('Back to today');
+    await pressControl('Back to today');
 
     expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
   });
@@ -168,7 +168,7 @@ describe('Agenda', () => {
     });
     await launchApp(app, AGENDA_URL);
 
-    await press(/^Dana/);
+    await pressControl(/^Dana/);
 
     expect(
       await screen.findByRole('button', { name: 'Saturday, January 16 · 1 booking' }),
@@ -193,7 +193,7 @@ describe('Agenda', () => {
     await launchApp(createBusinessApp(), AGENDA_URL);
 
     await pressFreeTime(6.25);
-    await press(/^New booking/);
+    await pressControl(/^New booking/);
 
     expect(await screen.findByText('Thu, Jan 14 · 3:15 PM')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Dana' })).toBeChecked();
@@ -212,8 +212,8 @@ describe('Agenda', () => {
     app.server.records.agenda.timeOff = [buildTimeOff()];
     await launchApp(app, AGENDA_URL);
 
-    await press('Break · Dana · Thu, Jan 14, 12:00 PM – 1:00 PM');
-    await press('Remove time off');
+    await pressControl('Break · Dana · Thu, Jan 14, 12:00 PM – 1:00 PM');
+    await pressControl('Remove time off');
     await screen.findByText('Time off removed');
 
     expect(screen.queryByText('Break')).toBeNull();

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { BUSINESS, CUT, MEMBER_STAFF } from '@dev/in-memory-server/features/BusinessFeature';
 import { confirmTime, CUT_URL, listBookingRequests } from '@test/fixtures/slotPicker';
-import { createCustomerApp, launchApp, press, screen } from '@test/renderApp';
+import { createCustomerApp, launchApp, pressControl, screen } from '@test/renderApp';
 
 describe('Booking a slot', () => {
   it('books anyone by default', async () => {
@@ -34,10 +34,10 @@ describe('When the slot was just taken', () => {
   async function confirmTakenSlot() {
     const app = createCustomerApp();
     await launchApp(app, CUT_URL);
-    await press('Dana', 'radio');
-    await press('11:00 AM', 'radio');
+    await pressControl('Dana', 'radio');
+    await pressControl('11:00 AM', 'radio');
     app.server.records.bookings.takeStart('2027-01-14T11:00:00-05:00');
-    await press('Confirm');
+    await pressControl('Confirm');
     await screen.findByText('That time was just taken. Pick another.');
     return app;
   }
@@ -74,10 +74,10 @@ describe('Booking on a bad connection', () => {
   it('keeps the chosen time without a connection', async () => {
     const app = createCustomerApp();
     await launchApp(app, CUT_URL);
-    await press('11:00 AM', 'radio');
+    await pressControl('11:00 AM', 'radio');
     app.server.isReachable = false;
 
-    await press('Confirm');
+    await pressControl('Confirm');
 
     expect(await screen.findByText('No connection, try again')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: '11:00 AM' })).toBeChecked();
@@ -86,7 +86,7 @@ describe('Booking on a bad connection', () => {
   it('shows the one real booking on a retry after a lost response', async () => {
     const app = await loseBookingResponse();
 
-    await press('Confirm');
+    await pressControl('Confirm');
 
     expect(await screen.findByText(/^11:00 AM –/)).toBeOnTheScreen();
     expect(app.server.records.bookings.bookings).toHaveLength(1);

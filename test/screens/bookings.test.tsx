@@ -8,7 +8,7 @@ import {
 } from '@dev/in-memory-server/features/BusinessFeature';
 import { buildCard, buildCharge } from '@dev/in-memory-server/features/LoyaltyFeature';
 import { createAppWithBooking } from '@test/fixtures/bookings';
-import { createCustomerApp, launchApp, press, relaunchApp, screen } from '@test/renderApp';
+import { createCustomerApp, launchApp, pressControl, relaunchApp, screen } from '@test/renderApp';
 
 const DETAIL_URL = `/bookings/${buildBooking().id}`;
 const PAST_BOOKING = {
@@ -21,7 +21,7 @@ describe('My bookings', () => {
   it('leads to Discover when there are none', async () => {
     await launchApp(createCustomerApp(), '/bookings');
 
-    await press('Find a business');
+    await pressControl('Find a business');
 
     expect(screen).toHavePathname('/discover');
   });
@@ -39,7 +39,7 @@ describe('My bookings', () => {
   it('lists a past booking with its status', async () => {
     await launchApp(createAppWithBooking(PAST_BOOKING), '/bookings');
 
-    await press('Past', 'tab');
+    await pressControl('Past', 'tab');
 
     expect(await screen.findByText('Done')).toBeOnTheScreen();
   });
@@ -63,7 +63,7 @@ describe('My bookings', () => {
     app.server.isReachable = false;
     await relaunchApp(app, '/bookings');
 
-    await press(/Northside Barbers/);
+    await pressControl(/Northside Barbers/);
 
     expect(await screen.findByText('12 Bedford Ave, Brooklyn')).toBeOnTheScreen();
     expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
@@ -74,8 +74,8 @@ describe('Booking detail', () => {
   it('cancels after a confirmation', async () => {
     await launchApp(createAppWithBooking(), DETAIL_URL);
 
-    await press('Cancel');
-    await press('Cancel booking');
+    await pressControl('Cancel');
+    await pressControl('Cancel booking');
 
     expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
   });
@@ -84,8 +84,8 @@ describe('Booking detail', () => {
     const app = createAppWithBooking();
     await launchApp(app, DETAIL_URL);
 
-    await press('Cancel');
-    await press('Keep booking');
+    await pressControl('Cancel');
+    await pressControl('Keep booking');
 
     expect(app.server.listRequests('cancelBooking')).toEqual([]);
   });
@@ -95,8 +95,8 @@ describe('Booking detail', () => {
     app.server.refuseWith('cancelBooking', 'booking_already_started');
     await launchApp(app, DETAIL_URL);
 
-    await press('Cancel');
-    await press('Cancel booking');
+    await pressControl('Cancel');
+    await pressControl('Cancel booking');
 
     expect(await screen.findByText(/has already started/)).toBeOnTheScreen();
   });
@@ -135,7 +135,7 @@ describe('Add to calendar', () => {
     const app = createAppWithBooking();
     await launchApp(app, DETAIL_URL);
 
-    await press('Add to calendar');
+    await pressControl('Add to calendar');
 
     expect(app.device.calendarEvents).toMatchObject([
       {
@@ -151,9 +151,9 @@ describe('Add to calendar', () => {
     const app = createAppWithBooking();
     app.device.calendarEditorResult = 'permission_denied';
     await launchApp(app, DETAIL_URL);
-    await press('Add to calendar');
+    await pressControl('Add to calendar');
 
-    await press(/Calendar access is off/);
+    await pressControl(/Calendar access is off/);
 
     expect(app.device.openSettingsCount).toBe(1);
   });
@@ -161,15 +161,15 @@ describe('Add to calendar', () => {
 
 describe('Book again in three taps', () => {
   async function bookAgain() {
-    await press(/^Book again/);
-    await press('11:00 AM', 'radio');
-    await press('Confirm');
+    await pressControl(/^Book again/);
+    await pressControl('11:00 AM', 'radio');
+    await pressControl('Confirm');
   }
 
   it('repeats a past booking', async () => {
     const app = createAppWithBooking({ ...PAST_BOOKING, staffId: MEMBER_STAFF.id });
     await launchApp(app, '/bookings');
-    await press('Past', 'tab');
+    await pressControl('Past', 'tab');
 
     await bookAgain();
 
@@ -205,7 +205,7 @@ describe('Book again in three taps', () => {
     const app = createCustomerApp();
     app.server.records.loyalty.charges = [buildCharge()];
     await launchApp(app, `/pay/${buildCharge().id}`);
-    await press('Confirm');
+    await pressControl('Confirm');
 
     await bookAgain();
 

@@ -8,7 +8,7 @@ import {
   createCustomerApp,
   enterText,
   launchApp,
-  press,
+  pressControl,
   relaunchApp,
   screen,
 } from '@test/renderApp';
@@ -23,8 +23,8 @@ describe('Business page', () => {
   it('totals the selected services', async () => {
     await openBusiness();
 
-    await press(/Classic cut/, 'checkbox');
-    await press(/Beard trim/, 'checkbox');
+    await pressControl(/Classic cut/, 'checkbox');
+    await pressControl(/Beard trim/, 'checkbox');
 
     expect(screen.getByText('$42.00')).toBeOnTheScreen();
     expect(screen.getByText('2 services · 45 min')).toBeOnTheScreen();
@@ -32,10 +32,10 @@ describe('Business page', () => {
 
   it('opens the slot picker with the selected services', async () => {
     await openBusiness();
-    await press(/Beard trim/, 'checkbox');
-    await press(/Classic cut/, 'checkbox');
+    await pressControl(/Beard trim/, 'checkbox');
+    await pressControl(/Classic cut/, 'checkbox');
 
-    await press('Book');
+    await pressControl('Book');
 
     expect(screen).toHavePathname(`${BUSINESS_PATH}/book`);
     expect(screen.getSearchParams()).toMatchObject({ serviceIds: 'service-cut,service-beard' });
@@ -43,31 +43,31 @@ describe('Business page', () => {
 
   it('clears the selection once it is booked', async () => {
     await openBusiness();
-    await press(/Classic cut/, 'checkbox');
-    await press('Book');
+    await pressControl(/Classic cut/, 'checkbox');
+    await pressControl('Book');
     await confirmTime('11:00 AM');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByRole('checkbox', { name: /Classic cut/ })).not.toBeChecked();
   });
 
   it('passes the member chosen under Team to the slot picker', async () => {
     await openBusiness();
-    await press('Team', 'tab');
-    await press(/Dana/);
-    await press(/Beard trim/, 'checkbox');
+    await pressControl('Team', 'tab');
+    await pressControl(/Dana/);
+    await pressControl(/Beard trim/, 'checkbox');
 
-    await press('Book');
+    await pressControl('Book');
 
     expect(screen.getSearchParams()).toMatchObject({ staffId: 'staff-dana' });
   });
 
   it('offers only the services of the chosen member', async () => {
     await openBusiness({ staff: [{ ...MEMBER_STAFF, serviceIds: [BEARD_TRIM.id] }] });
-    await press('Team', 'tab');
+    await pressControl('Team', 'tab');
 
-    await press(/Dana/);
+    await pressControl(/Dana/);
 
     expect(screen.getByText('Beard trim')).toBeOnTheScreen();
     expect(screen.queryByText('Classic cut')).toBeNull();
@@ -76,14 +76,14 @@ describe('Business page', () => {
   it('asks for a service when Book is pressed without one', async () => {
     await openBusiness();
 
-    await press('Book');
+    await pressControl('Book');
 
     expect(screen.getByText('Pick at least one service to book.')).toBeOnTheScreen();
   });
 
   it('searches a menu of 200 services, ignoring case and accents', async () => {
     await openBusiness({ services: LONG_MENU });
-    await press('See all 200 services');
+    await pressControl('See all 200 services');
 
     await enterText('Search services', ' KERATINE ');
 
@@ -148,7 +148,7 @@ describe('Business photos', () => {
   it('opens a pressed photo in the viewer', async () => {
     await openBusiness({ photos: PHOTOS });
 
-    await press('Northside Barbers, photo 1 of 3');
+    await pressControl('Northside Barbers, photo 1 of 3');
 
     expect(screen.getByRole('img', { name: 'Northside Barbers, photo 1 of 3' })).toBeOnTheScreen();
   });

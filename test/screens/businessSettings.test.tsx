@@ -7,7 +7,7 @@ import {
   createBusinessApp,
   enterText,
   launchApp,
-  press,
+  pressControl,
   relaunchApp,
   screen,
 } from '@test/renderApp';
@@ -66,7 +66,7 @@ describe('details', () => {
     const server = await openSettings('details', { lat: 40.7212345678 });
 
     await enterText('Business name', 'Southside Barbers');
-    await press('Save');
+    await pressControl('Save');
 
     expect(server.listRequests('updateBusiness')[0]?.body).toEqual({
       name: 'Southside Barbers',
@@ -87,11 +87,11 @@ describe('details', () => {
 
   it('saves a time zone found by search', async () => {
     const server = await openSettings('details');
-    await press('Time zone: New York');
+    await pressControl('Time zone: New York');
 
     await enterText('Search by city', 'são paulo');
-    await press(/Sao Paulo/, 'radio');
-    await press('Save');
+    await pressControl(/Sao Paulo/, 'radio');
+    await pressControl('Save');
 
     expect(server.records.businessSettings.settings.timeZone).toBe('America/Sao_Paulo');
   });
@@ -108,7 +108,7 @@ describe('details', () => {
     await enterText('Address', '1 Main St');
     server.isReachable = false;
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText('No connection, try again')).toBeOnTheScreen();
     expect(screen.getByLabelText('Address')).toHaveDisplayValue('1 Main St');
@@ -124,8 +124,8 @@ describe('hours', () => {
   it('splits a day around lunch', async () => {
     const server = await openSettings('hours', { hours });
 
-    await press('Add hours on Monday');
-    await press('Save');
+    await pressControl('Add hours on Monday');
+    await pressControl('Save');
 
     expect(server.records.businessSettings.settings.hours).toEqual([
       { weekday: 1, open: '09:00', close: '13:00' },
@@ -137,9 +137,9 @@ describe('hours', () => {
   it('marks a closing time past midnight', async () => {
     await openSettings('hours', { hours });
 
-    await press('Friday until 11 PM');
+    await pressControl('Friday until 11 PM');
     await enterText('Time', '02:00');
-    await press('Set');
+    await pressControl('Set');
 
     expect(screen.getByRole('button', { name: 'Friday until 2 AM next day' })).toBeOnTheScreen();
   });
@@ -147,10 +147,10 @@ describe('hours', () => {
   it('copies a day to the open days and to those chosen', async () => {
     const server = await openSettings('hours', { hours });
 
-    await press("Copy Monday's hours");
-    await press(/Sunday/, 'checkbox');
-    await press('Copy to 2 days');
-    await press('Save');
+    await pressControl("Copy Monday's hours");
+    await pressControl(/Sunday/, 'checkbox');
+    await pressControl('Copy to 2 days');
+    await pressControl('Save');
 
     expect(server.records.businessSettings.settings.hours).toEqual([
       { weekday: 0, open: '09:00', close: '18:00' },
@@ -171,7 +171,7 @@ describe('hours', () => {
 
 describe('services', () => {
   async function enterNewService() {
-    await press('Add a service');
+    await pressControl('Add a service');
     await enterText('Service name', 'Buzz cut');
     await enterText('Price', '18');
   }
@@ -201,8 +201,8 @@ describe('services', () => {
     await enterNewService();
     server.delayResponses('getBusinessSettings');
 
-    await press('45 min', 'radio');
-    await press('Add to menu');
+    await pressControl('45 min', 'radio');
+    await pressControl('Add to menu');
 
     expect(await screen.findByText('45 min · $18')).toBeOnTheScreen();
   });
@@ -211,11 +211,11 @@ describe('services', () => {
     const server = await openSettings('services', { services: [] });
     await enterNewService();
     server.loseNextResponse('createService');
-    await press('Add to menu');
+    await pressControl('Add to menu');
     await advanceTime(100);
 
     await enterText('Price', '19');
-    await press('Add to menu');
+    await pressControl('Add to menu');
 
     expect(server.listRequests('createService')).toHaveLength(1);
     expect(server.records.businessSettings.settings.services).toMatchObject([{ priceCents: 1900 }]);
@@ -224,10 +224,10 @@ describe('services', () => {
   it('keeps what was typed when the sheet is closed and reopened', async () => {
     await openSettings('services');
     await enterNewService();
-    await press('Close');
+    await pressControl('Close');
     await advanceTime(500);
 
-    await press('Add a service');
+    await pressControl('Add a service');
 
     expect(screen.getByLabelText('Service name')).toHaveDisplayValue('Buzz cut');
   });
@@ -238,9 +238,9 @@ describe('services', () => {
   ])('%s a service', async (_action, active) => {
     const server = await openSettings('services', { services: [{ ...CUT, active: !active }] });
 
-    await press(/^Classic cut/);
+    await pressControl(/^Classic cut/);
     await setSwitch('On the menu', active);
-    await press('Save service');
+    await pressControl('Save service');
 
     expect(server.records.businessSettings.settings.services).toEqual([{ ...CUT, active }]);
   });
@@ -248,9 +248,9 @@ describe('services', () => {
   it('reorders the menu', async () => {
     const server = await openSettings('services');
 
-    await press('Change menu order');
-    await press('Move Beard trim up');
-    await press('Save order');
+    await pressControl('Change menu order');
+    await pressControl('Move Beard trim up');
+    await pressControl('Save order');
 
     expect(server.listRequests('reorderServices')[0]?.body.serviceIds).toEqual([
       BEARD_TRIM.id,
@@ -265,7 +265,7 @@ describe('photos', () => {
   it('shows the first upload as the cover', async () => {
     await openSettings('photos');
 
-    await press('Add a photo');
+    await pressControl('Add a photo');
 
     expect(await screen.findByRole('button', { name: 'Cover photo' })).toBeOnTheScreen();
   });
@@ -273,11 +273,11 @@ describe('photos', () => {
   it('sends the same photo again after a failed connection', async () => {
     const server = await openSettings('photos');
     server.isReachable = false;
-    await press('Add a photo');
+    await pressControl('Add a photo');
     await screen.findByText('No connection, try again');
     server.isReachable = true;
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByRole('button', { name: 'Cover photo' })).toBeOnTheScreen();
   });
@@ -286,7 +286,7 @@ describe('photos', () => {
     const server = await openSettings('photos');
     server.refuseWith('addBusinessPhoto', 'photo_invalid');
 
-    await press('Add a photo');
+    await pressControl('Add a photo');
 
     expect(await screen.findByText(/We couldn't read that photo/)).toBeOnTheScreen();
   });
@@ -294,8 +294,8 @@ describe('photos', () => {
   it('makes another photo the cover', async () => {
     const server = await openSettings('photos', { photos });
 
-    await press('Photo 3');
-    await press('Make it the cover');
+    await pressControl('Photo 3');
+    await pressControl('Make it the cover');
 
     expect(server.listRequests('reorderBusinessPhotos')[0]?.body.photoIds).toEqual([
       'third',
@@ -307,9 +307,9 @@ describe('photos', () => {
   it('deletes a photo after a confirmation', async () => {
     const server = await openSettings('photos', { photos });
 
-    await press('Photo 2');
-    await press('Delete photo');
-    await press('Delete photo');
+    await pressControl('Photo 2');
+    await pressControl('Delete photo');
+    await pressControl('Delete photo');
 
     expect(server.records.businessSettings.settings.photos).toMatchObject([
       { id: 'first' },

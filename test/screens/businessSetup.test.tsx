@@ -7,7 +7,7 @@ import {
   createCustomerApp,
   enterText,
   launchApp,
-  press,
+  pressControl,
   relaunchApp,
   screen,
 } from '@test/renderApp';
@@ -26,32 +26,32 @@ async function openLocationStep(app = createOwnerApp()) {
 
 async function completeIdentityStep() {
   await enterText('Business name', ' Corner Cuts ');
-  await press('Barber', 'radio');
-  await press('Continue');
+  await pressControl('Barber', 'radio');
+  await pressControl('Continue');
 }
 
 async function openHoursStep() {
   const app = await openLocationStep();
   await enterText('Address', 'Calle Mayor 1');
   await enterText('Coordinates', '40,4168 -3,7038');
-  await press('Continue');
+  await pressControl('Continue');
   return app;
 }
 
 async function openServicesStep() {
   const app = await openHoursStep();
-  await press('Continue');
+  await pressControl('Continue');
   return app;
 }
 
 async function addClassicCut(price: string) {
-  await press('Add Classic cut');
+  await pressControl('Add Classic cut');
   await enterText('Price', price);
-  await press('Add to menu');
+  await pressControl('Add to menu');
 }
 
 async function submitSetup() {
-  await press('Open my business');
+  await pressControl('Open my business');
   await advanceTime(100);
 }
 
@@ -59,7 +59,7 @@ describe('steps', () => {
   it('shows an error beside each missing field', async () => {
     await launchApp(createOwnerApp(), '/');
 
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(screen.getByText("Enter your business's name.")).toBeOnTheScreen();
     expect(screen.getByText('Choose the category that fits best.')).toBeOnTheScreen();
@@ -67,7 +67,7 @@ describe('steps', () => {
 
   it('clears an error once its field is corrected', async () => {
     await launchApp(createOwnerApp(), '/');
-    await press('Continue');
+    await pressControl('Continue');
 
     await enterText('Business name', 'Corner Cuts');
 
@@ -76,7 +76,7 @@ describe('steps', () => {
 
   it('returns to the previous step, with its input, on a system back action', async () => {
     await launchApp(createCustomerApp(), '/profile');
-    await press('Set up a business');
+    await pressControl('Set up a business');
     await completeIdentityStep();
 
     act(() => router.back());
@@ -88,18 +88,18 @@ describe('steps', () => {
     await openLocationStep();
 
     if (Platform.OS === 'android') act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-    else await press('Back');
+    else await pressControl('Back');
 
     expect(await screen.findByText('Step 1 of 4')).toBeOnTheScreen();
   });
 
   it('leaves a started setup only after a confirmation', async () => {
     await launchApp(createCustomerApp(), '/profile');
-    await press('Set up a business');
+    await pressControl('Set up a business');
     await enterText('Business name', 'Corner Cuts');
 
-    await press('Back');
-    await press('Discard changes');
+    await pressControl('Back');
+    await pressControl('Discard changes');
 
     expect(screen).toHavePathname('/profile');
   });
@@ -108,7 +108,7 @@ describe('steps', () => {
     const app = createOwnerApp();
     await launchApp(app, '/');
 
-    await press('Set up later');
+    await pressControl('Set up later');
     await relaunchApp(app, '/');
 
     expect(screen).toHavePathname('/discover');
@@ -128,7 +128,7 @@ describe('pin', () => {
   it("takes the phone's location", async () => {
     await openLocationStep();
 
-    await press('Use my location');
+    await pressControl('Use my location');
 
     expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('40.72, -73.95');
   });
@@ -136,9 +136,9 @@ describe('pin', () => {
   it('opens the settings when location is blocked', async () => {
     const { device } = await openLocationStep();
     device.location.promptAnswer = 'blocked';
-    await press('Use my location');
+    await pressControl('Use my location');
 
-    await press('Settings');
+    await pressControl('Settings');
 
     expect(device.openSettingsCount).toBe(1);
   });
@@ -147,7 +147,7 @@ describe('pin', () => {
     const { device } = await openLocationStep();
     device.location.getCurrentCoordinates = () => new Promise(() => undefined);
 
-    await press('Use my location');
+    await pressControl('Use my location');
     await advanceTime(15_000);
 
     expect(screen.getByText(/We couldn't find your location/)).toBeOnTheScreen();
@@ -157,7 +157,7 @@ describe('pin', () => {
     await openLocationStep();
 
     await enterText('Coordinates', '40,7,73');
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(screen.getByText(/which comma separates the two numbers/)).toBeOnTheScreen();
   });
@@ -198,8 +198,8 @@ describe('services', () => {
   it('requires a service', async () => {
     await openServicesStep();
     await addClassicCut('28');
-    await press(/^Classic cut/);
-    await press('Remove service');
+    await pressControl(/^Classic cut/);
+    await pressControl('Remove service');
 
     await submitSetup();
 

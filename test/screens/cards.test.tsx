@@ -6,7 +6,7 @@ import {
   advanceTime,
   createCustomerApp,
   launchApp,
-  press,
+  pressControl,
   relaunchApp,
   screen,
 } from '@test/renderApp';
@@ -25,7 +25,7 @@ describe('Cards', () => {
   it('leads to Scan when there are none', async () => {
     await launchApp(createCustomerApp(), '/cards');
 
-    await press('Scan a code');
+    await pressControl('Scan a code');
 
     expect(screen).toHavePathname('/scan');
   });
@@ -64,7 +64,7 @@ describe('Cards', () => {
     app.server.loseNextResponse('listCards');
     await launchApp(app, '/cards');
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByText('Northside Barbers')).toBeOnTheScreen();
   });

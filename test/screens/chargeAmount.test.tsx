@@ -1,13 +1,13 @@
 import { CUT } from '@dev/in-memory-server/features/BusinessFeature';
 import { listSentCharges, openCharge, pressKeys } from '@test/fixtures/charge';
-import { advanceTime, createBusinessApp, enterText, press, screen } from '@test/renderApp';
+import { advanceTime, createBusinessApp, enterText, pressControl, screen } from '@test/renderApp';
 
 describe('Charge amount', () => {
   it('shows a code for the typed amount', async () => {
     const app = await openCharge();
 
     await pressKeys('4', '2', '00');
-    await press('Show QR code');
+    await pressControl('Show QR code');
 
     expect(await screen.findByLabelText('Payment QR code')).toBeOnTheScreen();
     expect(listSentCharges(app)).toMatchObject([{ subtotalCents: 4200, serviceIds: [] }]);
@@ -34,18 +34,18 @@ describe('Charge amount', () => {
   it('sums the selected services', async () => {
     await openCharge();
 
-    await press('Classic cut', 'checkbox');
-    await press('Beard trim', 'checkbox');
+    await pressControl('Classic cut', 'checkbox');
+    await pressControl('Beard trim', 'checkbox');
 
     expect(screen.getByText('$42.00')).toBeOnTheScreen();
   });
 
   it('subtracts a deselected service', async () => {
     await openCharge();
-    await press('Classic cut', 'checkbox');
-    await press('Beard trim', 'checkbox');
+    await pressControl('Classic cut', 'checkbox');
+    await pressControl('Beard trim', 'checkbox');
 
-    await press('Classic cut', 'checkbox');
+    await pressControl('Classic cut', 'checkbox');
 
     expect(screen.getByText('$14.00')).toBeOnTheScreen();
   });
@@ -58,10 +58,10 @@ describe('Charge amount', () => {
     ];
     await openCharge(app);
 
-    await press('All services');
+    await pressControl('All services');
     await enterText('Search services', 'creme');
-    await press(/Crème peel/, 'checkbox');
-    await press('Done');
+    await pressControl(/Crème peel/, 'checkbox');
+    await pressControl('Done');
 
     expect(screen.getByText('$65.00')).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: 'Crème peel' })).toBeChecked();
@@ -70,7 +70,7 @@ describe('Charge amount', () => {
   it('asks for an amount instead of charging nothing', async () => {
     const app = await openCharge();
 
-    await press('Show QR code');
+    await pressControl('Show QR code');
 
     expect(screen.getByText('Enter an amount first.')).toBeOnTheScreen();
     expect(listSentCharges(app)).toEqual([]);
@@ -80,7 +80,7 @@ describe('Charge amount', () => {
     const app = await openCharge();
 
     await pressKeys('3', '00', '00');
-    await press('Show QR code');
+    await pressControl('Show QR code');
 
     expect(listSentCharges(app)).toMatchObject([{ subtotalCents: 30_000 }]);
   });
@@ -88,10 +88,10 @@ describe('Charge amount', () => {
   it('charges $300.01 only after a confirmation', async () => {
     const app = await openCharge();
     await pressKeys('3', '00', '0', '1');
-    await press('Show QR code');
+    await pressControl('Show QR code');
     expect(listSentCharges(app)).toEqual([]);
 
-    await press('Charge $300.01');
+    await pressControl('Charge $300.01');
 
     expect(listSentCharges(app)).toMatchObject([{ subtotalCents: 30_001 }]);
   });

@@ -1,14 +1,14 @@
 import { listSentCharges, openCharge, pressKeys, SAM } from '@test/fixtures/charge';
-import { createBusinessApp, press, screen } from '@test/renderApp';
+import { createBusinessApp, pressControl, screen } from '@test/renderApp';
 
 describe('Charge options', () => {
   it('credits the member who served', async () => {
     const app = await openCharge();
 
     await pressKeys('5', '00');
-    await press(/Served by Marco/);
-    await press(/Dana/, 'radio');
-    await press('Show QR code');
+    await pressControl(/Served by Marco/);
+    await pressControl(/Dana/, 'radio');
+    await pressControl('Show QR code');
 
     expect(listSentCharges(app)).toMatchObject([{ staffId: 'staff-dana' }]);
   });
@@ -18,10 +18,10 @@ describe('Charge options', () => {
     app.server.records.charge.rewards = [{ id: 'reward-1', capCents: 1000, customer: SAM }];
     await openCharge(app);
 
-    await press('Classic cut', 'checkbox');
-    await press(/Redeem a Treat/);
-    await press(/Free service up to \$10.00/);
-    await press('Show QR code');
+    await pressControl('Classic cut', 'checkbox');
+    await pressControl(/Redeem a Treat/);
+    await pressControl(/Free service up to \$10.00/);
+    await pressControl('Show QR code');
 
     expect(listSentCharges(app)).toMatchObject([{ rewardId: 'reward-1', subtotalCents: 2800 }]);
   });
@@ -29,7 +29,7 @@ describe('Charge options', () => {
   it('says when nobody holds a reward', async () => {
     await openCharge();
 
-    await press(/Redeem a Treat/);
+    await pressControl(/Redeem a Treat/);
 
     expect(await screen.findByText('No Treats to redeem')).toBeOnTheScreen();
   });
@@ -38,9 +38,9 @@ describe('Charge options', () => {
     const app = await openCharge();
 
     await pressKeys('5', '00');
-    await press(/Client without the app/);
-    await press(/Walk-in/);
-    await press('Record sale');
+    await pressControl(/Client without the app/);
+    await pressControl(/Walk-in/);
+    await pressControl('Record sale');
 
     expect(await screen.findByRole('heading', { name: 'Paid' })).toBeOnTheScreen();
     expect(listSentCharges(app)).toMatchObject([{ isWalkIn: true }]);

@@ -1,22 +1,22 @@
 import { openCharge, pressKeys } from '@test/fixtures/charge';
-import { press, screen } from '@test/renderApp';
+import { pressControl, screen } from '@test/renderApp';
 
 describe('Charge retries', () => {
   async function loseFirstAttempt() {
     const app = await openCharge();
     app.server.loseNextResponse('createCharge');
     await pressKeys('5', '00');
-    await press('Show QR code');
+    await pressControl('Show QR code');
     await screen.findByText('No connection, try again');
     return app;
   }
 
   it('keeps the input without a connection', async () => {
     const app = await openCharge();
-    await press('Classic cut', 'checkbox');
+    await pressControl('Classic cut', 'checkbox');
     app.server.isReachable = false;
 
-    await press('Show QR code');
+    await pressControl('Show QR code');
 
     expect(await screen.findByText('No connection, try again')).toBeOnTheScreen();
     expect(screen.getByText('$28.00')).toBeOnTheScreen();
@@ -25,7 +25,7 @@ describe('Charge retries', () => {
   it('removes the error at the next edit', async () => {
     await loseFirstAttempt();
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(screen.queryByText('No connection, try again')).toBeNull();
   });
@@ -33,7 +33,7 @@ describe('Charge retries', () => {
   it('creates one charge when a lost response is retried', async () => {
     const app = await loseFirstAttempt();
 
-    await press('Show QR code');
+    await pressControl('Show QR code');
 
     expect(await screen.findByLabelText('Payment QR code')).toBeOnTheScreen();
     expect(app.server.records.loyalty.charges).toHaveLength(1);
@@ -43,7 +43,7 @@ describe('Charge retries', () => {
     const app = await loseFirstAttempt();
 
     await pressKeys('0');
-    await press('Show QR code');
+    await pressControl('Show QR code');
 
     expect(await screen.findByLabelText('Payment QR code')).toBeOnTheScreen();
     expect(app.server.records.loyalty.charges).toMatchObject([{ amountCents: 500 }]);
@@ -51,12 +51,12 @@ describe('Charge retries', () => {
 
   it('starts the next client with an empty form and another id', async () => {
     const app = await openCharge();
-    await press('Classic cut', 'checkbox');
-    await press('Show QR code');
-    await press('Close');
+    await pressControl('Classic cut', 'checkbox');
+    await pressControl('Show QR code');
+    await pressControl('Close');
 
-    await press('Beard trim', 'checkbox');
-    await press('Show QR code');
+    await pressControl('Beard trim', 'checkbox');
+    await pressControl('Show QR code');
 
     expect(app.server.records.loyalty.charges).toMatchObject([
       { amountCents: 1400 },

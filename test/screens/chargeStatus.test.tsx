@@ -8,7 +8,7 @@ import {
   advanceTime,
   createBusinessApp,
   launchApp,
-  press,
+  pressControl,
   screen,
   type TestApp,
 } from '@test/renderApp';
@@ -128,7 +128,7 @@ describe('waiting for the scan', () => {
   it('cancels after a confirmation', async () => {
     await openChargeStatus();
 
-    await press('Cancel charge');
+    await pressControl('Cancel charge');
     await pressInSheet('Cancel this $28.00 charge?', 'Cancel charge');
 
     expect(await screen.findByText('Charge cancelled')).toBeOnTheScreen();
@@ -137,7 +137,7 @@ describe('waiting for the scan', () => {
   it('warns that recording without a scan drops the reward', async () => {
     await openChargeStatus(WITH_DISCOUNT, { customer: SAM, rewardId: 'reward-1' });
 
-    await press("Can't scan?");
+    await pressControl("Can't scan?");
 
     expect(await screen.findByText(/records the full \$28.00 as paid/)).toBeOnTheScreen();
   });
@@ -169,7 +169,7 @@ describe('result', () => {
   it('replaces an expired charge with a new code', async () => {
     const { server } = await openChargeStatus({ status: 'expired' });
 
-    await press('Show a new code');
+    await pressControl('Show a new code');
 
     expect(await screen.findByLabelText('Payment QR code')).toBeOnTheScreen();
     expect(server.records.loyalty.charges).toMatchObject([

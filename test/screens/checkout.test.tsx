@@ -3,7 +3,7 @@ import { buildBooking } from '@dev/in-memory-server/features/BookingsFeature';
 import { CUT } from '@dev/in-memory-server/features/BusinessFeature';
 import { IVY, listSentCharges, SAM } from '@test/fixtures/charge';
 import { buildBookingDetails } from '@test/fixtures/staffBookings';
-import { createBusinessApp, launchApp, press, screen } from '@test/renderApp';
+import { createBusinessApp, launchApp, pressControl, screen } from '@test/renderApp';
 
 const BOOKING_ID = buildBooking().id;
 
@@ -27,7 +27,7 @@ async function openCheckout(detailOverrides: Partial<BookingDetails> = {}) {
 it('charges the booked services at their booked prices', async () => {
   const app = await openCheckout();
 
-  await press('Show QR code');
+  await pressControl('Show QR code');
 
   expect(await screen.findByLabelText('Payment QR code')).toBeOnTheScreen();
   expect(listSentCharges(app)[0]).toMatchObject({
@@ -40,7 +40,7 @@ it('charges the booked services at their booked prices', async () => {
 it('adds a service that was not booked', async () => {
   await openCheckout();
 
-  await press('Beard trim', 'checkbox');
+  await pressControl('Beard trim', 'checkbox');
 
   expect(screen.getByText('$39.00')).toBeOnTheScreen();
 });
@@ -49,7 +49,7 @@ it("offers the customer's reward without selecting it", async () => {
   const app = await openCheckout();
   await screen.findByRole('button', { name: /Redeem their Treat/ });
 
-  await press('Show QR code');
+  await pressControl('Show QR code');
 
   expect(listSentCharges(app)[0]).not.toHaveProperty('rewardId');
 });
@@ -57,8 +57,8 @@ it("offers the customer's reward without selecting it", async () => {
 it('redeems the offered reward', async () => {
   const app = await openCheckout();
 
-  await press(/Redeem their Treat/);
-  await press('Show QR code');
+  await pressControl(/Redeem their Treat/);
+  await pressControl('Show QR code');
 
   expect(listSentCharges(app)[0]).toMatchObject({ rewardId: 'reward-1' });
 });
@@ -66,16 +66,16 @@ it('redeems the offered reward', async () => {
 it("records a contact's booking as paid at once", async () => {
   await openCheckout({ client: IVY });
 
-  await press('Record sale');
+  await pressControl('Record sale');
 
   expect(await screen.findByRole('heading', { name: 'Paid' })).toBeOnTheScreen();
 });
 
 it('returns to the agenda after the payment', async () => {
   await openCheckout({ client: IVY });
-  await press('Record sale');
+  await pressControl('Record sale');
 
-  await press('Done');
+  await pressControl('Done');
 
   expect(screen).toHavePathname('/business/agenda');
 });

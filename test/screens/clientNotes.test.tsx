@@ -1,13 +1,13 @@
 import { buildNote } from '@dev/in-memory-server/features/ClientsFeature';
 import { CONTACT, createAppWithClient, openClient } from '@test/fixtures/clients';
 import { pressInSheet } from '@test/pressInSheet';
-import { enterText, press, screen } from '@test/renderApp';
+import { enterText, pressControl, screen } from '@test/renderApp';
 
 describe('Notes', () => {
   async function writeNewNote(text: string) {
     const app = createAppWithClient();
     await openClient(app);
-    await press('Add note');
+    await pressControl('Add note');
     await enterText('Note', text);
     return app;
   }
@@ -16,14 +16,14 @@ describe('Notes', () => {
     const app = createAppWithClient();
     app.server.records.clients.notes = [buildNote({ text: 'Short sides' })];
     await openClient(app);
-    await press(/Short sides/);
+    await pressControl(/Short sides/);
     return app;
   }
 
   it('lists a new note with its author', async () => {
     await writeNewNote('Allergic to latex');
 
-    await press('Save note');
+    await pressControl('Save note');
 
     const note = await screen.findByRole('button', { name: /Allergic to latex/ });
     expect(note).toHaveTextContent(/Marco · Jan 4/);
@@ -32,11 +32,11 @@ describe('Notes', () => {
   it('stores one note, with the latest text, when a response was lost', async () => {
     const { server } = await writeNewNote('Allergic');
     server.loseNextResponse('createClientNote');
-    await press('Save note');
+    await pressControl('Save note');
     await screen.findByText('No connection, try again');
 
     await enterText('Note', 'Allergic to latex');
-    await press('Save note');
+    await pressControl('Save note');
 
     expect(server.records.clients.notes).toMatchObject([{ text: 'Allergic to latex' }]);
   });
@@ -44,7 +44,7 @@ describe('Notes', () => {
   it('asks before discarding typed text', async () => {
     await writeNewNote('Allergic');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -53,7 +53,7 @@ describe('Notes', () => {
     await openExistingNote();
 
     await enterText('Note', 'Long sides');
-    await press('Save note');
+    await pressControl('Save note');
 
     expect(await screen.findByRole('button', { name: /Long sides/ })).toBeOnTheScreen();
   });
@@ -61,7 +61,7 @@ describe('Notes', () => {
   it('deletes a note after a confirmation', async () => {
     await openExistingNote();
 
-    await press('Delete note');
+    await pressControl('Delete note');
     await pressInSheet('Delete this note?', 'Delete note');
 
     expect(await screen.findByText('No notes yet')).toBeOnTheScreen();
@@ -72,9 +72,9 @@ describe('Notes', () => {
     app.server.records.clients.contactNotes = 'Mornings';
     await openClient(app);
 
-    await press(/Mornings/);
+    await pressControl(/Mornings/);
     await enterText('Note', 'Evenings');
-    await press('Save note');
+    await pressControl('Save note');
 
     expect(await screen.findByRole('button', { name: /Evenings/ })).toBeOnTheScreen();
   });

@@ -3,7 +3,7 @@ import {
   advanceTime,
   createBusinessApp,
   enterText,
-  press,
+  pressControl,
   screen,
   type TestApp,
 } from '@test/renderApp';
@@ -11,8 +11,8 @@ import {
 describe('Client picker', () => {
   async function openNewContactForm(app: TestApp) {
     await openCharge(app);
-    await press(/Client without the app/);
-    await press(/New contact/);
+    await pressControl(/Client without the app/);
+    await pressControl(/New contact/);
   }
 
   it('records the sale against a contact found by name', async () => {
@@ -21,11 +21,11 @@ describe('Client picker', () => {
     await openCharge(app);
 
     await pressKeys('5', '00');
-    await press(/Client without the app/);
+    await pressControl(/Client without the app/);
     await enterText('Search contacts', ' ivy');
     await advanceTime(200);
-    await press(/Ivy Chen/);
-    await press('Record sale');
+    await pressControl(/Ivy Chen/);
+    await pressControl('Record sale');
 
     expect(listSentCharges(app)).toMatchObject([{ contactId: 'contact-ivy' }]);
   });
@@ -35,9 +35,9 @@ describe('Client picker', () => {
     app.server.loseNextResponse('createContact');
     await openNewContactForm(app);
     await enterText('Name', 'Leo Park');
-    await press('Save contact');
+    await pressControl('Save contact');
 
-    await press('Save contact');
+    await pressControl('Save contact');
 
     expect(await screen.findByRole('button', { name: 'Remove the client' })).toBeOnTheScreen();
     expect(app.server.records.clientNames.clients).toMatchObject([{ name: 'Leo Park' }]);
@@ -46,7 +46,7 @@ describe('Client picker', () => {
   it('requires a name', async () => {
     await openNewContactForm(createBusinessApp());
 
-    await press('Save contact');
+    await pressControl('Save contact');
 
     expect(await screen.findByText('Enter their name.')).toBeOnTheScreen();
   });
@@ -58,7 +58,7 @@ describe('Client picker', () => {
     await enterText('Name', 'Leo Park');
     await enterText('Phone (optional)', '555');
 
-    await press('Save contact');
+    await pressControl('Save contact');
 
     expect(await screen.findByText(/Check the number/)).toBeOnTheScreen();
   });
@@ -69,9 +69,9 @@ describe('Client picker', () => {
     await openNewContactForm(app);
     await enterText('Name', 'Ivy');
     await enterText('Phone (optional)', '+1 212 555 0142');
-    await press('Save contact');
+    await pressControl('Save contact');
 
-    await press(/Use this contact instead/);
+    await pressControl(/Use this contact instead/);
 
     expect(screen.getByRole('button', { name: /Ivy Chen/ })).toBeOnTheScreen();
   });

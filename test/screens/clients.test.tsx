@@ -8,7 +8,7 @@ import {
   createBusinessApp,
   enterText,
   launchApp,
-  press,
+  pressControl,
   relaunchApp,
   screen,
 } from '@test/renderApp';
@@ -42,8 +42,8 @@ describe('Clients', () => {
     const app = createBusinessApp();
     await launchApp(app, CLIENTS_URL);
 
-    await press('Import or export');
-    await press(/Export contacts/);
+    await pressControl('Import or export');
+    await pressControl(/Export contacts/);
 
     expect(app.device.csvFiles.sharedFiles).toMatchObject([
       { fileName: 'contacts-2027-01-14.csv' },
@@ -90,7 +90,7 @@ describe('Client detail', () => {
     app.server.records.clients.phone = '+12125550142';
     await openClient(app);
 
-    await press('Call');
+    await pressControl('Call');
 
     expect(app.device.openedPhoneLinks).toEqual(['tel:+12125550142']);
   });

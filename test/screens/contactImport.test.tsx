@@ -1,5 +1,5 @@
 import type { ContactImport } from '@/api/generated';
-import { createBusinessApp, launchApp, press, screen } from '@test/renderApp';
+import { createBusinessApp, launchApp, pressControl, screen } from '@test/renderApp';
 
 const ROW = { name: 'Leo Park', phone: null, refusalReason: null, duplicateOf: null };
 const REPORT: ContactImport = {
@@ -18,7 +18,7 @@ async function openImport() {
   const app = createBusinessApp();
   app.server.records.clients.importReport = REPORT;
   await launchApp(app, '/business/clients');
-  await press('Import from a file');
+  await pressControl('Import from a file');
   return app;
 }
 
@@ -26,7 +26,7 @@ describe('Contact import', () => {
   it('previews refused rows first, with their number and reason', async () => {
     await openImport();
 
-    await press('Choose a file');
+    await pressControl('Choose a file');
 
     expect(await screen.findByText("“n/a” isn't a phone number.")).toBeOnTheScreen();
     expect(screen.getByText('Row 4')).toBeOnTheScreen();
@@ -34,31 +34,31 @@ describe('Contact import', () => {
 
   it('names the row that a duplicate repeats', async () => {
     await openImport();
-    await press('Choose a file');
+    await pressControl('Choose a file');
 
-    await press('Duplicates: 1', 'tab');
+    await pressControl('Duplicates: 1', 'tab');
 
     expect(await screen.findByText('Same as row 2, Leo Park')).toBeOnTheScreen();
   });
 
   it('reports the added contacts when the first response was lost', async () => {
     const { server } = await openImport();
-    await press('Choose a file');
+    await pressControl('Choose a file');
     server.loseNextResponse('importContacts');
-    await press('Add 1 contact');
+    await pressControl('Add 1 contact');
     server.records.clients.importReport = { ...REPORT, addedCount: 0, duplicateCount: 2 };
 
-    await press('Add 1 contact');
+    await pressControl('Add 1 contact');
 
     expect(await screen.findByText('1 contact added')).toBeOnTheScreen();
   });
 
   it("deletes the app's copy of the file when it is done", async () => {
     const { device } = await openImport();
-    await press('Choose a file');
-    await press('Add 1 contact');
+    await pressControl('Choose a file');
+    await pressControl('Add 1 contact');
 
-    await press('Done');
+    await pressControl('Done');
 
     expect([...device.csvFiles.temporaryFileNames]).toEqual([]);
   });
@@ -67,7 +67,7 @@ describe('Contact import', () => {
     const { server, device } = await openImport();
     device.csvFiles.selection = { name: 'clients.csv', sizeBytes: 5_000_001 };
 
-    await press('Choose a file');
+    await pressControl('Choose a file');
 
     expect(await screen.findByText(/This file is too big/)).toBeOnTheScreen();
     expect(server.listRequests('previewContactImport')).toEqual([]);
@@ -82,7 +82,7 @@ describe('Contact import', () => {
     const { server } = await openImport();
     server.refuseWith('previewContactImport', code);
 
-    await press('Choose a file');
+    await pressControl('Choose a file');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });

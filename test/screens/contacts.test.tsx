@@ -1,12 +1,12 @@
 import { CONTACT, createAppWithClient, openClient } from '@test/fixtures/clients';
 import { pressInSheet } from '@test/pressInSheet';
-import { enterText, launchApp, press, screen } from '@test/renderApp';
+import { enterText, launchApp, pressControl, screen } from '@test/renderApp';
 
 describe('Contacts', () => {
   async function openContactForm() {
     const app = createAppWithClient(CONTACT);
     await openClient(app);
-    await press('Edit contact');
+    await pressControl('Edit contact');
     return app;
   }
 
@@ -16,8 +16,8 @@ describe('Contacts', () => {
     await launchApp(app, '/business/contacts/new?name=Leonard');
 
     await enterText('Phone (optional)', '+1 212 555 0142');
-    await press('Save contact');
-    await press(/Use this contact instead/);
+    await pressControl('Save contact');
+    await pressControl(/Use this contact instead/);
 
     expect(screen).toHavePathname('/business/clients/contact-leo');
   });
@@ -37,7 +37,7 @@ describe('Contacts', () => {
     await openContactForm();
 
     await enterText('Name', 'Leonard Park');
-    await press('Save contact');
+    await pressControl('Save contact');
 
     expect(await screen.findByRole('heading', { name: 'Leonard Park' })).toBeOnTheScreen();
   });
@@ -46,7 +46,7 @@ describe('Contacts', () => {
     const { server } = await openContactForm();
     server.loseNextResponse('deleteContact');
 
-    await press('Delete contact');
+    await pressControl('Delete contact');
     await pressInSheet('Delete this contact?', 'Delete contact');
     await screen.findByText('No connection, try again');
     await pressInSheet('Delete this contact?', 'Delete contact');
@@ -58,7 +58,7 @@ describe('Contacts', () => {
     const { server } = await openContactForm();
     server.refuseWith('deleteContact', 'contact_has_bookings');
 
-    await press('Delete contact');
+    await pressControl('Delete contact');
     await pressInSheet('Delete this contact?', 'Delete contact');
 
     expect(await screen.findByText('Cancel their upcoming bookings first.')).toBeOnTheScreen();

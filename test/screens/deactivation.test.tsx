@@ -2,7 +2,7 @@ import type { Permission } from '@/api/generated';
 import { buildBooking } from '@dev/in-memory-server/features/BookingsFeature';
 import { ProblemResponse } from '@dev/in-memory-server/operations';
 import { createTeamApp, DANA_URL } from '@test/fixtures/team';
-import { advanceTime, launchApp, press, screen } from '@test/renderApp';
+import { advanceTime, launchApp, pressControl, screen } from '@test/renderApp';
 
 describe('deactivation', () => {
   async function openWalkthrough(editorPermissions?: Permission[]) {
@@ -12,16 +12,16 @@ describe('deactivation', () => {
       buildBooking({ id, staffId: 'staff-dana' }),
     );
     await launchApp(app, DANA_URL);
-    await press('Deactivate');
+    await pressControl('Deactivate');
     return app;
   }
 
   it('returns to the list, where the member is inactive', async () => {
     await launchApp(createTeamApp(), '/business/team');
-    await press(/Dana/);
+    await pressControl(/Dana/);
 
-    await press('Deactivate');
-    await press('Deactivate member');
+    await pressControl('Deactivate');
+    await pressControl('Deactivate member');
 
     expect(await screen.findByRole('button', { name: 'Dana' })).toHaveTextContent(/Inactive/);
   });
@@ -29,8 +29,8 @@ describe('deactivation', () => {
   it('is offered once the upcoming bookings are cancelled', async () => {
     await openWalkthrough();
 
-    await press('Cancel all');
-    await press('Cancel bookings');
+    await pressControl('Cancel all');
+    await pressControl('Cancel bookings');
 
     expect(await screen.findByRole('button', { name: 'Deactivate now' })).toBeOnTheScreen();
   });
@@ -42,9 +42,9 @@ describe('deactivation', () => {
       return server.records.bookings.updateBooking(bookingId, { staffId: 'staff-marco' });
     });
 
-    await press('Move all');
-    await press('Marco', 'radio');
-    await press('Move 2 bookings');
+    await pressControl('Move all');
+    await pressControl('Marco', 'radio');
+    await pressControl('Move 2 bookings');
 
     expect(await screen.findByText(/^Moved 1 of 2\. Marco can't take the rest/)).toBeOnTheScreen();
   });
@@ -53,8 +53,8 @@ describe('deactivation', () => {
     const { server } = await openWalkthrough();
     server.loseNextResponse('cancelBooking');
 
-    await press('Cancel all');
-    await press('Cancel bookings');
+    await pressControl('Cancel all');
+    await pressControl('Cancel bookings');
 
     expect(await screen.findByText('No connection, try again')).toBeOnTheScreen();
     expect(server.listRequests('cancelBooking')).toHaveLength(1);
@@ -63,10 +63,10 @@ describe('deactivation', () => {
   it('stops cancelling when the sheet is closed', async () => {
     const { server } = await openWalkthrough();
     const releaseResponses = server.delayResponses('cancelBooking');
-    await press('Cancel all');
-    await press('Cancel bookings');
+    await pressControl('Cancel all');
+    await pressControl('Cancel bookings');
 
-    await press('Keep bookings');
+    await pressControl('Keep bookings');
     releaseResponses();
     await advanceTime(100);
 
@@ -83,7 +83,7 @@ describe('deactivation', () => {
   it('is undone by reactivating', async () => {
     await launchApp(createTeamApp({ active: false }), DANA_URL);
 
-    await press('Reactivate');
+    await pressControl('Reactivate');
 
     expect(await screen.findByRole('switch', { name: 'Takes bookings' })).toBeOnTheScreen();
   });

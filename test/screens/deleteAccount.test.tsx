@@ -1,5 +1,11 @@
 import { BUSINESS } from '@dev/in-memory-server/features/BusinessFeature';
-import { createBusinessApp, createCustomerApp, launchApp, press, screen } from '@test/renderApp';
+import {
+  createBusinessApp,
+  createCustomerApp,
+  launchApp,
+  pressControl,
+  screen,
+} from '@test/renderApp';
 
 describe('deleting the account', () => {
   it('lists what is lost', async () => {
@@ -31,8 +37,8 @@ describe('deleting the account', () => {
     const app = createCustomerApp();
     await launchApp(app, '/delete-account');
 
-    await press('Delete my account');
-    await press('Delete account');
+    await pressControl('Delete my account');
+    await pressControl('Delete account');
 
     expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
     expect(app.device.secureStorage.values.size).toBe(0);
@@ -42,11 +48,11 @@ describe('deleting the account', () => {
     const app = createCustomerApp();
     await launchApp(app, '/delete-account');
     app.server.loseNextResponse('deleteAccount');
-    await press('Delete my account');
-    await press('Delete account');
+    await pressControl('Delete my account');
+    await pressControl('Delete account');
     app.server.refuseWith('deleteAccount', 'unauthenticated');
 
-    await press('Delete account');
+    await pressControl('Delete account');
 
     expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
   });

@@ -7,7 +7,7 @@ import {
   createCustomerApp,
   enterText,
   launchApp,
-  press,
+  pressControl,
   relaunchApp,
   screen,
   type TestApp,
@@ -55,7 +55,7 @@ describe('Discover', () => {
   it('filters by category', async () => {
     await openDiscover(createAppWithBusinesses({}, SPA));
 
-    await press('Spas', 'radio');
+    await pressControl('Spas', 'radio');
 
     expect(await screen.findByText('Stillwater Spa')).toBeOnTheScreen();
     expect(screen.queryByText('Northside Barbers')).toBeNull();
@@ -77,7 +77,7 @@ describe('Discover', () => {
     await openDiscover(createCustomerApp());
     await enterText('Business or service', 'Yoga');
 
-    await press('Show all businesses');
+    await pressControl('Show all businesses');
 
     expect(await screen.findByText('Northside Barbers')).toBeOnTheScreen();
   });
@@ -136,7 +136,7 @@ describe('a long Discover list', () => {
   it('keeps its pages under a business page', async () => {
     const app = await openThreePages();
 
-    await press(/^Shop 0 ·/);
+    await pressControl(/^Shop 0 ·/);
     await advanceTime(100);
 
     expect(listRequestedCursors(app).slice(3)).toEqual([]);
@@ -144,9 +144,9 @@ describe('a long Discover list', () => {
 
   it('restarts from its first page on a return from another category', async () => {
     const app = await openThreePages();
-    await press('Spas', 'radio');
+    await pressControl('Spas', 'radio');
 
-    await press('All', 'radio');
+    await pressControl('All', 'radio');
     await advanceTime(100);
 
     // The first 30 rows end within the paging threshold, so the list also requests its second page.
@@ -179,7 +179,7 @@ describe('Discover location', () => {
     app.device.location.permission = 'blocked';
     await openDiscover(app);
 
-    await press('Allow');
+    await pressControl('Allow');
 
     expect(app.device.openSettingsCount).toBe(1);
   });

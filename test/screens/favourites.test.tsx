@@ -5,7 +5,7 @@ import {
   createCustomerApp,
   enterText,
   launchApp,
-  press,
+  pressControl,
   relaunchApp,
   screen,
 } from '@test/renderApp';
@@ -19,7 +19,7 @@ describe('Favourites', () => {
     app.server.delayResponses('addFavourite');
     await openDiscover(app);
 
-    await press(ADD_FAVOURITE);
+    await pressControl(ADD_FAVOURITE);
 
     expect(screen.getByRole('button', { name: REMOVE_FAVOURITE })).toBeOnTheScreen();
   });
@@ -29,7 +29,7 @@ describe('Favourites', () => {
     await openDiscover(app);
     app.server.isReachable = false;
 
-    await press(ADD_FAVOURITE);
+    await pressControl(ADD_FAVOURITE);
 
     expect(await screen.findByText("We couldn't update your favourites")).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: ADD_FAVOURITE })).toBeOnTheScreen();
@@ -39,8 +39,8 @@ describe('Favourites', () => {
     const app = createCustomerApp();
     const releaseResponses = app.server.delayResponses('addFavourite');
     await openDiscover(app);
-    await press(ADD_FAVOURITE);
-    await press(REMOVE_FAVOURITE);
+    await pressControl(ADD_FAVOURITE);
+    await pressControl(REMOVE_FAVOURITE);
     expect(app.server.listRequests('removeFavourite')).toHaveLength(0);
 
     releaseResponses();
@@ -52,11 +52,11 @@ describe('Favourites', () => {
   it("shows on Discover a heart filled on the business's page, without a refetch", async () => {
     const app = createCustomerApp();
     await openDiscover(app);
-    await press(/^Northside Barbers/);
+    await pressControl(/^Northside Barbers/);
     await screen.findByRole('heading', { name: 'Northside Barbers' });
 
-    await press(ADD_FAVOURITE);
-    await press('Back');
+    await pressControl(ADD_FAVOURITE);
+    await pressControl('Back');
 
     expect(screen.getByRole('button', { name: REMOVE_FAVOURITE })).toBeOnTheScreen();
     expect(app.server.listRequests('listBusinesses')).toHaveLength(1);
@@ -68,7 +68,7 @@ describe('Favourites', () => {
     expect(describeRating).toHaveBeenCalled();
     describeRating.mockClear();
 
-    await press(ADD_FAVOURITE);
+    await pressControl(ADD_FAVOURITE);
 
     expect(describeRating).not.toHaveBeenCalled();
   });
@@ -76,7 +76,7 @@ describe('Favourites', () => {
   it('keeps the heart after a cold start without a connection', async () => {
     const app = createCustomerApp();
     await openDiscover(app);
-    await press(ADD_FAVOURITE);
+    await pressControl(ADD_FAVOURITE);
     app.server.isReachable = false;
 
     await relaunchApp(app, '/discover');
@@ -90,7 +90,7 @@ describe('Favourites', () => {
     const releaseResponses = app.server.delayResponses('listBusinesses');
     await enterText('Business or service', 'North');
     await advanceTime(500);
-    await press(ADD_FAVOURITE);
+    await pressControl(ADD_FAVOURITE);
 
     releaseResponses();
     await advanceTime(0);
@@ -102,10 +102,10 @@ describe('Favourites', () => {
     const app = createCustomerApp();
     app.server.loseNextResponse('addFavourite');
     await openDiscover(app);
-    await press(ADD_FAVOURITE);
+    await pressControl(ADD_FAVOURITE);
     await advanceTime(1000);
 
-    await press('Favourites');
+    await pressControl('Favourites');
 
     expect(await screen.findByRole('button', { name: REMOVE_FAVOURITE })).toBeOnTheScreen();
   });
@@ -125,7 +125,7 @@ describe('Favourites', () => {
   it('drops a removed business from the Favourites screen', async () => {
     await launchApp(createAppWithBusinesses({ isFavourite: true }), '/favourites');
 
-    await press(REMOVE_FAVOURITE);
+    await pressControl(REMOVE_FAVOURITE);
 
     expect(await screen.findByText('No favourites yet')).toBeOnTheScreen();
   });

@@ -1,12 +1,12 @@
 import { act } from '@testing-library/react-native';
 import { buildAgendaBooking } from '@dev/in-memory-server/features/AgendaFeature';
-import { advanceTime, createBusinessApp, launchApp, press, screen } from '@test/renderApp';
+import { advanceTime, createBusinessApp, launchApp, pressControl, screen } from '@test/renderApp';
 
 async function hideAgenda() {
   const app = createBusinessApp();
   await launchApp(app, '/business/agenda');
   await screen.findByText('No bookings yet');
-  await press('More', 'tab');
+  await pressControl('More', 'tab');
   const requestCount = app.server.listRequests('getAgenda').length;
 
   async function addBooking() {
@@ -31,7 +31,7 @@ describe('A hidden tab', () => {
     const { addBooking } = await hideAgenda();
     await addBooking();
 
-    await press('Agenda', 'tab');
+    await pressControl('Agenda', 'tab');
 
     expect(await screen.findByRole('button', { name: /^Ava Brooks/ })).toBeOnTheScreen();
   });
@@ -39,7 +39,7 @@ describe('A hidden tab', () => {
   it('is selected again without a request when nothing changed', async () => {
     const { countNewRequests } = await hideAgenda();
 
-    await press('Agenda', 'tab');
+    await pressControl('Agenda', 'tab');
 
     expect(countNewRequests()).toBe(0);
   });

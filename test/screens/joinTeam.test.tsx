@@ -6,7 +6,7 @@ import {
   createSignedOutApp,
   enterText,
   launchApp,
-  press,
+  pressControl,
   screen,
 } from '@test/renderApp';
 
@@ -20,7 +20,7 @@ describe('joining a team', () => {
     }));
     await launchApp(app, '/welcome');
     await enterText('Invite code', 'TEAM2345');
-    await press('Continue');
+    await pressControl('Continue');
     return app;
   }
 
@@ -43,10 +43,10 @@ describe('joining a team', () => {
 
   it('opens the agenda after joining from Profile', async () => {
     await launchApp(createCustomerApp(), '/profile');
-    await press('Join a team');
+    await pressControl('Join a team');
 
     await enterText('Invite code', 'team-2345');
-    await press('Join team');
+    await pressControl('Join team');
     await advanceTime(100);
 
     expect(screen).toHavePathname('/business/agenda');
@@ -58,7 +58,7 @@ describe('joining a team', () => {
     await launchApp(app, '/join-team');
 
     await enterText('Invite code', 'K7QM2XYZ');
-    await press('Join team');
+    await pressControl('Join team');
 
     expect(await screen.findByText(/Ask for a team code/)).toBeOnTheScreen();
   });

@@ -10,7 +10,7 @@ import {
   createSignedOutApp,
   enterText,
   launchApp,
-  press,
+  pressControl,
   screen,
   type TestApp,
 } from '@test/renderApp';
@@ -61,14 +61,14 @@ describe('a payment link', () => {
   it('closes to the start screen when it launched the app', async () => {
     await launchFromChargeLink(addCharges(createCustomerApp()));
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen).toHavePathname('/discover');
   });
 
   it('shows its own charge over the result of an earlier payment', async () => {
     await launchFromChargeLink(addCharges(createCustomerApp()));
-    await press('Confirm');
+    await pressControl('Confirm');
     await screen.findByRole('button', { name: 'Done' });
 
     await openLink(createChargeLink(SECOND_CHARGE.id));
@@ -87,14 +87,14 @@ describe('a payment link', () => {
   it('leads to the camera from a refusal that launched the app', async () => {
     await launchFromChargeLink(createCustomerApp());
 
-    await press('Scan another code');
+    await pressControl('Scan another code');
 
     expect(screen).toHavePathname('/scan');
   });
 
   it('hides the sheet of the screen that it covers', async () => {
     await launchApp(addCharges(createBusinessApp()), '/business/clients');
-    await press(/Import or export/);
+    await pressControl(/Import or export/);
 
     await openLink(createChargeLink(FIRST_CHARGE.id));
 
@@ -125,10 +125,10 @@ describe('a payment link while nobody is signed in', () => {
 
     await signIn();
     await enterText('Invite code', VALID_INVITE_CODE);
-    await press('Join Tenora');
+    await pressControl('Join Tenora');
     await enterText('Your name', 'Mara Voss');
-    await press('Continue');
-    await press(/I'm a customer/);
+    await pressControl('Continue');
+    await pressControl(/I'm a customer/);
 
     expect(await screen.findByRole('button', { name: 'Confirm' })).toBeOnTheScreen();
   });
@@ -137,7 +137,7 @@ describe('a payment link while nobody is signed in', () => {
     await launchFromChargeLink(addCharges(createSignedOutApp()));
     await signIn();
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen).toHavePathname('/discover');
   });
@@ -145,7 +145,7 @@ describe('a payment link while nobody is signed in', () => {
   it('is not reopened for the next user after a sign-out', async () => {
     await launchFromChargeLink(addCharges(createSignedOutApp()));
     await signIn();
-    await press('Close');
+    await pressControl('Close');
     await signOut();
 
     await signIn();

@@ -1,6 +1,6 @@
 import { buildBooking } from '@dev/in-memory-server/features/BookingsFeature';
 import { createTeamApp, DANA_URL, setSwitch } from '@test/fixtures/team';
-import { launchApp, press, screen } from '@test/renderApp';
+import { launchApp, pressControl, screen } from '@test/renderApp';
 
 describe("a member's schedule", () => {
   it("starts their own hours from the business's", async () => {
@@ -9,7 +9,7 @@ describe("a member's schedule", () => {
 
     await setSwitch('Same as the business', false);
     await setSwitch('Monday', false);
-    await press('Save');
+    await pressControl('Save');
 
     expect(app.server.records.team.schedule.hours).toEqual([
       { weekday: 2, open: '09:00', close: '18:00' },
@@ -18,10 +18,10 @@ describe("a member's schedule", () => {
 
   it('shows the chosen services after saving', async () => {
     await launchApp(createTeamApp(), DANA_URL);
-    await press(/^Services/);
+    await pressControl(/^Services/);
 
-    await press(/Beard trim/, 'checkbox');
-    await press('Save');
+    await pressControl(/Beard trim/, 'checkbox');
+    await pressControl('Save');
 
     expect(await screen.findByText('1 of 2 services')).toBeOnTheScreen();
   });
@@ -31,8 +31,8 @@ describe("a member's schedule", () => {
     app.server.records.team.affectedBookings = [buildBooking()];
     await launchApp(app, `${DANA_URL}/services`);
 
-    await press(/Classic cut/, 'checkbox');
-    await press('Save');
+    await pressControl(/Classic cut/, 'checkbox');
+    await pressControl('Save');
 
     expect(await screen.findByText(/1 booking no longer fits/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /Sat, Jan 16/ })).toBeOnTheScreen();

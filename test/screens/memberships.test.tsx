@@ -7,7 +7,7 @@ import {
   advanceTime,
   createBusinessApp,
   launchApp,
-  press,
+  pressControl,
   screen,
   type TestApp,
 } from '@test/renderApp';
@@ -34,7 +34,7 @@ describe('switching', () => {
   it('leaves no business screen behind the customer side', async () => {
     await launchApp(createBusinessApp(), '/business/more');
 
-    await press(/Customer side/);
+    await pressControl(/Customer side/);
 
     expect(screen).toHavePathname('/discover');
     expect(router.canGoBack()).toBe(false);
@@ -43,7 +43,7 @@ describe('switching', () => {
   it("opens another business's agenda with nothing behind it", async () => {
     await launchApp(createTwoBusinessApp(), '/business/more');
 
-    await press(/Willow Spa/);
+    await pressControl(/Willow Spa/);
     await advanceTime(100);
 
     expect(screen).toHavePathname('/business/agenda');
@@ -55,9 +55,9 @@ describe('switching', () => {
     app.server.records.notifications.businessInbox = [buildNotification()];
     await launchApp(app, '/business/more');
 
-    await press(/Willow Spa/);
-    await press('More', 'tab');
-    await press('Notifications');
+    await pressControl(/Willow Spa/);
+    await pressControl('More', 'tab');
+    await pressControl('Notifications');
 
     expect(await screen.findByText('No notifications yet')).toBeOnTheScreen();
   });
@@ -76,7 +76,7 @@ describe('a membership', () => {
   it('opens the customer side, not another business, when it is deactivated', async () => {
     const app = createTwoBusinessApp();
     await launchApp(app, '/business/more');
-    await press('Invites');
+    await pressControl('Invites');
 
     await changeMemberships(app, [SPA_MEMBERSHIP]);
 
@@ -87,8 +87,8 @@ describe('a membership', () => {
   it('ends after the member confirms leaving', async () => {
     await launchApp(createBusinessApp([]), '/business/more');
 
-    await press('Leave team');
-    await press('Leave this team');
+    await pressControl('Leave team');
+    await pressControl('Leave this team');
     await advanceTime(100);
 
     expect(screen).toHavePathname('/discover');

@@ -1,5 +1,5 @@
 import type { Permission } from '@/api/generated';
-import { createBusinessApp, launchApp, press, screen } from '@test/renderApp';
+import { createBusinessApp, launchApp, pressControl, screen } from '@test/renderApp';
 
 const TILE_NAME = /^(Notifications|Team|Invites|Services|Details|Photos|Hours|Time off|Closures)$/;
 
@@ -38,8 +38,8 @@ describe('client invites', () => {
     const app = createBusinessApp();
     await launchApp(app, '/business/invites');
 
-    await press('Create a code');
-    await press('Share SHXP-2345');
+    await pressControl('Create a code');
+    await pressControl('Share SHXP-2345');
 
     expect(app.device.sharedMessages).toEqual([
       expect.stringMatching(/^Northside Barbers.*SHXP-2345/),

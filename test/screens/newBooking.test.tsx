@@ -6,7 +6,7 @@ import {
   createBusinessApp,
   enterText,
   launchApp,
-  press,
+  pressControl,
   screen,
   type TestApp,
 } from '@test/renderApp';
@@ -14,13 +14,13 @@ import {
 async function fillNewBooking(app: TestApp, kind: 'customer' | 'contact' = 'customer') {
   app.server.records.clientNames.clients = [{ ...CLIENT, kind }];
   await launchApp(app, '/business/agenda');
-  await press('Add to the agenda');
-  await press(/^New booking/);
-  await press('Pick client');
-  await press(/Ava Brooks/);
-  await press('Pick services');
-  await press(/Classic cut/, 'checkbox');
-  await press('Continue');
+  await pressControl('Add to the agenda');
+  await pressControl(/^New booking/);
+  await pressControl('Pick client');
+  await pressControl(/Ava Brooks/);
+  await pressControl('Pick services');
+  await pressControl(/Classic cut/, 'checkbox');
+  await pressControl('Continue');
 }
 
 function createAppRefusingOutsideHours() {
@@ -33,9 +33,9 @@ function createAppRefusingOutsideHours() {
 }
 
 async function enterTime(time: string) {
-  await press(/^Time:/);
+  await pressControl(/^Time:/);
   await enterText('Time', time);
-  await press('Set');
+  await pressControl('Set');
 }
 
 describe('New booking', () => {
@@ -46,8 +46,8 @@ describe('New booking', () => {
     const app = createBusinessApp();
     await fillNewBooking(app, kind);
 
-    await press('2:30 PM', 'radio');
-    await press('Book');
+    await pressControl('2:30 PM', 'radio');
+    await pressControl('Book');
     await screen.findByText('Booked for Thu, Jan 14 at 2:30 PM');
 
     expect(screen).toHavePathname('/business/agenda');
@@ -67,8 +67,8 @@ describe('New booking', () => {
     await fillNewBooking(app);
 
     await enterTime('19:00');
-    await press('Book');
-    await press('Book this time');
+    await pressControl('Book');
+    await pressControl('Book this time');
 
     expect(await screen.findByText('Booked for Thu, Jan 14 at 7:00 PM')).toBeOnTheScreen();
   });
@@ -77,12 +77,12 @@ describe('New booking', () => {
     const app = createAppRefusingOutsideHours();
     await fillNewBooking(app);
     await enterTime('19:00');
-    await press('Book');
+    await pressControl('Book');
     app.server.loseNextResponse('createBooking');
-    await press('Book this time');
+    await pressControl('Book this time');
     await screen.findByText('No connection, try again');
 
-    await press('Book');
+    await pressControl('Book');
 
     const [, lostRequest, retry] = app.server.listRequests('createBooking');
     expect(retry).toEqual(lostRequest);
@@ -93,7 +93,7 @@ describe('New booking', () => {
     await fillNewBooking(createBusinessApp());
 
     await enterTime('13:00');
-    await press('Book');
+    await pressControl('Book');
 
     expect(await screen.findByText(/overlaps another booking/)).toBeOnTheScreen();
     expect(screen.getByText('Ava Brooks')).toBeOnTheScreen();
@@ -102,8 +102,8 @@ describe('New booking', () => {
   it('leads from a full day to the next free one', async () => {
     await fillNewBooking(createBusinessApp());
 
-    await press(/January 15/, 'radio');
-    await press('Next free day');
+    await pressControl(/January 15/, 'radio');
+    await pressControl('Next free day');
 
     expect(await screen.findByRole('radio', { name: '9:00 AM' })).toBeOnTheScreen();
   });
@@ -120,7 +120,7 @@ describe('New booking', () => {
   it('asks before discarding the input', async () => {
     await fillNewBooking(createBusinessApp());
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });

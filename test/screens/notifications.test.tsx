@@ -1,6 +1,12 @@
 import { act } from '@testing-library/react-native';
 import { buildNotification } from '@dev/in-memory-server/features/NotificationsFeature';
-import { createBusinessApp, createCustomerApp, launchApp, press, screen } from '@test/renderApp';
+import {
+  createBusinessApp,
+  createCustomerApp,
+  launchApp,
+  pressControl,
+  screen,
+} from '@test/renderApp';
 
 describe('notifications', () => {
   it('marks the More tab when one arrives', async () => {
@@ -19,7 +25,7 @@ describe('notifications', () => {
     app.server.records.notifications.customerInbox = [notification];
     await launchApp(app, '/notifications');
 
-    await press(/^Unread/);
+    await pressControl(/^Unread/);
 
     expect(screen).toHavePathname('/cards/business-1');
     expect(notification.isRead).toBe(true);
@@ -30,7 +36,7 @@ describe('notifications', () => {
     app.server.records.notifications.customerInbox = [buildNotification()];
     await launchApp(app, '/notifications');
 
-    await press(/Booking moved/);
+    await pressControl(/Booking moved/);
 
     expect(screen).toHavePathname('/bookings/booking-1');
   });
@@ -42,7 +48,7 @@ describe('notifications', () => {
     );
     await launchApp(app, '/business/notifications');
 
-    await press('Mark all as read');
+    await pressControl('Mark all as read');
 
     expect(await screen.findAllByLabelText(/^Booking moved/)).toHaveLength(2);
   });

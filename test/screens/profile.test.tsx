@@ -6,13 +6,13 @@ import {
   createCustomerApp,
   enterText,
   launchApp,
-  press,
+  pressControl,
   screen,
 } from '@test/renderApp';
 
 async function editName(app = createCustomerApp()) {
   await launchApp(app, '/profile');
-  await press(/Sam Ortiz/);
+  await pressControl(/Sam Ortiz/);
   await enterText('Your name', 'Samuel Ortiz');
 }
 
@@ -20,7 +20,7 @@ describe('Edit profile', () => {
   it('shows the new name after saving', async () => {
     await editName();
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(await screen.findByRole('button', { name: /Samuel Ortiz/ })).toBeOnTheScreen();
   });
@@ -30,7 +30,7 @@ describe('Edit profile', () => {
     await editName(app);
     app.server.isReachable = false;
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText('No connection, try again')).toBeOnTheScreen();
     expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Samuel Ortiz');
@@ -39,16 +39,16 @@ describe('Edit profile', () => {
   it('asks before discarding a typed name', async () => {
     await editName();
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('leaves the form after discarding', async () => {
     await editName();
-    await press('Back');
+    await pressControl('Back');
 
-    await press('Discard changes');
+    await pressControl('Discard changes');
 
     expect(screen).toHavePathname('/profile');
   });
@@ -59,7 +59,7 @@ describe('Invite friends', () => {
     const app = createCustomerApp();
     await launchApp(app, '/invites');
 
-    await press('Share K7QM-2XYZ');
+    await pressControl('Share K7QM-2XYZ');
 
     expect(app.device.sharedMessages).toEqual([
       expect.stringContaining('Your invite code: K7QM-2XYZ'),
@@ -80,7 +80,7 @@ describe('Profile', () => {
   it('switches to a business', async () => {
     await launchApp(createBusinessApp(), '/profile');
 
-    await press(/Northside Barbers/);
+    await pressControl(/Northside Barbers/);
     await advanceTime(100);
 
     expect(screen).toHavePathname('/business/agenda');
@@ -89,7 +89,7 @@ describe('Profile', () => {
   it('returns to Welcome after signing out', async () => {
     await launchApp(createCustomerApp(), '/profile');
 
-    await press('Sign out');
+    await pressControl('Sign out');
     await pressInSheet('Sign out of Tenora?', 'Sign out');
 
     expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();

@@ -7,7 +7,7 @@ import {
   advanceTime,
   createCustomerApp,
   launchApp,
-  press,
+  pressControl,
   relaunchApp,
   screen,
   type TestApp,
@@ -117,10 +117,10 @@ describe('The notification permission', () => {
     const app = createCustomerApp();
     app.device.notifications.permission = 'undetermined';
     await launchApp(app, `/businesses/${BUSINESS.id}/book?serviceIds=${CUT.id}`);
-    await press(/January 16/, 'radio');
-    await press('9:00 AM', 'radio');
+    await pressControl(/January 16/, 'radio');
+    await pressControl('9:00 AM', 'radio');
 
-    await press('Confirm');
+    await pressControl('Confirm');
     await advanceTime(100);
 
     expect(app.device.notifications.scheduled).toHaveLength(1);
@@ -144,7 +144,7 @@ describe('The notification permission', () => {
     app.device.notifications.permission = 'blocked';
     await launchApp(app, `/bookings/${BOOKING_ID}`);
 
-    await press('Turn on');
+    await pressControl('Turn on');
 
     expect(app.device.openSettingsCount).toBe(1);
   });

@@ -3,7 +3,7 @@ import { buildBooking } from '@dev/in-memory-server/features/BookingsFeature';
 import { OWNER_STAFF } from '@dev/in-memory-server/features/BusinessFeature';
 import { createAppWithBooking } from '@test/fixtures/bookings';
 import { confirmTime } from '@test/fixtures/slotPicker';
-import { launchApp, press, screen } from '@test/renderApp';
+import { launchApp, pressControl, screen } from '@test/renderApp';
 
 const BOOKING_ID = buildBooking().id;
 
@@ -35,7 +35,7 @@ describe('Rescheduling', () => {
   it('sends a null staffId for anyone', async () => {
     const app = await openReschedule();
 
-    await press('Anyone available', 'radio');
+    await pressControl('Anyone available', 'radio');
     await confirmTime('9:00 AM');
 
     expect(app.server.listRequests('moveBooking')).toMatchObject([{ body: { staffId: null } }]);

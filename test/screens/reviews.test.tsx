@@ -1,6 +1,6 @@
 import { buildReview } from '@dev/in-memory-server/features/DiscoveryFeature';
 import { BUSINESS_PATH, openBusiness } from '@test/fixtures/businessPage';
-import { enterText, press, screen } from '@test/renderApp';
+import { enterText, pressControl, screen } from '@test/renderApp';
 
 describe('Reviews', () => {
   const REVIEW_TO_REPLACE = {
@@ -10,16 +10,16 @@ describe('Reviews', () => {
   };
 
   async function postReview() {
-    await press('Review');
-    await press('4 stars', 'radio');
+    await pressControl('Review');
+    await pressControl('4 stars', 'radio');
     await enterText('Comment (optional)', 'Great cut ');
-    await press('Post review');
+    await pressControl('Post review');
   }
 
   it('acceptance 9: hides Review from a customer without a visit', async () => {
     await openBusiness({ canReview: false });
 
-    await press('Reviews', 'tab');
+    await pressControl('Reviews', 'tab');
 
     expect(screen.queryByRole('button', { name: /review/i })).toBeNull();
   });
@@ -27,16 +27,16 @@ describe('Reviews', () => {
   it('shows the star distribution', async () => {
     await openBusiness({ ratingAvg: 4.5, ratingCount: 4, starCounts: [0, 0, 1, 0, 3] });
 
-    await press('Reviews', 'tab');
+    await pressControl('Reviews', 'tab');
 
     expect(screen.getByLabelText('5 stars: 3 reviews')).toBeOnTheScreen();
   });
 
   it('lists every review on its own screen', async () => {
     await openBusiness({ ratingCount: 12, reviews: [buildReview({ authorName: null })] });
-    await press('Reviews', 'tab');
+    await pressControl('Reviews', 'tab');
 
-    await press('See all 12 reviews');
+    await pressControl('See all 12 reviews');
 
     expect(screen).toHavePathname(`${BUSINESS_PATH}/reviews`);
     expect(await screen.findByText('Verified visitor')).toBeOnTheScreen();
@@ -46,16 +46,16 @@ describe('Reviews', () => {
     await openBusiness({ canReview: true });
 
     await postReview();
-    await press('Reviews', 'tab');
+    await pressControl('Reviews', 'tab');
 
     expect(await screen.findByText('Great cut')).toBeOnTheScreen();
   });
 
   it('requires stars', async () => {
     await openBusiness({ canReview: true });
-    await press('Review');
+    await pressControl('Review');
 
-    await press('Post review');
+    await pressControl('Post review');
 
     expect(await screen.findByText('Choose from 1 to 5 stars.')).toBeOnTheScreen();
   });
@@ -82,7 +82,7 @@ describe('Reviews', () => {
     const app = await openBusiness({ canReview: true, reviewToReplace: REVIEW_TO_REPLACE });
     await postReview();
 
-    await press('Replace review');
+    await pressControl('Replace review');
 
     expect(await screen.findByText('Review saved')).toBeOnTheScreen();
     expect(app.server.listRequests('saveReview').at(-1)?.body.replacesReviewId).toBe('old-review');
@@ -90,10 +90,10 @@ describe('Reviews', () => {
 
   it("edits the stars and keeps the review's text", async () => {
     const app = await openBusiness({ canReview: true, ownReview: buildReview({ isOwn: true }) });
-    await press('Edit review');
-    await press('3 stars', 'radio');
+    await pressControl('Edit review');
+    await pressControl('3 stars', 'radio');
 
-    await press('Save changes');
+    await pressControl('Save changes');
 
     expect(app.server.listRequests('saveReview')[0]?.body).toEqual({
       stars: 3,
@@ -103,10 +103,10 @@ describe('Reviews', () => {
 
   it('deletes the review once confirmed', async () => {
     await openBusiness({ canReview: true, ownReview: buildReview({ isOwn: true }) });
-    await press('Edit review');
-    await press('Delete your review');
+    await pressControl('Edit review');
+    await pressControl('Delete your review');
 
-    await press('Delete review');
+    await pressControl('Delete review');
 
     expect(await screen.findByRole('button', { name: 'Review' })).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import type { Permission, SaleDetail } from '@/api/generated';
 import { buildSale } from '@dev/in-memory-server/features/SalesFeature';
 import { pressInSheet } from '@test/pressInSheet';
-import { advanceTime, createBusinessApp, launchApp, press, screen } from '@test/renderApp';
+import { advanceTime, createBusinessApp, launchApp, pressControl, screen } from '@test/renderApp';
 
 const SALES_URL = '/business/sales';
 
@@ -26,7 +26,7 @@ describe('Sale detail', () => {
   it('names the consequences before voiding', async () => {
     await openSale({ outcome: 'reward_earned' });
 
-    await press('Void sale');
+    await pressControl('Void sale');
 
     expect(screen.getByText(/They lose the Treat this visit earned/)).toBeOnTheScreen();
     expect(screen.getByText('Your sales go down by $28.00.')).toBeOnTheScreen();
@@ -35,7 +35,7 @@ describe('Sale detail', () => {
   it('shows who voided the sale', async () => {
     await openSale({});
 
-    await press('Void sale');
+    await pressControl('Void sale');
     await pressInSheet('Void this sale?', 'Void sale');
 
     expect(await screen.findByText(/Voided by Marco on Thu, Jan 14/)).toBeOnTheScreen();
@@ -45,7 +45,7 @@ describe('Sale detail', () => {
     const { server } = await openSale({});
     server.loseNextResponse('voidCharge');
 
-    await press('Void sale');
+    await pressControl('Void sale');
     await pressInSheet('Void this sale?', 'Void sale');
     await advanceTime(100);
 

@@ -1,5 +1,5 @@
 import { buildSale, buildSalesSummary } from '@dev/in-memory-server/features/SalesFeature';
-import { createBusinessApp, launchApp, press, relaunchApp, screen } from '@test/renderApp';
+import { createBusinessApp, launchApp, pressControl, relaunchApp, screen } from '@test/renderApp';
 
 const SALES_URL = '/business/sales';
 
@@ -34,7 +34,7 @@ describe('Sales', () => {
   it('selects a bar by its screen reader label', async () => {
     await launchApp(createAppWithSales(), SALES_URL);
 
-    await press('Mon, Jan 11 · $20.00 · 1 sale', 'radio');
+    await pressControl('Mon, Jan 11 · $20.00 · 1 sale', 'radio');
 
     expect(screen.getByText('Mon, Jan 11 · $20.00 · 1 sale')).toBeOnTheScreen();
   });
@@ -60,12 +60,12 @@ describe('Sales', () => {
       buildSalesSummary({ ...month, startDate: '2027-02-01', endDate: '2027-02-28' }),
     ];
     await launchApp(app, SALES_URL);
-    await press('Day', 'tab');
-    await press('Previous day');
+    await pressControl('Day', 'tab');
+    await pressControl('Previous day');
     await screen.findByText('Sun, Jan 31');
-    await press('Month', 'tab');
+    await pressControl('Month', 'tab');
 
-    await press('Next month');
+    await pressControl('Next month');
 
     expect(await screen.findByRole('heading', { name: 'February 2027' })).toBeOnTheScreen();
   });
@@ -88,7 +88,7 @@ describe('Sales', () => {
     app.server.loseNextResponse('listSales');
     await launchApp(app, SALES_URL);
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByRole('button', { name: /Ava Brooks/ })).toBeOnTheScreen();
   });
@@ -99,7 +99,7 @@ describe('Sales export', () => {
     const app = createAppWithSales();
     await launchApp(app, SALES_URL);
     await screen.findByText('Jan 11 – 17');
-    await press('Export sales');
+    await pressControl('Export sales');
     return app;
   }
 
@@ -107,7 +107,7 @@ describe('Sales export', () => {
     const { server, device } = await openExportSheet();
     server.records.sales.csv = '\uFEFFñ';
 
-    await press('Share CSV file');
+    await pressControl('Share CSV file');
 
     expect(device.csvFiles.sharedFiles).toEqual([
       { fileName: 'sales-2027-01-11-to-2027-01-17.csv', bytes: [0xef, 0xbb, 0xbf, 0xc3, 0xb1] },
@@ -117,8 +117,8 @@ describe('Sales export', () => {
   it('requests the whole of the chosen year', async () => {
     const { server } = await openExportSheet();
 
-    await press('All of 2026', 'radio');
-    await press('Share CSV file');
+    await pressControl('All of 2026', 'radio');
+    await pressControl('Share CSV file');
 
     expect(server.listRequests('exportSales')).toMatchObject([
       { startDate: '2026-01-01', endDate: '2026-12-31' },
@@ -129,7 +129,7 @@ describe('Sales export', () => {
     const { server, device } = await openExportSheet();
     server.refuseWith('exportSales', 'permission_denied');
 
-    await press('Share CSV file');
+    await pressControl('Share CSV file');
 
     expect(await screen.findByText(/You don't have permission/)).toBeOnTheScreen();
     expect(device.csvFiles.sharedFiles).toEqual([]);
@@ -137,7 +137,7 @@ describe('Sales export', () => {
 
   it('deletes a leftover file at the next launch', async () => {
     const app = await openExportSheet();
-    await press('Share CSV file');
+    await pressControl('Share CSV file');
 
     await relaunchApp(app, SALES_URL);
 

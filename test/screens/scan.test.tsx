@@ -6,7 +6,7 @@ import {
   advanceTime,
   createCustomerApp,
   launchApp,
-  press,
+  pressControl,
   screen,
   type TestApp,
 } from '@test/renderApp';
@@ -44,7 +44,7 @@ describe('camera', () => {
     app.device.camera.permission = 'blocked';
     await launchApp(app, '/scan');
 
-    await press('Open settings');
+    await pressControl('Open settings');
 
     expect(app.device.openSettingsCount).toBe(1);
   });
@@ -53,7 +53,7 @@ describe('camera', () => {
     const app = createCustomerApp();
     await openCamera(app);
 
-    await press('Cards', 'tab');
+    await pressControl('Cards', 'tab');
 
     expect(app.device.camera.showCode).toBeUndefined();
   });
@@ -69,7 +69,7 @@ describe('camera', () => {
     await openCamera(app);
 
     act(() => [1, 2, 3].forEach(() => app.device.camera.showCode?.(CHARGE_LINK)));
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen).toHavePathname('/scan');
   });
@@ -135,7 +135,7 @@ describe('confirming', () => {
     Object.assign(app.server.records.loyalty.paymentResult, result);
     await scanCode(app);
 
-    await press('Confirm');
+    await pressControl('Confirm');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
@@ -149,7 +149,7 @@ describe('confirming', () => {
     app.server.refuseWith('payCharge', code);
     await scanCode(app);
 
-    await press('Confirm');
+    await pressControl('Confirm');
 
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });
@@ -158,19 +158,19 @@ describe('confirming', () => {
     const app = createAppWithCharge();
     app.server.loseNextResponse('payCharge');
     await scanCode(app);
-    await press('Confirm');
+    await pressControl('Confirm');
     await screen.findByText('No connection, try again');
 
-    await press('Confirm');
+    await pressControl('Confirm');
 
     expect(await screen.findByText('Visit added (3/10)')).toBeOnTheScreen();
   });
 
   it('leads to the updated card', async () => {
     await scanCode(createAppWithCharge());
-    await press('Confirm');
+    await pressControl('Confirm');
 
-    await press('Done');
+    await pressControl('Done');
     await advanceTime(100);
 
     expect(

@@ -8,7 +8,7 @@ import {
   createSignedOutApp,
   enterText,
   launchApp,
-  press,
+  pressControl,
   relaunchApp,
   screen,
 } from '@test/renderApp';
@@ -26,7 +26,7 @@ describe('Welcome', () => {
     await launchApp(createSignedOutApp(), '/welcome');
 
     await enterText('Invite code', 'ABCD2345');
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(await screen.findByText('Code not valid')).toBeOnTheScreen();
     expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('ABCD2345');
@@ -36,7 +36,7 @@ describe('Welcome', () => {
     await launchApp(createSignedOutApp(), '/welcome');
 
     await enterText('Invite code', 'K7Q');
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(await screen.findByText('Enter all 8 characters of your code.')).toBeOnTheScreen();
   });
@@ -47,7 +47,7 @@ describe('Welcome', () => {
       await launchApp(createSignedOutApp(), '/welcome');
 
       await enterText('Invite code', text);
-      await press('Continue');
+      await pressControl('Continue');
 
       expect(await screen.findByText('Northside Barbers invited you.')).toBeOnTheScreen();
     },
@@ -58,9 +58,9 @@ describe('Sign in', () => {
   it('sends the code to a phone number', async () => {
     await launchApp(createSignedOutApp(), '/sign-in');
 
-    await press('Phone', 'tab');
+    await pressControl('Phone', 'tab');
     await enterText('Phone number', '+12125550142');
-    await press('Send code');
+    await pressControl('Send code');
 
     expect(
       await screen.findByText('Enter the 6-digit code we sent to +12125550142.'),
@@ -88,7 +88,7 @@ describe('Sign in', () => {
     await launchApp(app, '/sign-in');
 
     await enterText('E-mail address', 'sam@example');
-    await press('Send code');
+    await pressControl('Send code');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('sam@example');
@@ -137,7 +137,7 @@ describe('One-time code', () => {
     await launchApp(app, VERIFY_URL);
     await advanceTime(30_000);
 
-    await press('Send a new code');
+    await pressControl('Send a new code');
 
     expect(app.server.listRequests('requestCode')).toEqual([
       { body: { email: 'sam@example.com' } },
@@ -151,7 +151,7 @@ describe('One-time code', () => {
     await enterText('One-time code', VALID_ONE_TIME_CODE);
 
     await enterText('Invite code', VALID_INVITE_CODE);
-    await press('Join Tenora');
+    await pressControl('Join Tenora');
 
     expect(await screen.findByText("What's your name?")).toBeOnTheScreen();
   });
@@ -167,7 +167,7 @@ describe('Name and role', () => {
   it('requires a name', async () => {
     await launchApp(createNewAccountApp(null), '/');
 
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(await screen.findByText('Enter your name.')).toBeOnTheScreen();
   });
@@ -175,7 +175,7 @@ describe('Name and role', () => {
   it('uploads the optional photo', async () => {
     await launchApp(createNewAccountApp(null), '/');
 
-    await press('Add a photo');
+    await pressControl('Add a photo');
 
     expect(await screen.findByRole('button', { name: 'Change photo' })).toBeOnTheScreen();
   });
@@ -184,7 +184,7 @@ describe('Name and role', () => {
     await launchApp(createNewAccountApp(null), '/');
 
     await enterText('Your name', 'Mara Voss');
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(await screen.findByText('Welcome, Mara')).toBeOnTheScreen();
   });
@@ -195,7 +195,7 @@ describe('Name and role', () => {
   ])('leads from %s to %s', async (optionName, expectedPathname) => {
     await launchApp(createNewAccountApp('Mara Voss'), '/');
 
-    await press(optionName);
+    await pressControl(optionName);
     await advanceTime(100);
 
     expect(screen).toHavePathname(expectedPathname);

@@ -2,13 +2,13 @@ import { BEARD_TRIM, MEMBER_STAFF } from '@dev/in-memory-server/features/Busines
 import { buildBusinessDetail } from '@dev/in-memory-server/features/DiscoveryFeature';
 import { LONG_MENU } from '@test/fixtures/businessPage';
 import { BOOK_URL, confirmTime, CUT_URL, listBookingRequests } from '@test/fixtures/slotPicker';
-import { createCustomerApp, enterText, launchApp, press, screen } from '@test/renderApp';
+import { createCustomerApp, enterText, launchApp, pressControl, screen } from '@test/renderApp';
 
 describe('The slot picker', () => {
   it('summarizes the choice in the footer', async () => {
     await launchApp(createCustomerApp(), `${CUT_URL},${BEARD_TRIM.id}`);
 
-    await press('11:00 AM', 'radio');
+    await pressControl('11:00 AM', 'radio');
 
     expect(screen.getByText('Thu 14, 11:00 AM')).toBeOnTheScreen();
     expect(screen.getByText('45 min · $42.00')).toBeOnTheScreen();
@@ -19,7 +19,7 @@ describe('The slot picker', () => {
     app.server.loseNextResponse('getAvailability');
     await launchApp(app, CUT_URL);
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByRole('radio', { name: '11:00 AM' })).toBeOnTheScreen();
   });
@@ -36,8 +36,8 @@ describe('Choosing services', () => {
     const app = createCustomerApp();
     await launchApp(app, BOOK_URL);
 
-    await press(/Beard trim/, 'checkbox');
-    await press('Continue');
+    await pressControl(/Beard trim/, 'checkbox');
+    await pressControl('Continue');
     await confirmTime('11:00 AM');
 
     expect(listBookingRequests(app)).toMatchObject([{ serviceIds: [BEARD_TRIM.id] }]);
@@ -52,11 +52,11 @@ describe('Choosing services', () => {
 
   it('clears the chosen time when they change', async () => {
     await launchApp(createCustomerApp(), CUT_URL);
-    await press('11:00 AM', 'radio');
+    await pressControl('11:00 AM', 'radio');
 
-    await press(/Change/);
-    await press(/Beard trim/, 'checkbox');
-    await press('Continue');
+    await pressControl(/Change/);
+    await pressControl(/Beard trim/, 'checkbox');
+    await pressControl('Continue');
 
     expect(await screen.findByText('Classic cut, Beard trim')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
@@ -88,7 +88,7 @@ describe('Choosing from 200 services', () => {
   it('lists the chosen service first', async () => {
     await openLongMenu(`${BOOK_URL}?serviceIds=service-150`);
 
-    await press(/Change/);
+    await pressControl(/Change/);
 
     expect((await screen.findAllByRole('checkbox'))[0]).toHaveTextContent(/Service 150/);
   });
@@ -99,7 +99,7 @@ describe('Choosing a member', () => {
     const app = createCustomerApp();
     await launchApp(app, CUT_URL);
 
-    await press('Dana', 'radio');
+    await pressControl('Dana', 'radio');
     await confirmTime('11:00 AM');
 
     expect(listBookingRequests(app)).toMatchObject([{ staffId: MEMBER_STAFF.id }]);
@@ -148,16 +148,16 @@ describe('Choosing a day', () => {
   ])('explains %s', async (dayLabel, expectedTitle) => {
     await launchApp(createCustomerApp(), CUT_URL);
 
-    await press(dayLabel, 'radio');
+    await pressControl(dayLabel, 'radio');
 
     expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
   });
 
   it('jumps from a full day to the next free one', async () => {
     await launchApp(createCustomerApp(), CUT_URL);
-    await press(/January 15/, 'radio');
+    await pressControl(/January 15/, 'radio');
 
-    await press(/Go to Sat, Jan 16/);
+    await pressControl(/Go to Sat, Jan 16/);
 
     expect(await screen.findByRole('radio', { name: '9:00 AM' })).toBeOnTheScreen();
   });
@@ -165,9 +165,9 @@ describe('Choosing a day', () => {
   it('shows the day chosen in the date picker', async () => {
     await launchApp(createCustomerApp(), CUT_URL);
 
-    await press('Choose a date');
+    await pressControl('Choose a date');
     await enterText('Date', '2027-01-16');
-    await press('Set');
+    await pressControl('Set');
 
     expect(await screen.findByRole('radio', { name: '9:00 AM' })).toBeOnTheScreen();
   });

@@ -3,7 +3,7 @@ import { buildBooking } from '@dev/in-memory-server/features/BookingsFeature';
 import { MEMBER_STAFF } from '@dev/in-memory-server/features/BusinessFeature';
 import { buildBookingDetails } from '@test/fixtures/staffBookings';
 import { pressInSheet } from '@test/pressInSheet';
-import { createBusinessApp, launchApp, press, screen } from '@test/renderApp';
+import { createBusinessApp, launchApp, pressControl, screen } from '@test/renderApp';
 
 const BOOKING_URL = `/business/bookings/${buildBooking().id}`;
 
@@ -48,7 +48,7 @@ describe('Staff booking', () => {
     const app = createAppWithBooking({ settableStatuses: [status] });
     await launchApp(app, BOOKING_URL);
 
-    await press(label);
+    await pressControl(label);
 
     expect(app.server.listRequests('setBookingStatus')).toMatchObject([{ body: { status } }]);
   });
@@ -58,7 +58,7 @@ describe('Staff booking', () => {
     app.server.refuseWith('setBookingStatus', 'slot_taken');
     await launchApp(app, BOOKING_URL);
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(await screen.findByText(/Another booking has taken this time/)).toBeOnTheScreen();
   });
@@ -66,7 +66,7 @@ describe('Staff booking', () => {
   it('cancels after a confirmation', async () => {
     await launchApp(createAppWithBooking(), BOOKING_URL);
 
-    await press('Cancel booking');
+    await pressControl('Cancel booking');
     await pressInSheet('Cancel this booking?', 'Cancel booking');
 
     expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
@@ -76,10 +76,10 @@ describe('Staff booking', () => {
     const app = createAppWithBooking();
     await launchApp(app, BOOKING_URL);
 
-    await press(/^Move/);
-    await press('Dana', 'radio');
-    await press('9:00 AM', 'radio');
-    await press('Move');
+    await pressControl(/^Move/);
+    await pressControl('Dana', 'radio');
+    await pressControl('9:00 AM', 'radio');
+    await pressControl('Move');
 
     expect(await screen.findByText('Rescheduled')).toBeOnTheScreen();
     expect(app.server.listRequests('moveBooking')).toMatchObject([

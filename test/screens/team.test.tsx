@@ -1,6 +1,6 @@
 import { TEAM_INVITE } from '@dev/in-memory-server/features/TeamFeature';
 import { createTeamApp, DANA_URL, setSwitch } from '@test/fixtures/team';
-import { enterText, launchApp, press, screen } from '@test/renderApp';
+import { enterText, launchApp, pressControl, screen } from '@test/renderApp';
 
 const WITHOUT_APP = { hasApp: false, canInvite: true };
 
@@ -21,7 +21,7 @@ describe('the team list', () => {
     app.server.loseNextResponse('listTeam');
     await launchApp(app, '/business/team');
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByText('Dana')).toBeOnTheScreen();
   });
@@ -30,8 +30,8 @@ describe('the team list', () => {
     const app = createTeamApp();
     await launchApp(app, '/business/team/order');
 
-    await press('Move Dana up');
-    await press('Save order');
+    await pressControl('Move Dana up');
+    await pressControl('Save order');
 
     expect(app.server.listRequests('orderTeam')).toMatchObject([
       { body: { staffIds: ['staff-dana', 'staff-marco'] } },
@@ -49,7 +49,7 @@ describe('adding a member', () => {
   it('requires a name', async () => {
     await launchApp(createTeamApp(), '/business/team/new');
 
-    await press('Add to team');
+    await pressControl('Add to team');
 
     expect(await screen.findByText('Enter their name.')).toBeOnTheScreen();
   });
@@ -58,8 +58,8 @@ describe('adding a member', () => {
     await launchApp(createTeamApp(), '/business/team/new');
     await enterText('Name', 'Nina');
 
-    await press(/With the app/, 'radio');
-    await press('Add and get a code');
+    await pressControl(/With the app/, 'radio');
+    await pressControl('Add and get a code');
 
     expect(await screen.findByText('TEAM-2345')).toBeOnTheScreen();
     expect(screen.getByText('Works once, until Thu, Jan 21 at 10:30 AM.')).toBeOnTheScreen();
@@ -70,9 +70,9 @@ describe('adding a member', () => {
     await launchApp(app, '/business/team/new');
     await enterText('Name', 'Nina');
     app.server.loseNextResponse('addTeamMember');
-    await press('Add to team');
+    await pressControl('Add to team');
 
-    await press('Add to team');
+    await pressControl('Add to team');
 
     expect(await screen.findByRole('heading', { name: 'Nina' })).toBeOnTheScreen();
     expect(app.server.records.team.members).toHaveLength(3);
@@ -84,8 +84,8 @@ describe('a team code', () => {
     const app = createTeamApp(WITHOUT_APP);
     await launchApp(app, DANA_URL);
 
-    await press('Invite to the app');
-    await press('Share TEAM-2345');
+    await pressControl('Invite to the app');
+    await pressControl('Share TEAM-2345');
 
     expect(app.device.sharedMessages).toEqual([
       expect.stringMatching(/Northside Barbers team.*TEAM-2345/),
@@ -98,8 +98,8 @@ describe('a team code', () => {
       DANA_URL,
     );
 
-    await press('New code');
-    await press('Replace code');
+    await pressControl('New code');
+    await pressControl('Replace code');
 
     expect(await screen.findByText('TEAM-2345')).toBeOnTheScreen();
   });
@@ -107,8 +107,8 @@ describe('a team code', () => {
   it('is revoked after a confirmation', async () => {
     await launchApp(createTeamApp({ ...WITHOUT_APP, pendingInvite: TEAM_INVITE }), DANA_URL);
 
-    await press('Revoke');
-    await press('Revoke code');
+    await pressControl('Revoke');
+    await pressControl('Revoke code');
 
     expect(await screen.findByRole('button', { name: 'Invite to the app' })).toBeOnTheScreen();
   });
@@ -127,7 +127,7 @@ describe('editing a member', () => {
 
     await setSwitch('Charge', true);
     await setSwitch('Takes bookings', false);
-    await press('Save changes');
+    await pressControl('Save changes');
 
     expect(app.server.listRequests('updateTeamMember')).toMatchObject([
       { body: { permissions: ['notes', 'charge'], acceptsBookings: false } },
@@ -140,7 +140,7 @@ describe('editing a member', () => {
     await setSwitch('Charge', true);
     app.server.isReachable = false;
 
-    await press('Save changes');
+    await pressControl('Save changes');
 
     expect(await screen.findByText('No connection, try again')).toBeOnTheScreen();
     expect(screen.getByRole('switch', { name: 'Charge' })).toBeChecked();
@@ -167,9 +167,9 @@ describe('editing a member', () => {
   it('shows a new name', async () => {
     await launchApp(createTeamApp(), DANA_URL);
 
-    await press('Change name');
+    await pressControl('Change name');
     await enterText('Name', 'Dana R.');
-    await press('Save name');
+    await pressControl('Save name');
 
     expect(await screen.findByRole('heading', { name: 'Dana R.' })).toBeOnTheScreen();
   });

@@ -3,12 +3,12 @@ import { buildTimeOff } from '@dev/in-memory-server/features/AgendaFeature';
 import { buildBooking } from '@dev/in-memory-server/features/BookingsFeature';
 import { buildBookingDetails } from '@test/fixtures/staffBookings';
 import { pressInSheet } from '@test/pressInSheet';
-import { createBusinessApp, enterText, launchApp, press, screen } from '@test/renderApp';
+import { createBusinessApp, enterText, launchApp, pressControl, screen } from '@test/renderApp';
 
 async function pickValue(fieldLabel: string, inputLabel: 'Date' | 'Time', value: string) {
-  await press(new RegExp(`^${fieldLabel}:`));
+  await pressControl(new RegExp(`^${fieldLabel}:`));
   await enterText(inputLabel, value);
-  await press('Set');
+  await pressControl('Set');
 }
 
 function createAppWithAffectedBooking() {
@@ -31,13 +31,13 @@ describe('Time off', () => {
   it('lists days off after saving them', async () => {
     await launchApp(createBusinessApp(), '/business/time-off');
 
-    await press('Add time off');
-    await press('Team member: Marco');
-    await press(/Dana/, 'radio');
+    await pressControl('Add time off');
+    await pressControl('Team member: Marco');
+    await pressControl(/Dana/, 'radio');
     await pickValue('First day', 'Date', '2027-01-18');
     await pickValue('Last day', 'Date', '2027-01-20');
-    await press('Vacation', 'radio');
-    await press('Save');
+    await pressControl('Vacation', 'radio');
+    await pressControl('Save');
 
     expect(await screen.findByText('Dana · Vacation')).toBeOnTheScreen();
     expect(screen.getByText('Mon, Jan 18 – Wed, Jan 20')).toBeOnTheScreen();
@@ -48,7 +48,7 @@ describe('Time off', () => {
     await launchApp(app, '/business/time-off/new?time=15:00');
 
     await pickValue('From', 'Time', '23:30');
-    await press('Save');
+    await pressControl('Save');
 
     expect(app.server.listRequests('createTimeOff')).toMatchObject([
       { body: { startTime: '23:30', endDate: '2027-01-15', endTime: '00:30' } },
@@ -59,7 +59,7 @@ describe('Time off', () => {
     await launchApp(createBusinessApp(), '/business/time-off/new?time=15:00');
 
     await pickValue('Until', 'Time', '14:00');
-    await press('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText('The end must be after the start.')).toBeOnTheScreen();
   });
@@ -69,7 +69,7 @@ describe('Time off', () => {
     await launchApp(app, '/business/time-off/new?time=23:30');
 
     fireEvent(await screen.findByLabelText('All day'), 'valueChange', true);
-    await press('Save');
+    await pressControl('Save');
 
     expect(app.server.listRequests('createTimeOff')).toMatchObject([
       { body: { startDate: '2027-01-14', endDate: '2027-01-14' } },
@@ -80,10 +80,10 @@ describe('Time off', () => {
     const app = createBusinessApp();
     app.server.loseNextResponse('createTimeOff');
     await launchApp(app, '/business/time-off/new');
-    await press('Save');
+    await pressControl('Save');
     await screen.findByText('No connection, try again');
 
-    await press('Save');
+    await pressControl('Save');
     await screen.findByText('Time off saved');
 
     expect(app.server.records.agenda.timeOff).toHaveLength(1);
@@ -91,12 +91,12 @@ describe('Time off', () => {
 
   it('shows the cancellation of an affected booking in its list', async () => {
     await launchApp(createAppWithAffectedBooking(), '/business/time-off/new');
-    await press('Save');
+    await pressControl('Save');
 
-    await press(/Ava Brooks/);
-    await press('Cancel booking');
+    await pressControl(/Ava Brooks/);
+    await pressControl('Cancel booking');
     await pressInSheet('Cancel this booking?', 'Cancel booking');
-    await press('Back');
+    await pressControl('Back');
 
     const row = await screen.findByRole('button', { name: /Ava Brooks/ });
     expect(row).toHaveTextContent(/Classic cut with Marco.*Cancelled/);
@@ -108,9 +108,9 @@ describe('Time off', () => {
     app.server.loseNextResponse('deleteTimeOff');
     await launchApp(app, '/business/time-off');
 
-    await press(/^Remove Dana · Break/);
-    await press('Remove time off');
-    await press('Remove time off');
+    await pressControl(/^Remove Dana · Break/);
+    await pressControl('Remove time off');
+    await pressControl('Remove time off');
 
     expect(await screen.findByText('Time off removed')).toBeOnTheScreen();
   });
@@ -120,8 +120,8 @@ describe('Closures', () => {
   it('lists the bookings that a new closure covers', async () => {
     await launchApp(createAppWithAffectedBooking(), '/business/closures');
 
-    await press('Add a closure');
-    await press('Save');
+    await pressControl('Add a closure');
+    await pressControl('Save');
 
     expect(await screen.findByText(/^1 booking was already made/)).toBeOnTheScreen();
   });
@@ -131,8 +131,8 @@ describe('Closures', () => {
     app.server.records.agenda.timeOff = [buildTimeOff({ staffId: null, label: 'Holiday' })];
     await launchApp(app, '/business/closures');
 
-    await press(/^Remove Holiday/);
-    await press('Remove closure');
+    await pressControl(/^Remove Holiday/);
+    await pressControl('Remove closure');
 
     expect(await screen.findByText('No closures planned')).toBeOnTheScreen();
   });

@@ -1,20 +1,20 @@
 import { buildStaffCharge } from '@dev/in-memory-server/features/ChargeFeature';
 import { openCharge } from '@test/fixtures/charge';
-import { createBusinessApp, press, screen } from '@test/renderApp';
+import { createBusinessApp, pressControl, screen } from '@test/renderApp';
 
 describe('unpaid charges', () => {
   async function openUnpaidCharges() {
     const app = createBusinessApp();
     app.server.records.loyalty.charges = [buildStaffCharge()];
     await openCharge(app);
-    await press('1 unpaid');
+    await pressControl('1 unpaid');
     return app;
   }
 
   it('reopens the code', async () => {
     await openUnpaidCharges();
 
-    await press(/15 min left/);
+    await pressControl(/15 min left/);
 
     expect(await screen.findByLabelText('Payment QR code')).toBeOnTheScreen();
   });
@@ -22,8 +22,8 @@ describe('unpaid charges', () => {
   it('records one as a walk-in', async () => {
     const app = await openUnpaidCharges();
 
-    await press('Record sale of $28.00');
-    await press(/Walk-in/);
+    await pressControl('Record sale of $28.00');
+    await pressControl(/Walk-in/);
 
     expect(await screen.findByText('Nothing unpaid')).toBeOnTheScreen();
     expect(app.server.records.loyalty.charges).toMatchObject([{ status: 'paid' }]);
@@ -32,8 +32,8 @@ describe('unpaid charges', () => {
   it('cancels one after a confirmation', async () => {
     const app = await openUnpaidCharges();
 
-    await press('Cancel charge of $28.00');
-    await press('Cancel charge');
+    await pressControl('Cancel charge of $28.00');
+    await pressControl('Cancel charge');
 
     expect(await screen.findByText('Nothing unpaid')).toBeOnTheScreen();
     expect(app.server.records.loyalty.charges).toMatchObject([{ status: 'cancelled' }]);

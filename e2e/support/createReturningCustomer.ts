@@ -2,7 +2,7 @@ import { createBusiness, createCharge, createCustomer } from './api';
 import { payVisits } from './payVisits';
 
 /** A business far from the demo ones, and a customer with `visitCount` visits there. */
-export async function createRegular(visitCount: number) {
+export async function createReturningCustomer(visitCount: number) {
   const [business, customer] = [
     await createBusiness({ lat: 42.9, lng: -78.9 }),
     await createCustomer(),
