@@ -20,11 +20,11 @@ export class ContactExportRepository {
   constructor(private readonly database: Database) {}
 
   /** Yields the contacts by name. It holds no connection between batches. */
-  async *iterateContacts(businessId: string): AsyncGenerator<ExportedContact> {
+  async *iterateContactBatches(businessId: string): AsyncGenerator<ExportedContact[]> {
     let batch: ExportedContact[] = [];
     do {
       batch = await this.listBatch(businessId, batch.at(-1));
-      yield* batch;
+      yield batch;
     } while (batch.length === BATCH_SIZE);
   }
 

@@ -18,14 +18,18 @@ export class ContactExportService {
     return createCsvResponse({
       fileName: `contacts-${formatLocalDate(this.clock.getNow(), member.timeZone)}.csv`,
       columns: includesNotes ? ['Name', 'Phone', 'Notes', 'Team notes'] : ['Name', 'Phone'],
-      rows: this.iterateRows(member.businessId, includesNotes),
+      rowBatches: this.iterateRowBatches(member.businessId, includesNotes),
     });
   }
 
-  private async *iterateRows(businessId: string, includesNotes: boolean): AsyncGenerator<CsvRow> {
-    for await (const contact of this.repository.iterateContacts(businessId)) {
-      const { name, phone, notes, teamNotes } = contact;
-      yield includesNotes ? [name, phone, notes, teamNotes] : [name, phone];
+  private async *iterateRowBatches(
+    businessId: string,
+    includesNotes: boolean,
+  ): AsyncGenerator<CsvRow[]> {
+    for await (const contacts of this.repository.iterateContactBatches(businessId)) {
+      yield contacts.map(({ name, phone, notes, teamNotes }) =>
+        includesNotes ? [name, phone, notes, teamNotes] : [name, phone],
+      );
     }
   }
 }

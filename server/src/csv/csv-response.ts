@@ -1,6 +1,6 @@
-import { pipeline } from 'node:stream';
+import { Readable } from 'node:stream';
 import { StreamableFile } from '@nestjs/common';
-import { stringify } from 'csv-stringify';
+import { type Options, stringify } from 'csv-stringify/sync';
 
 export type CsvRow = (string | number | null)[];
 
@@ -8,25 +8,30 @@ interface CsvFile {
   /** ASCII without quotes, such as `sales-2027-02.csv`. */
   fileName: string;
   columns: string[];
-  rows: AsyncIterable<CsvRow>;
+  /** Yields at least one batch, which may be empty. */
+  rowBatches: AsyncIterable<CsvRow[]>;
 }
 
-/** Streams `rows` as a download for a route that declares the `text/csv` response. */
-export function createCsvResponse({ fileName, columns, rows }: CsvFile): StreamableFile {
-  const stringifier = stringify({
-    columns,
-    header: true,
+const FORMAT: Options = {
+  record_delimiter: 'windows',
+  // A lone CR or LF is not the record delimiter, and some locales split cells at ; or tab.
+  quoted_match: /[\r\n;\t]/,
+  escape_formulas: true,
+};
+
+async function* iterateChunks({ columns, rowBatches }: CsvFile): AsyncGenerator<string> {
+  let isFirstBatch = true;
+  for await (const rows of rowBatches) {
     // Without a byte order mark, Excel reads the file in a legacy code page.
-    bom: true,
-    record_delimiter: 'windows',
-    // A lone CR or LF is not the record delimiter, and some locales split cells at ; or tab.
-    quoted_match: /[\r\n;\t]/,
-    escape_formulas: true,
-  });
-  // A failure in `rows` destroys the stringifier, and Fastify then logs it and aborts the response.
-  pipeline(rows, stringifier, () => {});
-  return new StreamableFile(stringifier, {
+    yield stringify(isFirstBatch ? [columns, ...rows] : rows, { ...FORMAT, bom: isFirstBatch });
+    isFirstBatch = false;
+  }
+}
+
+/** Streams a download for a route that declares the `text/csv` response. A failure aborts it. */
+export function createCsvResponse(file: CsvFile): StreamableFile {
+  return new StreamableFile(Readable.from(iterateChunks(file), { objectMode: false }), {
     type: 'text/csv; charset=utf-8',
-    disposition: `attachment; filename="${fileName}"`,
+    disposition: `attachment; filename="${file.fileName}"`,
   });
 }

@@ -55,17 +55,17 @@ export class SalesService {
     return createCsvResponse({
       fileName: `sales-${startDate}-to-${endDate}.csv`,
       columns: SALES_CSV_COLUMNS,
-      rows: this.generateCsvRows(member, {
+      rowBatches: this.iterateRowBatches(member, {
         start: getStartOfLocalDate(startDate, member.timeZone),
         end: shiftPeriodStart(getStartOfLocalDate(endDate, member.timeZone), 'day', 1),
       }),
     });
   }
 
-  private async *generateCsvRows(
+  private async *iterateRowBatches(
     { businessId, timeZone }: Member,
     range: InstantRange,
-  ): AsyncGenerator<CsvRow> {
+  ): AsyncGenerator<CsvRow[]> {
     let cursor: InstantKey | undefined;
     let rows: SaleRow[];
     do {
@@ -73,10 +73,8 @@ export class SalesService {
         cursor,
         limit: EXPORT_BATCH_SIZE,
       });
-      for (const row of rows) {
-        yield toSalesCsvRow(this.toSale(row, timeZone));
-        cursor = getSaleKey(row);
-      }
+      yield rows.map((row) => toSalesCsvRow(this.toSale(row, timeZone)));
+      cursor = rows.map(getSaleKey).at(-1);
     } while (rows.length > EXPORT_BATCH_SIZE);
   }
 
