@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { API_URL, createBusiness, createCustomer, signInAs } from '../support/api';
 import { bookFirstService, getOption } from '../support/bookings';
 import { captureScreen } from '../support/captureScreen';
+import { createReturningCustomer } from '../support/createReturningCustomer';
 import { expect, openTab, pressButton, test } from '../support/test';
 
 const REMOTE_PIN = { lat: 42.9, lng: -78.9 };
@@ -146,4 +147,13 @@ test('bookings without data', async ({ openPhone }) => {
   await page.goto('/bookings');
   await openTab(page, 'Past');
   await captureScreen(page, 'booking/loading');
+});
+
+test('a booking that can no longer be moved', async ({ openPhone }) => {
+  const { business, customer } = await createReturningCustomer(0);
+  const booking = await bookFirstService(customer, business, '2027-01-14T15:00');
+  await customer.call('POST', `/bookings/${booking.id}/cancel`);
+  const page = await openPhone({ user: customer, path: `/bookings/${booking.id}/reschedule` });
+  await expect(page.getByText("This booking can't be moved")).toBeVisible();
+  await captureScreen(page, 'booking/reschedule-locked');
 });

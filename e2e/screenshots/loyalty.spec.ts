@@ -107,3 +107,11 @@ test('camera denied', async ({ openPhone }) => {
   await expect(page.getByText('Camera access is off')).toBeVisible();
   await captureScreen(page, 'scan/camera-denied');
 });
+
+test('a screen that fails to render', async ({ openPhone }) => {
+  const page = await openPhone({ user: await createCustomer(), path: '/profile' });
+  await page.route(`${API_URL}/cards`, (route) => route.fulfill({ json: { items: [{}] } }));
+  await openTab(page, 'Cards');
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureScreen(page, 'cards/crash');
+});
